@@ -1,0 +1,29 @@
+import styled from "styled-components/native";
+import { colors, radii, sizes, space, type } from "../../theme";
+
+export const Frame = styled.View`
+  gap: ${space.sm}px;
+`;
+
+function borderColor({ $invalid, $focused }) {
+  if ($invalid) return colors.destructive;
+  return $focused ? colors.accent : colors.border;
+}
+
+export const Input = styled.TextInput.attrs(({ multiline }) => ({
+  placeholderTextColor: colors.textTertiary,
+  selectionColor: colors.accent,
+  keyboardAppearance: "dark",
+  textAlignVertical: multiline ? "top" : "center",
+}))`
+  ${type.input}
+  min-height: ${({ multiline }) => (multiline ? 72 : sizes.target + space.xs)}px;
+  padding: ${space.md}px;
+  color: ${colors.text};
+  background-color: ${colors.surface};
+  border-radius: ${radii.row}px;
+  border-width: 1px;
+  border-color: ${borderColor};
+  outline-style: solid;
+  outline-width: 0;
+`;

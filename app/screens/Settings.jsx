@@ -1,0 +1,5 @@
+import { Screen } from "../components/common/Layout";
+
+export default function Settings() {
+  return <Screen />;
+}
