@@ -1,0 +1,131 @@
+import {
+  BODY_POSITIONS,
+  COUNTDOWNS,
+  GUIDES,
+  SHOT_TYPES,
+  SITUATIONS,
+  STEP_KEYS,
+  SUBJECTS,
+} from "../utils/tags";
+
+const VERSION = 1;
+
+const isText = (value) => typeof value === "string";
+const isFlag = (value) => typeof value === "boolean";
+const isSize = (value) => Number.isFinite(value) && value > 0;
+// Ids become file names, so one that could leave its folder makes the row invalid.
+const isId = (value) => isText(value) && /^[\w-]+$/.test(value);
+const isTime = (value) => isText(value) && !Number.isNaN(Date.parse(value));
+const oneOf = (values) => (value) => values.includes(value);
+const orNull = (check) => (value) => value === null || check(value);
+const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
+
+function shape(checks) {
+  const fields = Object.keys(checks);
+  return (value) => value != null && fields.every((field) => checks[field](value[field]));
+}
+
+const isShot = shape({
+  id: isId,
+  fileUri: isText,
+  width: isSize,
+  height: isSize,
+  takenAt: isTime,
+  poseId: orNull(isText),
+  title: isText,
+  subject: orNull(oneOf(SUBJECTS)),
+  situation: orNull(oneOf(SITUATIONS)),
+  bodyPosition: orNull(oneOf(BODY_POSITIONS)),
+  shotType: oneOf(SHOT_TYPES),
+  isSelfie: isFlag,
+  isFavorite: isFlag,
+  camera: oneOf(["front", "back"]),
+  mirrored: isFlag,
+  location: orNull(shape({ lat: Number.isFinite, lon: Number.isFinite })),
+  photosAssetId: orNull(isText),
+});
+
+const isCustomPose = shape({
+  id: isId,
+  title: isText,
+  subject: orNull(oneOf(SUBJECTS)),
+  situation: orNull(oneOf(SITUATIONS)),
+  bodyPosition: orNull(oneOf(BODY_POSITIONS)),
+  keywords: listOf(isText),
+  referenceImage: isText,
+  recipePhotographer: isText,
+  recipeSubject: isText,
+  steps: shape(Object.fromEntries(STEP_KEYS.map((key) => [key, isText]))),
+  extraSteps: listOf(isText),
+  sourceShotId: orNull(isText),
+  createdAt: isTime,
+});
+
+const SETTINGS = {
+  autoSaveToPhotos: { initial: false, check: isFlag },
+  locationEnabled: { initial: false, check: isFlag },
+  defaultCountdown: { initial: 0, check: oneOf(COUNTDOWNS) },
+  defaultGuide: { initial: "off", check: oneOf(GUIDES) },
+  mirrorFront: { initial: true, check: isFlag },
+};
+
+/** The data inside a stored document, or undefined when the text isn't one. */
+function unwrap(text) {
+  let document;
+  try {
+    document = JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+  // Throwing counts as a failed read, so a later release's data is never written over.
+  if (document?.version > VERSION) throw new Error(`Unknown data format ${document.version}`);
+  return document?.version === VERSION ? document.data : undefined;
+}
+
+const wrap = (json) => `{"version":${VERSION},"data":${json}}`;
+
+/** `decode` keeps every valid row, and says whether it had to leave anything out. */
+function listFormat(isRow, idField) {
+  // Rows are never changed in place, so a save only serialises the ones that are new.
+  const texts = new WeakMap();
+  function textOf(row) {
+    let text = texts.get(row);
+    if (!text) texts.set(row, (text = JSON.stringify(row)));
+    return text;
+  }
+
+  return {
+    empty: [],
+    encode: (rows) => wrap(`[${rows.map(textOf).join(",")}]`),
+    decode(text) {
+      const rows = unwrap(text);
+      if (!Array.isArray(rows)) return { value: [], damaged: true };
+      const seen = new Set();
+      const value = rows.filter((row) => isRow(row) && !seen.has(row[idField]) && seen.add(row[idField]));
+      return { value, damaged: value.length < rows.length };
+    },
+  };
+}
+
+function readSettings(stored) {
+  const value = {};
+  let damaged = false;
+  for (const [name, { initial, check }] of Object.entries(SETTINGS)) {
+    const valid = check(stored?.[name]);
+    value[name] = valid ? stored[name] : initial;
+    damaged ||= !valid;
+  }
+  return { value, damaged };
+}
+
+/** How each storage key's document is written and read. */
+export const FORMATS = {
+  shots: listFormat(isShot, "id"),
+  customPoses: listFormat(isCustomPose, "id"),
+  favorites: listFormat(shape({ poseId: isText, addedAt: isTime }), "poseId"),
+  settings: {
+    empty: readSettings().value,
+    encode: (settings) => wrap(JSON.stringify(settings)),
+    decode: (text) => readSettings(unwrap(text)),
+  },
+};

@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from "expo-file-system";
+// The new API lists and sizes a folder on the JavaScript thread, which a large library would stall.
+import { getFreeDiskStorageAsync, getInfoAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Image } from "react-native";
+
+// Paths are relative to the documents folder, which iOS moves when the app is updated.
+const fileAt = (path) => new File(Paths.document, path);
+const uri = (path) => fileAt(path).uri;
+
+function destination(path) {
+  const file = fileAt(path);
+  file.parentDirectory.create({ idempotent: true, intermediates: true });
+  return file;
+}
+
+export const files = {
+  uri,
+  exists: async (path) => fileAt(path).exists,
+  adopt: async (sourceUri, path) => new File(sourceUri).move(destination(path), { overwrite: true }),
+  copy: async (from, to) => fileAt(from).copy(destination(to), { overwrite: true }),
+  rename: async (from, to) => fileAt(from).move(fileAt(to)),
+  truncate: async (path) => fileAt(path).write(""),
+  measure: async (path) => Image.getSize(uri(path)),
+  freeBytes: () => getFreeDiskStorageAsync(),
+  usedBytes: async () => (await getInfoAsync(Paths.document.uri)).size,
+
+  async remove(path) {
+    const file = fileAt(path);
+    if (file.exists) file.delete();
+  },
+
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
+  },
+
+  /** An upright copy of the given width, as a temporary file to adopt. */
+  async shrink(path, width) {
+    const context = ImageManipulator.manipulate(uri(path));
+    let image;
+    try {
+      image = await context.resize({ width }).renderAsync();
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+    } finally {
+      // Bitmaps are native memory, which the garbage collector is in no hurry to free.
+      image?.release();
+      context.release();
+    }
+  },
+};

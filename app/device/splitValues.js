@@ -1,0 +1,71 @@
+// Android can't read a value over about 2 MB. Parts are far smaller, so that a save rewrites little.
+const PART_LENGTH = 64 * 1024;
+const HEAD = /^parts:([ab]+)\n/;
+
+const partKey = (key, index, slot) => `${key}#${index}${slot}`;
+const startsSurrogatePair = (text, index) => (text.charCodeAt(index) & 0xfc00) === 0xd800;
+
+/** Full parts, and the tail that is left over. Half an emoji would not survive the trip to UTF-8. */
+function cut(text) {
+  const parts = [];
+  let start = 0;
+  while (text.length - start > PART_LENGTH) {
+    const end = start + PART_LENGTH - (startsSurrogatePair(text, start + PART_LENGTH - 1) ? 1 : 0);
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return { parts, tail: text.slice(start) };
+}
+
+/**
+ * The storage interface over an AsyncStorage, for values of any size. A large value's key holds its tail and
+ * says which of two slots holds each earlier part. Changed parts go to their idle slots, and one write of the
+ * key switches to them, so a kill leaves the old value or the new one. Calls for one key must not overlap.
+ */
+export function splitValues(backend) {
+  const layouts = new Map();
+
+  async function read(key) {
+    const head = await backend.getItem(key);
+    const [header = "", letters = ""] = HEAD.exec(head ?? "") ?? [];
+    const slots = [...letters];
+    const keys = slots.map((slot, index) => partKey(key, index, slot));
+    const found = new Map(keys.length > 0 ? await backend.multiGet(keys) : []);
+    // A missing part becomes a character that JSON forbids, so the value reads as damaged, never as shorter.
+    const parts = keys.map((name) => found.get(name) ?? "\u0000");
+    layouts.set(key, { slots, parts });
+    return head === null ? null : parts.join("") + head.slice(header.length);
+  }
+
+  async function replace(key, parts, writeHead) {
+    if (!layouts.has(key)) await read(key);
+    const old = layouts.get(key);
+    // If a write fails, which slots are live is unknown until the key is read again.
+    layouts.delete(key);
+
+    const changed = [];
+    const slots = parts.map((part, index) => {
+      if (part === old.parts[index]) return old.slots[index];
+      const slot = old.slots[index] === "a" ? "b" : "a";
+      changed.push([partKey(key, index, slot), part]);
+      return slot;
+    });
+    if (changed.length > 0) await backend.multiSet(changed);
+    await writeHead(slots.length > 0 ? `parts:${slots.join("")}\n` : "");
+    layouts.set(key, { slots, parts });
+
+    const stale = old.slots.flatMap((slot, index) =>
+      slot === slots[index] ? [] : partKey(key, index, slot),
+    );
+    if (stale.length > 0) await backend.multiRemove(stale).catch(() => {});
+  }
+
+  return {
+    get: read,
+    set(key, text) {
+      const { parts, tail } = cut(text);
+      return replace(key, parts, (header) => backend.setItem(key, header + tail));
+    },
+    remove: (key) => replace(key, [], () => backend.removeItem(key)),
+  };
+}
