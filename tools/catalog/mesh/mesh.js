@@ -1,0 +1,170 @@
+// A mesh is { positions, indices, paint } plus optional per-vertex arrays and drawing options:
+//   normals   computed when missing
+//   rest      the coordinates that a paint function receives; positions when missing
+//   weights   one row of bone weights a vertex, for meshes worn by a figure
+//   soft      0 to 1 a vertex: lifts shadows and drops inner lines, for faces
+//   ink       "figure", "thing", "set" or "none"
+//   seam      meshes that share this key get no line where they merely meet
+//   casts     false for surfaces that must not shade the stage
+import { Matrix3, Vector3 } from "three";
+
+const VERTEX_ARRAYS = ["positions", "normals", "rest", "weights", "soft"];
+const arraysOf = (mesh) =>
+  VERTEX_ARRAYS.filter((name) => mesh[name]).map((name) => [
+    name,
+    (mesh[name].length * 3) / mesh.positions.length,
+  ]);
+
+export function vertexNormals({ positions: p, indices }) {
+  const normals = new Float32Array(p.length);
+  for (let t = 0; t < indices.length; t += 3) {
+    const a = indices[t] * 3;
+    const b = indices[t + 1] * 3;
+    const c = indices[t + 2] * 3;
+    for (let axis = 0; axis < 3; axis++) {
+      const u = (axis + 1) % 3;
+      const v = (axis + 2) % 3;
+      const area =
+        (p[b + u] - p[a + u]) * (p[c + v] - p[a + v]) - (p[b + v] - p[a + v]) * (p[c + u] - p[a + u]);
+      normals[a + axis] += area;
+      normals[b + axis] += area;
+      normals[c + axis] += area;
+    }
+  }
+  for (let i = 0; i < normals.length; i += 3) {
+    const length = Math.sqrt(normals[i] ** 2 + normals[i + 1] ** 2 + normals[i + 2] ** 2) || 1;
+    for (let axis = 0; axis < 3; axis++) normals[i + axis] /= length;
+  }
+  return normals;
+}
+
+/** Builds a mesh whose vertices are blends of the old ones: `blends` holds (from, to, amount) triples. */
+function reblend(mesh, blends, indices) {
+  const result = { ...mesh, indices: Uint32Array.from(indices) };
+  for (const [name, width] of arraysOf(mesh)) {
+    const source = mesh[name];
+    const target = new Float32Array((blends.length / 3) * width);
+    for (let i = 0, out = 0; i < blends.length; i += 3) {
+      const from = blends[i] * width;
+      const to = blends[i + 1] * width;
+      const amount = blends[i + 2];
+      for (let k = 0; k < width; k++)
+        target[out++] = source[from + k] + (source[to + k] - source[from + k]) * amount;
+    }
+    result[name] = target;
+  }
+  return result;
+}
+
+function blendCollector(vertexCount) {
+  const blends = [];
+  const kept = new Int32Array(vertexCount).fill(-1);
+  const onEdges = new Map();
+  const add = (from, to, amount) => blends.push(from, to, amount) / 3 - 1;
+  return {
+    blends,
+    keep: (vertex) => (kept[vertex] < 0 ? (kept[vertex] = add(vertex, vertex, 0)) : kept[vertex]),
+    between(from, to, amount) {
+      const key = Math.min(from, to) * vertexCount + Math.max(from, to);
+      if (!onEdges.has(key)) onEdges.set(key, add(from, to, amount));
+      return onEdges.get(key);
+    },
+  };
+}
+
+/** Keeps the part where field(x, y, z, vertex) is positive, cutting triangles along the boundary. */
+export function clip(mesh, field) {
+  const { positions: p, indices } = mesh;
+  const values = new Float32Array(p.length / 3).map((_, i) => field(p[i * 3], p[i * 3 + 1], p[i * 3 + 2], i));
+  const { blends, keep, between } = blendCollector(values.length);
+  const triangles = [];
+  for (let t = 0; t < indices.length; t += 3) {
+    const corners = [];
+    for (let k = 0; k < 3; k++) {
+      const from = indices[t + k];
+      const to = indices[t + ((k + 1) % 3)];
+      if (values[from] > 0) corners.push(keep(from));
+      if (values[from] > 0 !== values[to] > 0)
+        corners.push(between(from, to, values[from] / (values[from] - values[to])));
+    }
+    for (let k = 2; k < corners.length; k++) triangles.push(corners[0], corners[k - 1], corners[k]);
+  }
+  return reblend(mesh, blends, triangles);
+}
+
+/** Splits each triangle in four, bowing new vertices toward the surface that the normals describe. */
+export function subdivide(mesh) {
+  const normals = mesh.normals ?? vertexNormals(mesh);
+  const { positions: p, indices } = mesh;
+  const { blends, keep, between } = blendCollector(p.length / 3);
+  const triangles = [];
+  for (let t = 0; t < indices.length; t += 3) {
+    const a = indices[t];
+    const b = indices[t + 1];
+    const c = indices[t + 2];
+    const ab = between(a, b, 0.5);
+    const bc = between(b, c, 0.5);
+    const ca = between(c, a, 0.5);
+    triangles.push(keep(a), ab, ca, keep(b), bc, ab, keep(c), ca, bc, ab, bc, ca);
+  }
+  const finer = reblend(mesh, blends, triangles);
+  for (let i = 0; i < blends.length; i += 3) {
+    const from = blends[i] * 3;
+    const to = blends[i + 1] * 3;
+    let riseFrom = 0;
+    let riseTo = 0;
+    for (let k = 0; k < 3; k++) {
+      riseFrom += (p[from + k] - p[to + k]) * normals[from + k];
+      riseTo += (p[to + k] - p[from + k]) * normals[to + k];
+    }
+    for (let k = 0; k < 3; k++)
+      finer.positions[i + k] += (riseFrom * normals[from + k] + riseTo * normals[to + k]) / 8;
+  }
+  return finer;
+}
+
+/** Returns a copy of a per-vertex array, eased toward each vertex's neighbours by amount(vertex), from 0 to 1. */
+export function relax(mesh, values, rounds, amount = () => 1) {
+  const { indices } = mesh;
+  const count = mesh.positions.length / 3;
+  const width = values.length / count;
+  const amounts = new Float32Array(count).map((_, vertex) => amount(vertex) * 0.6);
+  const edges = [];
+  const degree = new Float32Array(count);
+  for (let t = 0; t < indices.length; t++) {
+    const vertex = indices[t];
+    if (amounts[vertex] <= 0) continue;
+    const first = t - (t % 3);
+    edges.push(vertex, indices[first + ((t + 1) % 3)], vertex, indices[first + ((t + 2) % 3)]);
+    degree[vertex] += 2;
+  }
+  let current = Float32Array.from(values);
+  for (let round = 0; round < rounds; round++) {
+    const next = current.slice();
+    for (let e = 0; e < edges.length; e += 2) {
+      const own = edges[e] * width;
+      const other = edges[e + 1] * width;
+      const share = amounts[edges[e]] / degree[edges[e]];
+      for (let k = 0; k < width; k++) next[own + k] += (current[other + k] - current[own + k]) * share;
+    }
+    current = next;
+  }
+  return current;
+}
+
+/** Moves a mesh by a Matrix4. Its paint stays attached. */
+export function transform(mesh, matrix) {
+  const vector = new Vector3();
+  const moved = (source, move) => {
+    const target = new Float32Array(source.length);
+    for (let i = 0; i < source.length; i += 3) move(vector.fromArray(source, i)).toArray(target, i);
+    return target;
+  };
+  const normalMatrix = new Matrix3().getNormalMatrix(matrix);
+  return {
+    ...mesh,
+    rest: mesh.rest ?? mesh.positions,
+    positions: moved(mesh.positions, (point) => point.applyMatrix4(matrix)),
+    normals: mesh.normals && moved(mesh.normals, (normal) => normal.applyNormalMatrix(normalMatrix)),
+  };
+}
