@@ -1,13 +1,12 @@
 import { View } from "react-native";
 import Chip from "./Chip";
 import { RowTitle, ScrollingRow, WrappingRow } from "./ChipRow.styles";
-import { FieldError } from "./Field";
 
 /**
  * One choice among `options` ({ value, label, count? }). Tapping the chosen chip reports null, unless `required`.
  * The row wraps; with `scroll` it stays on one line and brings its own side margins.
  */
-export default function ChipRow({ label, options, value, onChange, required, scroll, error, testID }) {
+export default function ChipRow({ label, options, value, onChange, required, scroll, testID }) {
   const Row = scroll ? ScrollingRow : WrappingRow;
   return (
     <View role="group" aria-label={label} testID={testID}>
@@ -24,7 +23,6 @@ export default function ChipRow({ label, options, value, onChange, required, scr
           />
         ))}
       </Row>
-      <FieldError message={error} />
     </View>
   );
 }

@@ -1,23 +1,17 @@
 import { useState } from "react";
 import { colors } from "../../theme";
-import { Frame, Input } from "./Field.styles";
+import { Frame, Input, LabelRow } from "./Field.styles";
 import { Label, Small } from "./Text";
 
-export function FieldError({ message }) {
-  if (!message) return null;
-  return (
-    <Small role="alert" $color={colors.destructive}>
-      {message}
-    </Small>
-  );
-}
-
-/** A labelled text input with its error beneath. Other props go to the TextInput. */
-export default function Field({ label, error, ...inputProps }) {
+/** A labelled text input with its error beneath, and an `accessory` beside the label. Other props go to the TextInput. */
+export default function Field({ label, error, accessory, ...inputProps }) {
   const [focused, setFocused] = useState(false);
   return (
     <Frame>
-      <Label>{label}</Label>
+      <LabelRow>
+        <Label>{label}</Label>
+        {accessory}
+      </LabelRow>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -27,7 +21,11 @@ export default function Field({ label, error, ...inputProps }) {
         $invalid={Boolean(error)}
         {...inputProps}
       />
-      <FieldError message={error} />
+      {error && (
+        <Small role="alert" $color={colors.destructive}>
+          {error}
+        </Small>
+      )}
     </Frame>
   );
 }

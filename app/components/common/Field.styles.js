@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import styled from "styled-components/native";
 import { colors, radii, sizes, space, type } from "../../theme";
 
@@ -9,6 +10,9 @@ function borderColor({ $invalid, $focused }) {
   if ($invalid) return colors.destructive;
   return $focused ? colors.accent : colors.border;
 }
+
+// Phones grow a multiline input by themselves.
+const growWithText = Platform.OS === "web" ? "field-sizing: content;" : "";
 
 export const Input = styled.TextInput.attrs(({ multiline }) => ({
   placeholderTextColor: colors.textTertiary,
@@ -26,4 +30,12 @@ export const Input = styled.TextInput.attrs(({ multiline }) => ({
   border-color: ${borderColor};
   outline-style: solid;
   outline-width: 0;
+  ${growWithText}
+`;
+
+export const LabelRow = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
 `;

@@ -1,14 +1,17 @@
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styled from "styled-components/native";
 import { colors, radii, sizes, space } from "../../theme";
 
-/** A screen's ground. It keeps clear of the status bar; the tab bar or the content handles the bottom. */
-export const Screen = styled(SafeAreaView).attrs(({ edges }) => ({
-  edges: edges ?? ["top", "left", "right"],
-}))`
+const Ground = styled.View`
   flex: 1;
+  padding-top: ${({ $top }) => $top}px;
   background-color: ${colors.ground};
 `;
+
+/** A screen's ground. It keeps clear of the status bar; the tab bar or the content handles the bottom. */
+export function Screen(props) {
+  return <Ground $top={useSafeAreaInsets().top} {...props} />;
+}
 
 /** Keeps text and forms at a readable width on tablets. */
 export const Column = styled.View`
@@ -35,4 +38,10 @@ export const TitleRow = styled.View`
   align-items: center;
   justify-content: space-between;
   gap: ${space.sm}px;
+`;
+
+/** A label over its caption, taking the room that a row's icon or control leaves. */
+export const Words = styled.View`
+  flex: 1;
+  gap: 2px;
 `;

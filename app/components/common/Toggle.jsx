@@ -1,7 +1,8 @@
 import { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { motion } from "../../theme";
+import { Words } from "./Layout";
 import { Body, Small } from "./Text";
-import { Row, THUMB_TRAVEL, Thumb, Track, Words } from "./Toggle.styles";
+import { Row, THUMB_TRAVEL, Thumb, Track } from "./Toggle.styles";
 
 /** A whole row that acts as a switch. */
 export default function Toggle({ label, caption, value, onChange, testID }) {

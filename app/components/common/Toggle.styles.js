@@ -13,11 +13,6 @@ export const Row = styled(Tappable)`
   gap: ${space.lg}px;
 `;
 
-export const Words = styled.View`
-  flex: 1;
-  gap: 2px;
-`;
-
 export const Track = styled.View`
   width: 52px;
   height: 30px;
