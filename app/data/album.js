@@ -64,11 +64,11 @@ export function createAlbum({
   }
 
   async function sweep({ original, thumbnail, deleted, partials }) {
-    const strayThumbnails = [...thumbnail].filter((id) => !original.has(id) && isAbandoned(id));
+    const strays = [...thumbnail].filter((id) => !original.has(id));
+    const leftovers = [...partials, ...strays.map((id) => ({ id, path: folder.path(id, "thumbnail") }))];
     await Promise.allSettled([
+      ...leftovers.filter(({ id }) => isAbandoned(id)).map(({ path }) => files.remove(path)),
       ...[...deleted].map(finishRemoval),
-      ...partials.filter(({ id }) => isAbandoned(id)).map(({ path }) => files.remove(path)),
-      ...strayThumbnails.map((id) => files.remove(folder.path(id, "thumbnail"))),
     ]);
   }
 
@@ -106,6 +106,12 @@ export function createAlbum({
       if (!found) return;
       const restored = document.whenRead.then(() => restoreRows(found));
       if (document.isRead()) await restored;
+    },
+
+    /** Catches up with another browser tab: its files first, so that its rows have pictures. */
+    async reload() {
+      await folder.scan().catch(() => {});
+      await document.load();
     },
 
     addFile(id, write) {

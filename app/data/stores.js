@@ -38,7 +38,12 @@ export function createStores(devices, notify) {
     unlink: (id) => [clearLinks(shots, "poseId", id), favorites.update(dropWhere("poseId", id), HOLD)],
   });
 
-  const documents = { settings, favorites, shots: shots.document, customPoses: customPoses.document };
+  const reloads = {
+    settings: settings.load,
+    favorites: favorites.load,
+    shots: shots.reload,
+    customPoses: customPoses.reload,
+  };
 
   return {
     devices,
@@ -59,6 +64,6 @@ export function createStores(devices, notify) {
       ]),
 
     /** Follows what another browser tab writes, so that this one doesn't write over it. Returns a stop function. */
-    watch: () => storage.watch((key) => documents[key]?.load()),
+    watch: () => storage.watch((key) => reloads[key]?.()),
   };
 }

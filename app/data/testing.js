@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers";
 import { createActions } from "./actions";
 import { FORMATS } from "./formats";
 import { newShot } from "./rows";
@@ -20,15 +21,15 @@ export async function seedShots(devices, overrides) {
 }
 
 /** Starts the data layer without React, as the app does at launch. `toasts` collects the titles shown. */
-export async function launch(devices) {
+export function start(devices) {
   const toasts = [];
   const stores = createStores(devices, ({ title }) => toasts.push(title));
   const actions = createActions(stores);
-  await stores.open();
   return {
     ...actions,
     stores,
     toasts,
+    opened: stores.open(),
     capture: (options) => actions.saveCapture({ picture: PICTURE, camera: "back", ...options }),
     shots: stores.shots.document.get,
     customPoses: stores.customPoses.document.get,
@@ -36,3 +37,12 @@ export async function launch(devices) {
     settings: stores.settings.get,
   };
 }
+
+export async function launch(devices) {
+  const app = start(devices);
+  await app.opened;
+  return app;
+}
+
+/** Lets work that nobody awaits, such as thumbnails, finish. The stand-ins use no timers unless told to. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));

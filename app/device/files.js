@@ -5,8 +5,9 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Image } from "react-native";
 
 // Paths are relative to the documents folder, which iOS moves when the app is updated.
-const fileAt = (path) => new File(Paths.document, path);
-const uri = (path) => fileAt(path).uri;
+const root = Paths.document.uri;
+const uri = (path) => Paths.join(root, path);
+const fileAt = (path) => new File(uri(path));
 
 function destination(path) {
   const file = fileAt(path);
@@ -21,9 +22,8 @@ export const files = {
   copy: async (from, to) => fileAt(from).copy(destination(to), { overwrite: true }),
   rename: async (from, to) => fileAt(from).move(fileAt(to)),
   truncate: async (path) => fileAt(path).write(""),
-  measure: async (path) => Image.getSize(uri(path)),
   freeBytes: () => getFreeDiskStorageAsync(),
-  usedBytes: async () => (await getInfoAsync(Paths.document.uri)).size,
+  usedBytes: async () => (await getInfoAsync(root)).size,
 
   async remove(path) {
     const file = fileAt(path);
@@ -31,8 +31,16 @@ export const files = {
   },
 
   async list(folder) {
-    const directory = new Directory(Paths.document, folder);
+    const directory = new Directory(uri(folder));
     return directory.exists ? readDirectoryAsync(directory.uri) : [];
+  },
+
+  /** The upright size, read from the file's header. */
+  async measure(path) {
+    const size = await Image.getSize(uri(path));
+    // iOS answers 0 by 0 where Android rejects.
+    if (!(size.width > 0)) throw new Error(`${path} is not a picture`);
+    return size;
   },
 
   /** An upright copy of the given width, as a temporary file to adopt. */

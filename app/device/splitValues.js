@@ -6,11 +6,11 @@ const partKey = (key, index, slot) => `${key}#${index}${slot}`;
 const startsSurrogatePair = (text, index) => (text.charCodeAt(index) & 0xfc00) === 0xd800;
 
 /** Full parts, and the tail that is left over. Half an emoji would not survive the trip to UTF-8. */
-function cut(text) {
+function cut(text, partLength) {
   const parts = [];
   let start = 0;
-  while (text.length - start > PART_LENGTH) {
-    const end = start + PART_LENGTH - (startsSurrogatePair(text, start + PART_LENGTH - 1) ? 1 : 0);
+  while (text.length - start > partLength) {
+    const end = start + partLength - (startsSurrogatePair(text, start + partLength - 1) ? 1 : 0);
     parts.push(text.slice(start, end));
     start = end;
   }
@@ -22,7 +22,7 @@ function cut(text) {
  * says which of two slots holds each earlier part. Changed parts go to their idle slots, and one write of the
  * key switches to them, so a kill leaves the old value or the new one. Calls for one key must not overlap.
  */
-export function splitValues(backend) {
+export function splitValues(backend, partLength = PART_LENGTH) {
   const layouts = new Map();
 
   async function read(key) {
@@ -63,7 +63,7 @@ export function splitValues(backend) {
   return {
     get: read,
     set(key, text) {
-      const { parts, tail } = cut(text);
+      const { parts, tail } = cut(text, partLength);
       return replace(key, parts, (header) => backend.setItem(key, header + tail));
     },
     remove: (key) => replace(key, [], () => backend.removeItem(key)),

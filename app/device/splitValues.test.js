@@ -1,0 +1,63 @@
+import fc from "fast-check";
+import { splitValues } from "./splitValues";
+import { createAsyncStorageStandIn } from "./standIns/asyncStorage";
+import { createFaultyRun, FAULT_KINDS } from "./standIns/faults";
+import { settle } from "../data/testing";
+
+const PART_LENGTH = 8;
+const text = fc.string({
+  unit: fc.constantFrom("a", "b", "\n", "é", "海", "🌊"),
+  maxLength: 40,
+  size: "max",
+});
+
+let backend;
+const open = (through = backend) => splitValues(through, PART_LENGTH);
+beforeEach(() => {
+  backend = createAsyncStorageStandIn();
+});
+
+test("any text comes back as it was stored, and removing it leaves nothing", () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(text), async (values) => {
+      const storage = open();
+      for (const value of values) {
+        await storage.set("key", value);
+        expect(await open().get("key")).toBe(value);
+      }
+      await storage.remove("key");
+      expect([await storage.get("key"), backend.rows.size]).toEqual([null, 0]);
+    }),
+    { seed: 1 },
+  ));
+
+test("a failure or a kill during a write leaves the old value or the new one", () =>
+  fc.assert(
+    fc.asyncProperty(text, text, fc.constantFrom(...FAULT_KINDS), fc.nat(4), async (old, next, kind, at) => {
+      await open().set("key", old);
+      const run = createFaultyRun();
+      run.plan({ kind, at });
+      open(run.wrap(backend))
+        .set("key", next)
+        .catch(() => {});
+      await settle();
+      expect([old, next]).toContain(await open().get("key"));
+    }),
+    { seed: 1, numRuns: 300 },
+  ));
+
+test("adding to the end of a large value rewrites only its tail", async () => {
+  const storage = open();
+  await storage.set("key", "x".repeat(81));
+  const [setItem, multiSet] = [jest.spyOn(backend, "setItem"), jest.spyOn(backend, "multiSet")];
+  await storage.set("key", `${"x".repeat(81)}y`);
+  expect(setItem.mock.calls).toEqual([["key", "parts:aaaaaaaaaa\nxy"]]);
+  expect(multiSet).not.toHaveBeenCalled();
+});
+
+test("a missing part can't pass for valid JSON", async () => {
+  await open().set("key", JSON.stringify("x".repeat(40)));
+  backend.rows.delete("key#2a");
+  const value = await open().get("key");
+  expect(() => JSON.parse(value)).toThrow();
+});
