@@ -1,25 +1,146 @@
 // `age`, `muscle` and `weight` run from -1 (or 0 for age) to 1. `shape` adds MakeHuman targets.
+// `face` and `hair` are read by head/, in millimetres; `hair.tied` is the style when it is tied back.
 const CAUCASIAN = { caucasian: 1 };
-const AFRICAN = { african: 1 };
-const ASIAN = { asian: 1 };
+const AFRICAN = { african: 0.85, caucasian: 0.15 };
+const ASIAN = { asian: 0.85, caucasian: 0.15 };
 const MIXED = { caucasian: 0.55, african: 0.2, asian: 0.25 };
 
-const woman = (height, origin, skin, more) => ({ sex: "female", height, origin, skin, ...more });
-const man = (height, origin, skin, more) => ({ sex: "male", height, origin, skin, ...more });
+const SHARED_FACE = { iris: 0x5c3420, hasCrease: true, eyeTilt: 1.2 };
+const SHARED_SHAPE = {
+  "ears/l-ear-size-small": 0.25,
+  "ears/r-ear-size-small": 0.25,
+  "nose/nose-point-up": 0.2,
+};
+const DEFAULTS = {
+  female: {
+    face: {
+      lashes: 1,
+      eyeHeight: 6.6,
+      browWeight: 3.6,
+      browArch: 4.4,
+      noseWidth: 11.5,
+      lipFullness: 1.05,
+      gloss: 0.8,
+      blush: 0.6,
+    },
+    shape: { "head/head-oval": 0.3, "nose/nose-scale-horiz-decr": 0.3, "neck/neck-scale-horiz-less": 0.3 },
+  },
+  male: {
+    face: {
+      lashes: 0,
+      eyeHeight: 5.7,
+      browWeight: 5.4,
+      browArch: 2.6,
+      noseWidth: 13.5,
+      lipFullness: 0.78,
+      gloss: 0.25,
+      blush: 0.3,
+    },
+    shape: { "chin/chin-width-max": 0.25, "chin/chin-prominent-more": 0.2 },
+  },
+};
+
+const member =
+  (sex) =>
+  (height, origin, skin, { face, shape, ...more }) => ({
+    sex,
+    height,
+    origin,
+    skin,
+    face: { ...SHARED_FACE, ...DEFAULTS[sex].face, ...face },
+    shape: { ...SHARED_SHAPE, ...DEFAULTS[sex].shape, ...shape },
+    ...more,
+  });
+const woman = member("female");
+const man = member("male");
+
+const BLACK = { color: 0x2e2228, sheen: 0x70585c };
+const BLUE_BLACK = { color: 0x2a2632, sheen: 0x666a88 };
+const ESPRESSO = { color: 0x402a24, sheen: 0x8c6048 };
 
 export const CAST = {
-  nia: woman(1.7, AFRICAN, 0x9c6242),
-  mei: woman(1.62, ASIAN, 0xf2c9a4, { weight: -0.1 }),
-  sofia: woman(1.66, MIXED, 0xdca276, { weight: 0.2 }),
-  freya: woman(1.73, CAUCASIAN, 0xf7d0b6),
-  priya: woman(1.64, MIXED, 0xc08454),
-  zoe: woman(1.68, { african: 0.6, caucasian: 0.4 }, 0xb47850, { weight: 0.75 }),
-  ruth: woman(1.65, CAUCASIAN, 0xf0c4a8, { age: 0.5, weight: 0.25 }),
-  theo: man(1.83, AFRICAN, 0x8c563a, { muscle: 0.4 }),
-  kenji: man(1.75, ASIAN, 0xeabf96),
-  mateo: man(1.78, MIXED, 0xd0966a, { muscle: 0.2 }),
-  finn: man(1.82, CAUCASIAN, 0xf4c8aa, { weight: -0.1 }),
-  arjun: man(1.77, MIXED, 0xb67a4e),
-  omar: man(1.8, MIXED, 0xcc9468, { weight: 0.7 }),
-  walt: man(1.78, { african: 0.8, caucasian: 0.2 }, 0x9a6446, { age: 0.55, weight: 0.2 }),
+  nia: woman(1.7, AFRICAN, 0xa06644, {
+    hair: { style: "afro", ...BLACK },
+    face: { lips: 0x9c3640, lipFullness: 1.25, noseWidth: 13.5, eyeTilt: 1.7 },
+  }),
+  mei: woman(1.62, ASIAN, 0xf4cca8, {
+    weight: -0.1,
+    hair: { style: "bob", ...BLUE_BLACK },
+    face: { lips: 0xdc5c58, hasCrease: false, eyeHeight: 5.9, eyeTilt: 1.7, browArch: 3, browWeight: 3.2 },
+  }),
+  sofia: woman(1.66, MIXED, 0xe0a87c, {
+    weight: 0.2,
+    hair: { style: "waves", tied: "bun", color: 0x5e3624, sheen: 0xb0744a },
+    face: { lips: 0xc8504c, browWeight: 4.2, iris: 0x74481e },
+  }),
+  freya: woman(1.73, CAUCASIAN, 0xf8d4bc, {
+    hair: { style: "ponytail", color: 0xd8a458, sheen: 0xfae2a4 },
+    face: { lips: 0xe07c78, iris: 0x4c84a0, brows: 0x94643c, hasFreckles: true, lipFullness: 0.95 },
+  }),
+  priya: woman(1.64, MIXED, 0xc68a5a, {
+    hair: { style: "braid", tied: "bun", ...BLACK },
+    face: { lips: 0xac444c, eyeHeight: 7.1, browWeight: 4.4 },
+    shape: { "nose/nose-scale-depth-incr": 0.25 },
+  }),
+  zoe: woman(1.68, { african: 0.6, caucasian: 0.4 }, 0xb87c54, {
+    weight: 0.75,
+    hair: { style: "topPuff", color: 0x502c22, sheen: 0xa4643e },
+    face: { lips: 0xb44c4c, lipFullness: 1.2, noseWidth: 13, hasFreckles: true },
+    shape: { "head/head-round": 0.3 },
+  }),
+  ruth: woman(1.65, CAUCASIAN, 0xf2c8ac, {
+    age: 0.5,
+    weight: 0.25,
+    hair: { style: "crop", color: 0xc8c4c8, sheen: 0xfcfaf6 },
+    face: {
+      lips: 0xc85c68,
+      iris: 0x5c8078,
+      brows: 0x847474,
+      lashes: 0.6,
+      eyeHeight: 6,
+      eyeTilt: 0.6,
+      lipFullness: 0.85,
+    },
+  }),
+  theo: man(1.83, AFRICAN, 0x925c3e, {
+    muscle: 0.4,
+    hair: { style: "fade", isFaded: true, ...BLACK },
+    face: { lipFullness: 1.05, noseWidth: 16, beard: { density: 0.8, cheeks: false } },
+  }),
+  kenji: man(1.75, ASIAN, 0xecc298, {
+    hair: { style: "curtains", ...BLUE_BLACK },
+    face: { hasCrease: false, eyeHeight: 5.2, eyeTilt: 1.6, browWeight: 4.8 },
+  }),
+  mateo: man(1.78, MIXED, 0xd49a6e, {
+    muscle: 0.2,
+    hair: { style: "quiff", ...ESPRESSO },
+    face: { iris: 0x6c5828, beard: { density: 0.24, cheeks: true } },
+  }),
+  finn: man(1.82, CAUCASIAN, 0xf6ccb0, {
+    weight: -0.1,
+    hair: { style: "sidePart", color: 0xb05c2e, sheen: 0xec9c58 },
+    face: { iris: 0x50805c, hasFreckles: true, browWeight: 4.6, blush: 0.45 },
+  }),
+  arjun: man(1.77, MIXED, 0xba7e52, {
+    hair: { style: "looseCurls", ...BLACK },
+    face: { eyeHeight: 6.2, browWeight: 6 },
+    shape: { "nose/nose-scale-depth-incr": 0.3 },
+  }),
+  omar: man(1.8, MIXED, 0xce966a, {
+    weight: 0.7,
+    hair: { style: "slickBack", color: 0x362624, sheen: 0x78584c },
+    face: { browWeight: 6, beard: { density: 0.95, cheeks: true } },
+  }),
+  walt: man(1.78, { african: 0.8, caucasian: 0.2 }, 0x9e6848, {
+    age: 0.55,
+    weight: 0.2,
+    hair: { style: "closeCrop", color: 0xb8b4b4, sheen: 0xf4f0ec, isFaded: true },
+    face: {
+      brows: 0x5c5054,
+      noseWidth: 15.5,
+      eyeTilt: 0.5,
+      lipFullness: 0.95,
+      beard: { density: 0.9, cheeks: true, color: 0xd0cac6 },
+    },
+  }),
 };

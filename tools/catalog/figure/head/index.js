@@ -1,8 +1,8 @@
-/** Returns the body with its head made ready for a painted face. The vertex count and order stay the same. */
-export const sculptHead = (body) => body;
+import { hairMeshes } from "./hair/index.js";
 
-/** Hair and what is worn on the head, as weighted meshes at rest. */
-export const headMeshes = (_body, _extras) => [];
+export { sculptHead } from "./sculpt.js";
+export { paintSkin } from "./skin.js";
+export const EXTRAS = ["sunhat", "cap", "beanie", "sunglasses", "glasses", "headphones", "tiedBack"];
 
-/** The whole skin's paint. `gaze` is a unit vector in the head's rest space. */
-export const paintSkin = (body, _look) => body.person.skin;
+export const headMeshes = (body, extras) =>
+  hairMeshes(body, { isTied: extras.includes("tiedBack"), room: () => 999 });

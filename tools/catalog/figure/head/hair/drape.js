@@ -1,0 +1,99 @@
+// Lets loose locks fall: each ring follows the one above it, bent by gravity and pushed off the body and the place.
+import { Quaternion, Vector3 } from "three";
+import { BONE, influence } from "../../bones.js";
+import { pointsOf } from "../space.js";
+import { RING } from "./locks.js";
+
+const OVER_CLOTHES = 0.026;
+const OVER_GROUND = 0.012;
+// Short of 1, so that hair keeps some of its cut and does not curtain a bowed face.
+const GRAVITY = 0.75;
+const DOWN = new Vector3(0, -1, 0);
+const AXES = [new Vector3(1, 0, 0), new Vector3(0, 1, 0), new Vector3(0, 0, 1)];
+const onTrunk = influence(/^(ribs|chest|neck|collar|shoulder)/);
+
+/** The upper body's surface at rest, as points with normals. */
+export function trunkSurface(body) {
+  const normals = pointsOf(body.normals);
+  return pointsOf(body.positions)
+    .map((point, vertex) => ({ point, normal: normals[vertex] }))
+    .filter(({ point }, vertex) => point.y > body.joints.armL.y - 0.2 && onTrunk(body, vertex) > 0.5);
+}
+
+function pushOffTrunk(point, surface, skeleton, clearance) {
+  const spin = skeleton.spin[BONE.chest];
+  const atRest = point
+    .clone()
+    .sub(skeleton.at[BONE.chest])
+    .applyQuaternion(spin.clone().invert())
+    .add(skeleton.rest[BONE.chest]);
+  const normal = new Vector3();
+  const nearby = new Vector3();
+  let total = 0;
+  for (const sample of surface) {
+    const square = sample.point.distanceToSquared(atRest);
+    if (square > 0.008) continue;
+    const weight = 1 / (square + 1e-4) ** 4;
+    normal.addScaledVector(sample.normal, weight);
+    nearby.addScaledVector(sample.point, weight);
+    total += weight;
+  }
+  if (total === 0) return;
+  const height = atRest.sub(nearby.divideScalar(total)).dot(normal.normalize());
+  if (height < clearance) point.addScaledVector(normal.applyQuaternion(spin), clearance - height);
+}
+
+function pushOffPlace(point, surroundings) {
+  const distance = surroundings.distance(point);
+  if (distance > OVER_GROUND) return;
+  const slope = AXES.map(
+    (axis) => surroundings.distance(point.clone().addScaledVector(axis, 0.002)) - distance,
+  );
+  point.add(new Vector3(...slope).setLength(OVER_GROUND - distance));
+}
+
+export const drapeLock = (firstLoose, surface, thickness) => (mesh, skeleton, surroundings) => {
+  const points = pointsOf(mesh.positions);
+  const rings = Array.from({ length: points.length / RING }, (_, row) =>
+    points.slice(row * RING, (row + 1) * RING),
+  );
+  const spine = rings.map((ring) =>
+    ring.reduce((sum, point) => sum.addScaledVector(point, 1 / RING), new Vector3()),
+  );
+  const fall = new Quaternion().setFromUnitVectors(
+    DOWN.clone().applyQuaternion(skeleton.spin[BONE.head]),
+    DOWN,
+  );
+  const hung = spine.slice(0, firstLoose);
+  for (let row = firstLoose; row < spine.length; row++) {
+    const looseness = Math.min(1, (row - firstLoose + 1) / 4);
+    const step = spine[row].clone().sub(spine[row - 1]);
+    step.applyQuaternion(new Quaternion().slerp(fall, looseness * GRAVITY));
+    const point = hung[row - 1].clone().add(step);
+    for (let round = 0; round < 3; round++) {
+      pushOffTrunk(point, surface, skeleton, (OVER_CLOTHES + thickness) * looseness);
+      pushOffPlace(point, surroundings);
+      if (round < 2)
+        point
+          .sub(hung[row - 1])
+          .setLength(step.length())
+          .add(hung[row - 1]);
+    }
+    hung.push(point);
+  }
+  const tangent = (line, row) =>
+    line[Math.min(row + 1, line.length - 1)]
+      .clone()
+      .sub(line[row - 1])
+      .normalize();
+  for (let row = firstLoose; row < spine.length; row++) {
+    const turn = new Quaternion().setFromUnitVectors(tangent(spine, row), tangent(hung, row));
+    rings[row].forEach((point, corner) =>
+      point
+        .sub(spine[row])
+        .applyQuaternion(turn)
+        .add(hung[row])
+        .toArray(mesh.positions, (row * RING + corner) * 3),
+    );
+  }
+};

@@ -1,0 +1,46 @@
+// The hairline, and the close mass of hair that locks and curls lie on.
+import { smoothstep } from "../../../draw/color.js";
+import { direction, flatten, fromBall, ringIndices, SKULL, through } from "../space.js";
+
+const BEHIND_EAR = [
+  [86, 6],
+  [100, 9],
+  [113, -4],
+  [126, -42],
+  [150, -60],
+  [180, -64],
+];
+const HAIRLINES = {
+  female: through([[0, 66], [20, 64], [38, 53], [54, 30], [66, 10], [77, -12], ...BEHIND_EAR]),
+  male: through([[0, 65], [24, 65], [41, 61], [49, 36], [62, 20], [71, -17], [80, -19], ...BEHIND_EAR]),
+};
+const COLUMNS = 72;
+const ROWS = 14;
+
+/** The hairline's height by degrees from the nose. */
+export const hairline = ({ sex }) => HAIRLINES[sex];
+
+/** `lift(direction)` is the mass's depth. It sinks into the skin at the hairline, or at `lowest` above a fade. */
+export function scalp(person, lift, { lowest = -99, strands = 26 } = {}) {
+  const points = [];
+  const normals = [];
+  const rest = [];
+  for (let row = 0; row < ROWS; row++)
+    for (let column = 0; column <= COLUMNS; column++) {
+      const bearing = (column / COLUMNS) * 360 - 180;
+      const edge = Math.max(lowest, hairline(person)(Math.abs(bearing)));
+      const from = Math.asin(direction(bearing, edge).y);
+      const elevation = from + (Math.PI / 2 - from) * (row / (ROWS - 1)) ** 1.4;
+      const toward = direction(bearing, SKULL.centre.y + SKULL.radii.y * Math.sin(elevation));
+      const depth = Math.sqrt(smoothstep(0, 0.42, elevation - from)) * (lift(toward) + 1) - 1;
+      points.push(fromBall(toward, depth));
+      normals.push(toward);
+      rest.push((column / COLUMNS) * strands, row / ROWS, strands > 0 ? points.at(-1).y : -999);
+    }
+  return {
+    positions: flatten(points),
+    normals: flatten(normals),
+    rest: Float32Array.from(rest),
+    indices: ringIndices(ROWS, COLUMNS + 1),
+  };
+}

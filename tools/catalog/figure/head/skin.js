@@ -1,0 +1,124 @@
+// Paints the skin: one flat colour, with the face drawn on it from the front.
+import { darken, lighten, mix, smoothstep } from "../../draw/color.js";
+import { airbrush, arch, fill, stroke } from "./brush.js";
+import { EXPRESSIONS } from "./expressions.js";
+import { browPainter, eyePainter } from "./eyes.js";
+import { hairline } from "./hair/scalp.js";
+import { mouthPainter } from "./mouth.js";
+import { bearingOf, scatter, through } from "./space.js";
+
+function tonesOf({ skin, face, hair }) {
+  const shade = mix(darken(skin, 0.2), 0xa83c2c, 0.16);
+  return {
+    shade,
+    line: darken(shade, 0.5),
+    lid: darken(shade, 0.08),
+    light: mix(lighten(skin, 0.22), 0xffd8b0, 0.15),
+    blush: mix(skin, 0xe8484c, 0.42),
+    lip: face.lips ?? mix(darken(skin, 0.1), 0xb84c50, 0.36),
+    brow: face.brows ?? darken(hair.color, 0.25),
+  };
+}
+
+function nosePainter({ face: { noseWidth } }, tones) {
+  return (under, x, y, px) => {
+    const t = x / noseWidth;
+    let color = mix(under, tones.blush, airbrush(x, y, 15, 12) * 0.35);
+    color = mix(color, tones.light, airbrush(x, y - 12, 4.5, 22) * 0.6);
+    const base = -9.2 + 3.4 * t * t;
+    color = stroke(color, tones.shade, y - base - 0.6, 4.4 * arch(t), px, 0.75);
+    const nostril = (t - 0.56) / 0.32;
+    color = stroke(color, tones.line, y + 7.6 - arch(nostril), Math.max(1.7, px) * arch(nostril), px, 0.9);
+    const wing = arch((y + 3.4) / 4.6);
+    return stroke(color, tones.line, x - noseWidth + 1 - 2 * wing, 0.9 * wing, px, 0.55);
+  };
+}
+
+function beardPainter({ face: { beard }, hair }, { mouth, nose, chin }) {
+  const { density, cheeks, color = hair.color } = beard;
+  const cheekLine = through([
+    [0, mouth - 15],
+    [19, mouth - 13],
+    [30, mouth + 1],
+    [44, mouth + 11],
+    [58, mouth + 28],
+    [68, -8],
+  ]);
+  return (under, x, y, z, px) => {
+    const jaw = chin - 10 + 62 * smoothstep(-25, -85, z);
+    const edge = density < 0.6 ? 6 : px;
+    const around = Math.min(cheekLine(x) - y, y - jaw, z + 58, cheeks ? 99 : 33 - x);
+    const moustache = Math.min(
+      nose - 12.5 - 9 * (x / 29) ** 3 - y,
+      y - mouth - 3 + x * x * 0.008,
+      33 - x,
+      z + 20,
+    );
+    const tuft = Math.min(5 - x, mouth - y, y - mouth + 20, z);
+    return fill(under, color, Math.max(around, moustache, tuft), edge, density);
+  };
+}
+
+function freckle(color, tone, x, y, px) {
+  const seed = Math.floor(x / 5) * 17 + Math.floor(y / 5);
+  const across = x - Math.floor(x / 5) * 5 - 1 - scatter(seed) * 3;
+  const up = y - Math.floor(y / 5) * 5 - 1 - scatter(seed + 0.5) * 3;
+  const strength = Math.sqrt(airbrush(x, y + 21, 58, 13));
+  return fill(color, tone, 0.7 - Math.sqrt(across * across + up * up), px, strength);
+}
+
+function facePainter({ person, head }, tones, { expression: name, gaze }) {
+  const expression = EXPRESSIONS[name];
+  if (!expression) throw new Error(`no expression is named "${name}"`);
+  const eyes = [0, 1].map((side) => eyePainter(person, tones, expression, gaze, side));
+  const brows = [0, 1].map((side) => browPainter(person, tones, expression, side));
+  const nose = nosePainter(person, tones);
+  const mouth = mouthPainter(person, tones, expression);
+  const smileLines = (person.age > 0 ? 0.3 : 0) + Math.max(0, expression.cheer - 0.4) * 0.5;
+  return (under, x, y, px) => {
+    const across = Math.abs(x);
+    const side = x > 0 ? 0 : 1;
+    let color = mix(under, tones.blush, airbrush(across - 41, y + 30, 25, 19) * person.face.blush);
+    if (person.face.hasFreckles && px < 0.9 && y < -8 && y > -34)
+      color = freckle(color, tones.shade, x, y, px);
+    if (y > -12 && y < 18) color = eyes[side](color, across, y, px);
+    if (y > 8) return brows[side](color, across, y, px);
+    if (across < 20 && y > head.nose - 13) color = nose(color, across, y - head.nose, px);
+    const fold = (y - head.mouth - 11) / 11;
+    const foldX = expression.width + 2.5 - 4.5 * fold - 2 * fold * fold;
+    color = stroke(color, tones.line, across - foldX, 0.9 * arch(fold), px, smileLines);
+    return Math.abs(y - head.mouth + 6) < 22 ? mouth(color, x, y - head.mouth, px) : color;
+  };
+}
+
+/** The whole skin's paint. `look.gaze` is a unit vector in the head's rest space. */
+export function paintSkin(body, look) {
+  const { person, head } = body;
+  const { skin, hair } = person;
+  const tones = tonesOf(person);
+  const face = facePainter(body, tones, look);
+  const beard = person.face.beard && beardPainter(person, head);
+  const hairEdge = hairline(person);
+  const scale = 1 / head.unit;
+  const lowest = head.origin.y + (head.chin - 20) * head.unit;
+
+  return (restX, restY, restZ, pixelSize) => {
+    if (restY < lowest) return skin;
+    const x = restX * scale;
+    const y = (restY - head.origin.y) * scale;
+    const z = (restZ - head.origin.z) * scale;
+    const px = pixelSize * scale;
+    const across = Math.abs(x);
+    const earY = (y - head.ear.y) / 17;
+    const earZ = (z - head.ear.z - 3) / 10;
+    const fromEar = Math.sqrt(earY * earY + earZ * earZ);
+    if (across > 73 && fromEar < 2) {
+      const warm = mix(skin, tones.shade, smoothstep(0.9, 0.3, fromEar) * 0.7);
+      return stroke(warm, tones.line, (fromEar - 0.9) * 10, Math.min(1, 0.5 + earY * 0.5 - earZ), px, 0.6);
+    }
+    let color = beard ? beard(skin, across, y, z, px) : skin;
+    if (z > -35 && y < 36) color = face(color, x, y, px);
+    const density = hair.isFaded ? 0.25 + 0.75 * smoothstep(-15, 50, y) : 1;
+    return fill(color, hair.color, y - hairEdge(bearingOf(across, z)), px, density);
+  };
+}
