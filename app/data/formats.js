@@ -9,12 +9,14 @@ import {
 } from "../utils/tags";
 
 const VERSION = 1;
+const PAGE_ROWS = 50;
 
 const isText = (value) => typeof value === "string";
 const isFlag = (value) => typeof value === "boolean";
 const isSize = (value) => Number.isFinite(value) && value > 0;
 // Ids become file names, so one that could leave its folder makes the row invalid.
-const isId = (value) => isText(value) && /^[\w-]+$/.test(value);
+const ID = /^[\w-]+$/;
+const isId = (value) => isText(value) && ID.test(value);
 const isTime = (value) => isText(value) && !Number.isNaN(Date.parse(value));
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (check) => (value) => value === null || check(value);
@@ -22,7 +24,14 @@ const listOf = (check) => (value) => Array.isArray(value) && value.every(check);
 
 function shape(checks) {
   const fields = Object.keys(checks);
-  return (value) => value != null && fields.every((field) => checks[field](value[field]));
+  const tests = Object.values(checks);
+  return (value) => {
+    if (value == null) return false;
+    for (let index = 0; index < fields.length; index += 1) {
+      if (!tests[index](value[fields[index]])) return false;
+    }
+    return true;
+  };
 }
 
 const isShot = shape({
@@ -69,6 +78,8 @@ const SETTINGS = {
   mirrorFront: { initial: true, check: isFlag },
 };
 
+const wrap = (data) => JSON.stringify({ version: VERSION, data });
+
 /** The data inside a stored document, or undefined when the text isn't one. */
 function unwrap(text) {
   let document;
@@ -82,21 +93,40 @@ function unwrap(text) {
   return document?.version === VERSION ? document.data : undefined;
 }
 
-const wrap = (json) => `{"version":${VERSION},"data":${json}}`;
+/**
+ * Encodes rows as JSON in pieces, a page of rows to each. Rows are never changed in place, so a page with the
+ * same rows as last time keeps its text, and the storage adapter doesn't write it again.
+ */
+function createPageEncoder() {
+  let previous = { rows: [], pages: [] };
+
+  function isUnchanged(rows, start) {
+    for (let index = start; index < start + PAGE_ROWS; index += 1) {
+      if (rows[index] !== previous.rows[index]) return false;
+    }
+    return true;
+  }
+
+  return (rows) => {
+    const pages = [];
+    for (let start = 0; start < rows.length; start += PAGE_ROWS) {
+      const opening = start === 0 ? `{"version":${VERSION},"data":[` : ",";
+      pages.push(
+        isUnchanged(rows, start)
+          ? previous.pages[pages.length]
+          : opening + JSON.stringify(rows.slice(start, start + PAGE_ROWS)).slice(1, -1),
+      );
+    }
+    previous = { rows, pages };
+    return pages.length > 0 ? [...pages.slice(0, -1), `${pages[pages.length - 1]}]}`] : wrap([]);
+  };
+}
 
 /** `decode` keeps every valid row, and says whether it had to leave anything out. */
 function listFormat(isRow, idField) {
-  // Rows are never changed in place, so a save only serialises the ones that are new.
-  const texts = new WeakMap();
-  function textOf(row) {
-    let text = texts.get(row);
-    if (!text) texts.set(row, (text = JSON.stringify(row)));
-    return text;
-  }
-
   return {
     empty: [],
-    encode: (rows) => wrap(`[${rows.map(textOf).join(",")}]`),
+    encode: createPageEncoder(),
     decode(text) {
       const rows = unwrap(text);
       if (!Array.isArray(rows)) return { value: [], damaged: true };
@@ -125,7 +155,7 @@ export const FORMATS = {
   favorites: listFormat(shape({ poseId: isText, addedAt: isTime }), "poseId"),
   settings: {
     empty: readSettings().value,
-    encode: (settings) => wrap(JSON.stringify(settings)),
+    encode: wrap,
     decode: (text) => readSettings(unwrap(text)),
   },
 };

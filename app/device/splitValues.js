@@ -5,16 +5,18 @@ const HEAD = /^parts:([ab]+)\n/;
 const partKey = (key, index, slot) => `${key}#${index}${slot}`;
 const startsSurrogatePair = (text, index) => (text.charCodeAt(index) & 0xfc00) === 0xd800;
 
-/** Full parts, and the tail that is left over. Half an emoji would not survive the trip to UTF-8. */
-function cut(text, partLength) {
+/** Cuts any piece that is too long, never inside an emoji: half of one would not survive the trip to UTF-8. */
+function cut(pieces, partLength) {
   const parts = [];
-  let start = 0;
-  while (text.length - start > partLength) {
-    const end = start + partLength - (startsSurrogatePair(text, start + partLength - 1) ? 1 : 0);
-    parts.push(text.slice(start, end));
-    start = end;
+  for (let rest of pieces) {
+    while (rest.length > partLength) {
+      const end = partLength - (startsSurrogatePair(rest, partLength - 1) ? 1 : 0);
+      parts.push(rest.slice(0, end));
+      rest = rest.slice(end);
+    }
+    parts.push(rest);
   }
-  return { parts, tail: text.slice(start) };
+  return parts;
 }
 
 /**
@@ -62,8 +64,10 @@ export function splitValues(backend, partLength = PART_LENGTH) {
 
   return {
     get: read,
+    /** `text` may be an array of pieces, which says where the value is best split. */
     set(key, text) {
-      const { parts, tail } = cut(text, partLength);
+      const parts = cut([text].flat(), partLength);
+      const tail = parts.pop();
       return replace(key, parts, (header) => backend.setItem(key, header + tail));
     },
     remove: (key) => replace(key, [], () => backend.removeItem(key)),
