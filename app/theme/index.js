@@ -21,6 +21,7 @@ export const colors = {
   focus: "#ffcc00",
   guide: "rgba(255, 255, 255, 0.55)",
   guideShade: "rgba(0, 0, 0, 0.42)",
+  guideEdge: "rgba(0, 0, 0, 0.2)",
   tickMinor: "rgba(255, 255, 255, 0.25)",
   tickMajor: "rgba(255, 255, 255, 0.6)",
 };
@@ -46,6 +47,7 @@ export const type = {
   // No line height: iOS shifts a one-line input's text off centre when it has one.
   input: `font-family: ${fonts.regular}; font-size: 16px;`,
   button: face(fonts.semibold, 15, 20),
+  direction: face(fonts.medium, 15, 20),
   small: face(fonts.regular, 14, 20),
   chip: face(fonts.semibold, 13, 18),
   caption: face(fonts.medium, 12, 16),

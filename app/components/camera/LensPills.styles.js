@@ -1,0 +1,25 @@
+import styled from "styled-components/native";
+import { colors, radii, sizes, space } from "../../theme";
+import Tappable from "../common/Tappable";
+import { plate } from "./Overlay";
+
+export const Pills = styled.View`
+  align-self: center;
+  flex-direction: row;
+  gap: ${space.sm}px;
+`;
+
+export const Pill = styled(Tappable)`
+  height: ${sizes.target}px;
+  justify-content: flex-end;
+`;
+
+export const Face = styled.View`
+  ${plate}
+  min-width: ${sizes.target + space.sm}px;
+  padding: 6px ${space.sm}px;
+  align-items: center;
+  border-radius: ${radii.chip}px;
+  border-width: 1.5px;
+  border-color: ${({ $selected }) => ($selected ? colors.accent : colors.border)};
+`;

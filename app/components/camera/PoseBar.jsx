@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useActivePose } from "../../hooks/useStores";
+import IconButton from "../common/IconButton";
+import { PlateCaption, PlateLabel } from "./Overlay";
+import { Bar, Clear, Name, Pager } from "./PoseBar.styles";
+
+/** The pose being shot, with the way to its neighbours in the set that it was picked from. */
+export default function PoseBar() {
+  const navigation = useNavigation();
+  const { pose, position, count, next, previous, clear } = useActivePose();
+  const inSet = count > 1;
+  return (
+    <Bar>
+      <Pager>
+        {inSet && <IconButton icon="chevron-back" label="Previous pose" onPress={() => previous()} />}
+        <Name
+          $alone={!inSet}
+          aria-label={`${pose.title}. Pick another pose`}
+          onPress={() => navigation.navigate("PosePicker")}
+        >
+          <PlateLabel testID="active-pose">{pose.title}</PlateLabel>
+          {inSet && <PlateCaption>{`Pose ${position} of ${count}`}</PlateCaption>}
+        </Name>
+        {inSet && <IconButton icon="chevron-forward" label="Next pose" onPress={() => next()} />}
+      </Pager>
+      <Clear icon="close" label="Clear pose" onPress={() => clear()} />
+    </Bar>
+  );
+}

@@ -1,0 +1,31 @@
+import styled from "styled-components/native";
+import { sizes, space } from "../../theme";
+import IconButton from "../common/IconButton";
+import Tappable from "../common/Tappable";
+import { plate, PLATE_SIZE } from "./Overlay";
+
+export const Bar = styled.View`
+  flex-direction: row;
+  gap: ${space.sm}px;
+`;
+
+export const Pager = styled.View`
+  ${plate}
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+`;
+
+export const Name = styled(Tappable)`
+  flex: 1;
+  min-height: ${sizes.target}px;
+  padding: 0 ${({ $alone }) => ($alone ? space.md : 0)}px;
+  align-items: center;
+  justify-content: center;
+`;
+
+export const Clear = styled(IconButton)`
+  ${plate}
+  width: ${PLATE_SIZE}px;
+  height: ${PLATE_SIZE}px;
+`;

@@ -1,0 +1,16 @@
+import styled from "styled-components/native";
+import { colors } from "../../theme";
+import { fill, Mark } from "./Overlay";
+
+export const Surface = styled.View`
+  ${fill}
+`;
+
+export const Frame = styled(Mark)`
+  overflow: hidden;
+`;
+
+export const Curtain = styled(Mark)`
+  ${fill}
+  background-color: ${colors.ground};
+`;

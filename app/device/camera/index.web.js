@@ -1,0 +1,1 @@
+export { default as camera } from "./browserCamera";

@@ -1,0 +1,37 @@
+import { Image } from "expo-image";
+import Icon from "../components/common/Icon";
+import Sheet from "../components/common/Sheet";
+import { Body, Small } from "../components/common/Text";
+import PoseRecipe from "../components/poses/PoseRecipe";
+import { usePose, usePoseImage } from "../hooks/useStores";
+import { useViewerOrigin } from "../hooks/useViewerOrigin";
+import { colors } from "../theme";
+import { Scroll, Show, Thumbnail, Words } from "./Recipe.styles";
+
+const ORIGIN = "recipe";
+
+export default function Recipe({ navigation, route }) {
+  const pose = usePose(route.params.poseId);
+  const source = usePoseImage(pose, "thumbnail");
+  const origin = useViewerOrigin(ORIGIN);
+  const show = () =>
+    navigation.navigate("PoseViewer", { poseId: pose.id, poseIds: [pose.id], origin: ORIGIN });
+
+  return (
+    <Sheet title={pose.title} onClose={navigation.goBack} testID="recipe">
+      <Scroll>
+        <Show aria-label="Show the reference fullscreen" onPress={show}>
+          <Thumbnail ref={origin} collapsable={false}>
+            <Image source={source} contentFit="contain" style={{ flex: 1 }} accessibilityLabel="" />
+          </Thumbnail>
+          <Words>
+            <Body>Show the reference</Body>
+            <Small>Fullscreen, for whoever is posing</Small>
+          </Words>
+          <Icon name="expand-outline" color={colors.accent} />
+        </Show>
+        <PoseRecipe pose={pose} />
+      </Scroll>
+    </Sheet>
+  );
+}
