@@ -1,2 +1,36 @@
+// Dresses a body in layers. Whatever a layer hides is cut away, so nothing can poke through in any pose.
+import { clip } from "../../mesh/mesh.js";
+import { bottom, waistline } from "./bottoms.js";
+import { sew, uncovered } from "./cloth.js";
+import { formOf } from "./form.js";
+import { chooseOutfit } from "./outfits.js";
+import { shoes } from "./shoes.js";
+import { skirt, SKIRTS } from "./skirt.js";
+import { top } from "./tops.js";
+
+export { chooseOutfit, STYLES } from "./outfits.js";
+
+/** The outfit's pieces, outermost first. */
+function layersOf(body, form, outfit) {
+  const { size } = form;
+  const isSkirt = outfit.bottom?.kind in SKIRTS;
+  const isTucked = isSkirt || outfit.isTucked;
+  const lower = outfit.bottom && (isSkirt ? skirt(form, outfit.bottom) : bottom(size, outfit.bottom));
+  const upper = top(size, outfit.top, isTucked && waistline(size));
+  return [
+    outfit.jacket && top(size, outfit.jacket),
+    ...(isTucked ? [lower, upper] : [upper, lower]),
+    outfit.shoes && shoes(body, outfit.shoes),
+  ].filter(Boolean);
+}
+
 /** Returns the worn meshes, the skin that is left showing, and how far the soles lift the feet. */
-export const dress = (body, _outfit) => ({ meshes: [], bare: body, sole: 0 });
+export function dress(body, outfit = chooseOutfit({ person: body.person })) {
+  const form = formOf(body);
+  const layers = layersOf(body, form, outfit);
+  return {
+    meshes: layers.flatMap((piece, depth) => piece.meshes ?? sew(form, piece, layers.slice(0, depth))),
+    bare: clip(body, uncovered(layers)),
+    sole: layers.at(-1).sole ?? 0,
+  };
+}

@@ -1,0 +1,1 @@
+export const paintBottom = (size, choice) => choice.color;

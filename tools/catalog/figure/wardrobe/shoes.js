@@ -1,0 +1,133 @@
+// Shoes are built on a last, as level rings from the sole up to the ankle.
+import { smoothstep } from "../../draw/color.js";
+import { clip } from "../../mesh/mesh.js";
+import { BONE, SIDES, SIGN } from "../bones.js";
+import { loft } from "./loft.js";
+import { paintShoe } from "./shoePaint.js";
+
+const AROUND = 40;
+// A ring is [height, heel, toe, width], as shares of the ankle's height and of the foot's length and width.
+const VAMP = [
+  [0.1, -0.02, 1.035, 1],
+  [0.25, -0.025, 1.02, 0.99],
+  [0.38, -0.025, 0.975, 0.95],
+  [0.48, -0.02, 0.89, 0.9],
+  [0.58, -0.015, 0.77, 0.86],
+  [0.75, -0.01, 0.65, 0.83],
+];
+const LACED = [...VAMP, [0.95, 0, 0.56, 0.82], [1.14, 0, 0.49, 0.8], [1.12, 0.12, 0.35, 0.3]];
+const LASTS = {
+  sneakers: { sole: 0.016, rings: LACED },
+  trainers: { sole: 0.022, rings: LACED },
+  loafers: { sole: 0.012, taper: 0.12, rings: [...VAMP, [0.9, 0, 0.57, 0.82], [0.89, 0.12, 0.35, 0.3]] },
+  boots: {
+    sole: 0.018,
+    taper: 0.1,
+    rings: [
+      ...VAMP,
+      [1, 0, 0.53, 0.82],
+      [1.3, 0.01, 0.45, 0.8],
+      [1.7, 0.01, 0.42, 0.8],
+      [2.3, 0, 0.42, 0.84],
+      [2.3, 0.12, 0.3, 0.3],
+    ],
+  },
+  sandals: {
+    sole: 0.013,
+    spread: 1.1,
+    rings: [
+      [0.03, -0.02, 1.035, 1],
+      [0.03, 0.3, 0.7, 0.02],
+    ],
+  },
+};
+
+/** The left foot's size, and `local`, which gives a point's place across it and along it from the heel. */
+function footOf({ positions: p, joints: { footL, toesL } }) {
+  const ahead = toesL.clone().sub(footL).setY(0).normalize();
+  let [heel, toe, inner, outer] = [0, 0, 0, 0];
+  for (let i = 0; i < p.length; i += 3) {
+    if (p[i] < 0 || p[i + 1] > footL.y * 0.6) continue;
+    const along = (p[i] - footL.x) * ahead.x + (p[i + 2] - footL.z) * ahead.z;
+    const across = (p[i] - footL.x) * ahead.z - (p[i + 2] - footL.z) * ahead.x;
+    [heel, toe] = [Math.min(heel, along), Math.max(toe, along)];
+    [inner, outer] = [Math.min(inner, across), Math.max(outer, across)];
+  }
+  const length = toe - heel;
+  return {
+    length,
+    height: footL.y,
+    halfWidth: (outer - inner) / 2 + 0.003,
+    lean: (outer + inner) / 2,
+    ball: (toesL.clone().sub(footL).dot(ahead) - heel) / length,
+    shareAlong: (x, z) => ((x - footL.x) * ahead.x + (z - footL.z) * ahead.z - heel) / length,
+    place(across, y, share) {
+      const along = heel + share * length;
+      return [footL.x + ahead.x * along + ahead.z * across, y, footL.z + ahead.z * along - ahead.x * across];
+    },
+  };
+}
+
+function shoe(foot, last, side) {
+  const { sole, taper = 0, spread = 1 } = last;
+  const underfoot = -sole / foot.height;
+  const rings = [
+    [underfoot, 0.3, 0.7, 0.02],
+    [underfoot, -0.01, 1.025, 0.98],
+    [underfoot + 0.04, -0.025, 1.04, 1.04],
+    [0, -0.025, 1.04, 1.04],
+    ...last.rings,
+  ];
+  const rest = [];
+  const mesh = loft(rings.length, AROUND, (ring, k, weights) => {
+    const [height, heel, toe, width] = rings[ring];
+    const turn = (SIGN[side] * k * 2 * Math.PI) / AROUND;
+    const share = heel + ((toe - heel) * (1 + Math.cos(turn))) / 2;
+    const round = Math.sign(Math.sin(turn)) * Math.abs(Math.sin(turn)) ** 0.72;
+    const fullness =
+      0.8 +
+      0.28 * smoothstep(0.25, 0.7, share) * smoothstep(1.1, 0.4, height) -
+      taper * smoothstep(0.7, 1, share) +
+      0.14 * smoothstep(0.4, 0.9, height);
+    const across = round * width * fullness * spread * foot.halfWidth;
+    const y = height * foot.height;
+    const toeSpring = last.spread ? 0 : 0.008 * smoothstep(0.75, 1.1, share);
+    const onToes = smoothstep(foot.ball - 0.1, foot.ball + 0.08, share);
+    const onShin = smoothstep(0.9, 1.7, height);
+    weights[BONE[`toes${side}`]] = onToes;
+    weights[BONE[`shin${side}`]] = onShin;
+    weights[BONE[`foot${side}`]] = 1 - onToes - onShin;
+    rest.push(across, y, share * foot.length);
+    const bigToeward = foot.lean * smoothstep(1, 0.4, height) - 0.009 * smoothstep(0.7, 1.05, share);
+    const [x, , z] = foot.place(across + bigToeward, y, share);
+    return [x * SIGN[side], y + toeSpring, z];
+  });
+  return { ...mesh, rest: Float32Array.from(rest) };
+}
+
+function sandalStraps({ positions, normals, indices, weights }, foot) {
+  const lifted = positions.map((value, i) => value + normals[i] * 0.003);
+  const feet = clip({ positions: lifted, indices, weights }, (x, y) => foot.height * 1.1 - y);
+  const strap = (from, to) =>
+    clip(
+      clip(feet, (x, y, z) => foot.shareAlong(Math.abs(x), z) - from),
+      (x, y, z) => to - foot.shareAlong(Math.abs(x), z),
+    );
+  return [strap(0.48, 0.58), strap(0.65, 0.75)];
+}
+
+/** Returns the pair's meshes, how far the soles lift the feet, and how much skin they cover. */
+export function shoes(body, choice) {
+  const last = LASTS[choice.kind];
+  const foot = footOf(body);
+  const paint = paintShoe(choice, foot, last);
+  const pair = SIDES.map((side) => ({ ...shoe(foot, last, side), paint }));
+  const isOpen = choice.kind === "sandals";
+  const straps = isOpen ? sandalStraps(body, foot).map((strap) => ({ ...strap, paint: choice.color })) : [];
+  const topline = last.rings.at(-1)[0] * foot.height;
+  return {
+    meshes: [...pair, ...straps].map((mesh) => ({ ...mesh, garment: "shoes" })),
+    sole: last.sole,
+    covers: (x, y) => (isOpen ? -1 : topline - y),
+  };
+}

@@ -1,0 +1,1 @@
+export const paintTop = (size, choice) => choice.color;
