@@ -3,15 +3,17 @@ import { smoothstep } from "../../draw/color.js";
 import { paintBottom } from "./bottomPaint.js";
 
 // length: 0 at the crotch, 1 at the ankle bone     knee, cuff: the leg's radius there, in knee radii
+const TAILORED = { waist: "belt", pockets: "slanted", hemBand: 0.026 };
+const SPORTY = { waist: "elastic", pockets: "slanted", hemBand: 0.008, piped: true };
 const CUTS = {
-  jeans: { length: 0.955, knee: 1.2, cuff: 0.92 },
-  chinos: { length: 0.945, knee: 1.24, cuff: 0.88 },
-  wideTrousers: { length: 0.96, knee: 1.55, cuff: 1.55 },
-  joggers: { length: 0.945, knee: 1.3, cuff: 0.95, gather: 0.6 },
-  leggings: { length: 0.9, ease: 0.003 },
-  shorts: { length: 0.33, knee: 1.42, cuff: 1.4 },
-  swimShorts: { length: 0.27, knee: 1.5, cuff: 1.4 },
-  runningShorts: { length: 0.22, knee: 1.5, cuff: 1.4 },
+  jeans: { length: 0.975, knee: 1.16, cuff: 0.88, waist: "button", pockets: "scooped", hemBand: 0.036 },
+  chinos: { ...TAILORED, length: 0.97, knee: 1.2, cuff: 0.86, isPressed: true },
+  wideTrousers: { ...TAILORED, length: 0.985, knee: 1.48, cuff: 1.5, isPressed: true, hemBand: 0 },
+  joggers: { ...SPORTY, length: 0.955, knee: 1.26, cuff: 0.95, gather: 0.6, hemBand: 0.042, piped: false },
+  leggings: { length: 0.9, waist: "plain", hemBand: 0 },
+  shorts: { ...TAILORED, length: 0.33, knee: 1.36, cuff: 1.4, waist: "button" },
+  swimShorts: { ...SPORTY, length: 0.27, knee: 1.5, cuff: 1.4 },
+  runningShorts: { ...SPORTY, length: 0.24, knee: 1.5, cuff: 1.4 },
 };
 
 /** Women's waistbands sit at the waist, and men's just above the hips. */
@@ -27,7 +29,7 @@ function legOf({ leg, knee, crotch }, cut, hemY) {
     const along = leg.along(x, y, z);
     const radii =
       along < leg.bend
-        ? cut.knee + (1.6 - cut.knee) * (1 - along / leg.bend)
+        ? cut.knee + (1.52 - cut.knee) * (1 - along / leg.bend)
         : cut.knee + ((cut.cuff - cut.knee) * (along - leg.bend)) / (leg.length - leg.bend);
     const gathered = cut.gather ? (cut.gather - radii) * smoothstep(hemY + 0.085, hemY + 0.04, y) : 0;
     return {
@@ -48,8 +50,8 @@ export function bottom(size, choice) {
     garment: "bottom",
     color: choice.color,
     covers: between(size, topY, hemY),
-    ease: (x, y) => (cut.ease ?? 0.006) + (cut.ease ? 0.002 * smoothstep(size.hip.y, topY, y) : 0),
+    ease: () => (cut.knee ? 0.006 : 0.004),
     tube: cut.knee ? legOf(size, cut, hemY) : undefined,
-    paint: paintBottom(size, choice, { topY, hemY }),
+    paint: paintBottom(size, choice, { ...cut, topY, hemY }),
   };
 }

@@ -71,8 +71,7 @@ function facing({ positions, rest, weights, indices }, isOnEdge) {
 /** A field that is positive wherever none of the pieces hides what lies beneath. */
 export const uncovered = (pieces) => (x, y, z) => {
   let least = 1;
-  for (const { covers, overlap = OVERLAP } of pieces)
-    least = Math.min(least, overlap - covers(Math.abs(x), y, z));
+  for (const { covers } of pieces) least = Math.min(least, OVERLAP - covers(Math.abs(x), y, z));
   return least;
 };
 

@@ -36,7 +36,17 @@ function wrap(mesh, size, radiusAt) {
       p[i + 2] += depth * amount;
     }
   }
-  return relax(mesh, p, 1, looseness);
+  // Smoothing shrinks shoulders and limbs, so they are let back out to the skin.
+  const normals = vertexNormals(mesh);
+  const sunk = shares.map((onGirth, vertex) => {
+    let depth = 0;
+    for (let k = vertex * 3; k < vertex * 3 + 3; k++) depth += (skin[k] - p[k]) * normals[k];
+    return Math.max(0, depth) * (1 - onGirth) * smoothstep(0.6, 0.3, looseness(vertex));
+  });
+  const lift = relax(mesh, sunk, 1);
+  return relax(mesh, p, 1, (vertex) => shares[vertex]).map(
+    (value, k) => value + normals[k] * lift[Math.floor(k / 3)],
+  );
 }
 
 /** A trouser hem hangs from the shin: it must not turn with the foot. */

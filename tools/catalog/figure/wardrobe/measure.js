@@ -1,4 +1,5 @@
 // A tailor's measurements of a body at rest. Clothes are symmetric, so every x here is a distance from the centre line.
+import { smoothstep } from "../../draw/color.js";
 
 /** How the neck's base falls toward the throat, and how it climbs toward the shoulders. */
 const NECK_TILT = 0.42;
@@ -73,6 +74,7 @@ export function measure(body) {
     leg: limb(setBack(thighL, -0.015), setBack(shinL, 0.014), setBack(footL, 0.008)),
     /** How far past the armhole a point lies: positive on a sleeve. */
     pastArmhole: (x, y) => x - armpit.x - (y < armpit.y ? (armpit.y - y) * 0.35 : (y - armpit.y) * 0.04),
+    behindNeck: (z) => smoothstep(neck.z, neck.z - 0.06, z),
     /** How far below the base of the neck a point lies. */
     belowNeck: (x, y, z) =>
       (throat + (throatZ - z) * NECK_TILT + NECK_CURVE * x * x - y) /

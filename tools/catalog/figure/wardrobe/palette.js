@@ -26,3 +26,5 @@ export const COLORS = {
   tan: 0xa45f34,
   cocoa: 0x634032,
 };
+
+export const BRASS = 0xe0b060;

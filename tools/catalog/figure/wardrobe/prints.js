@@ -1,8 +1,7 @@
 // Printed and woven patterns, as (across, up, pixelSize) => colour on cloth laid flat, in metres.
 import { mix } from "../../draw/color.js";
+import { wrapped } from "./marks.js";
 import { COLORS } from "./palette.js";
-
-export const wrapped = (value, period) => value - Math.floor(value / period) * period;
 
 /** Repeats a motif in staggered rows. It gets a point from the motif's centre, and a number from 0 to 4 that varies. */
 const scattered = (spacing, motif) => (across, up) => {

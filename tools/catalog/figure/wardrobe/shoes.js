@@ -57,7 +57,7 @@ function footOf({ positions: p, joints: { footL, toesL } }) {
   return {
     length,
     height: footL.y,
-    halfWidth: (outer - inner) / 2 + 0.003,
+    halfWidth: (outer - inner) / 2 - 0.001,
     lean: (outer + inner) / 2,
     ball: (toesL.clone().sub(footL).dot(ahead) - heel) / length,
     shareAlong: (x, z) => ((x - footL.x) * ahead.x + (z - footL.z) * ahead.z - heel) / length,

@@ -31,13 +31,13 @@ function nearestWeights({ mesh, close }, [x, y, z]) {
 function legBalls({ at }, { leg, knee, hip }, hemY) {
   const balls = [];
   for (const side of SIDES)
-    for (let along = 0.1; along < hip.y - hemY + 0.03; along += 0.03) {
+    for (let along = 0.19; along < hip.y - hemY + 0.03; along += 0.03) {
       const [from, to, share] =
         along < leg.bend
           ? ["thigh", "shin", along / leg.bend]
           : ["shin", "foot", (along - leg.bend) / (leg.length - leg.bend)];
       const centre = at[BONE[from + side]].clone().lerp(at[BONE[to + side]], share);
-      balls.push({ centre, radius: knee.radius * 1.55 });
+      balls.push({ centre, radius: knee.radius * (1.45 + 0.6 * smoothstep(leg.bend, 0.15, along)) });
     }
   return balls;
 }

@@ -1,52 +1,61 @@
 // The cut of each top. Lengths are in metres.
 import { smoothstep } from "../../draw/color.js";
+import { withinHood } from "./collars.js";
 import { paintTop } from "./topPaint.js";
 
-// sleeve: its share of the arm's length      cuff: the sleeve's radius at its end    hem: height above the hip joints
-// neck: how far below the neck's base        scoop, vee: how far the front dips      collar: how far it stands off
-const TOP = { ease: 0.009, hang: 0.8, hem: 0.035, neck: 0.004, scoop: 0, vee: 0, collar: 0, band: 0 };
-const SHORT = { sleeve: 0.3, cuff: 0.056 };
-const LONG = { sleeve: 0.95, cuff: 0.034 };
-const SHIRT = { neck: -0.022, collar: 0.009, vee: 0.06 };
+// sleeve  its share of the arm's length      cuff    the sleeve's radius at its end, or `gather` if drawn in
+// hem     height above the hip joints        neck    how far the neckline lies below the neck's base
+// vee     how far the front dips             stand   how far the collar stands off the neck
+// scoop   a sleeveless top's neck depth      gap     half the width of a jacket's opening
+const TOP = { ease: 0.008, hang: 0.8, hem: 0.015, neck: 0.002, stand: 0, band: 0, collar: "binding" };
+const LONG = { sleeve: 0.96, cuff: 0.034 };
+const SHIRT = { neck: -0.024, stand: 0.007, vee: 0.06, collar: "pointed", front: "shirt" };
+const KNIT = { ...LONG, gather: 0.031, band: 0.05, isRibbed: true };
 const FITTED = { ease: 0.004, hang: 0 };
-const JACKET = { ...LONG, ...SHIRT, ease: 0.017, collar: 0.008, vee: 0, cuff: 0.042 };
+const JACKET = { ...LONG, ease: 0.015, neck: -0.024, stand: 0.007, cuff: 0.04 };
 const CUTS = {
-  tee: SHORT,
-  breton: { sleeve: 0.74, cuff: 0.041, neck: 0.018 },
-  tank: { ease: 0.007, hang: 0.3, neck: 0.018, scoop: 0.04, strap: 0.05 },
+  tee: { sleeve: 0.28, cuff: 0.052 },
+  breton: { sleeve: 0.74, cuff: 0.039, neck: 0.014 },
+  tank: { ease: 0.006, hang: 0.4, scoop: 0.07, strap: 0.048 },
   shirt: { ...SHIRT, ...LONG, band: 0.055 },
-  rolledShirt: { ...SHIRT, sleeve: 0.68, cuff: 0.047, band: 0.045 },
-  campShirt: { ...SHIRT, sleeve: 0.36, cuff: 0.06, vee: 0.085, hang: 1, hem: 0.015 },
-  blouse: { ...LONG, sleeve: 0.9, cuff: 0.052, gather: 0.03, band: 0.03, neck: 0.008, vee: 0.085 },
-  knit: { ...LONG, ease: 0.013, cuff: 0.045, gather: 0.033, band: 0.05, neck: -0.004, collar: 0.002 },
-  turtleneck: { ...LONG, ease: 0.007, hang: 0.45, band: 0.04, neck: -0.048, collar: 0.004 },
+  rolledShirt: { ...SHIRT, sleeve: 0.68, cuff: 0.045, band: 0.045, isRolled: true },
+  campShirt: { ...SHIRT, sleeve: 0.35, cuff: 0.056, vee: 0.085, hang: 1, hem: 0, collar: "camp" },
+  blouse: { sleeve: 0.9, cuff: 0.054, gather: 0.03, band: 0.03, neck: 0.006, vee: 0.075, front: "blouse" },
+  knit: { ...KNIT, ease: 0.012, cuff: 0.044, neck: -0.005, stand: 0.002, collar: "crew" },
+  turtleneck: { ...KNIT, ease: 0.007, hang: 0.45, neck: -0.046, stand: 0.003, collar: "roll" },
   hoodie: {
-    ...LONG,
-    ease: 0.015,
+    ...KNIT,
+    ease: 0.014,
     hang: 1,
-    cuff: 0.05,
-    gather: 0.033,
-    band: 0.05,
+    cuff: 0.048,
     neck: -0.018,
-    collar: 0.016,
     vee: 0.02,
+    collar: "hood",
+    front: "pouch",
   },
-  sportsTop: { ...FITTED, ease: 0.005, neck: 0.016, scoop: 0.025, strap: 0.04 },
-  swimsuit: { ...FITTED, neck: 0.026, scoop: 0.035, strap: 0.032, hasLegs: true },
-  bodice: { ...FITTED, neck: 0.03, scoop: 0.035, strap: 0.036 },
-  blazer: { ...JACKET, hang: 0.6, hem: -0.015, gap: 0.035 },
-  denimJacket: { ...JACKET, hem: 0.06, gap: 0.055, band: 0.04 },
+  sportsTop: { ...FITTED, scoop: 0.055, strap: 0.042, collar: "contrast" },
+  swimsuit: { ...FITTED, scoop: 0.075, strap: 0.034, collar: "contrast", hasLegs: true },
+  bodice: { ...FITTED, scoop: 0.08, strap: 0.04 },
+  blazer: { ...JACKET, hang: 0.6, hem: -0.04, gap: 0.035, collar: "lapels", front: "blazer" },
+  denimJacket: { ...JACKET, hem: 0.045, gap: 0.052, band: 0.04, collar: "trucker", front: "trucker" },
 };
 
 /** Each edge of a top as a field that is positive on the cloth's side. */
 function edgesOf(size, cut, hemY) {
   const { neck, throat, armpit, arm, crotch, waist } = size;
   const behind = (z) => Math.max(0, neck.z + 0.025 - z) * 2;
-  const strapEdge = 0.066 + cut.neck + cut.strap;
+  const strapStart = size.isWoman ? 0.074 : 0.082;
+  const strapEdge = strapStart + cut.strap;
   return {
     neckline(x, y, z) {
-      const dip = cut.scoop * smoothstep(neck.z, neck.z + 0.09, z);
-      const round = size.belowNeck(x, y, z) - cut.neck - dip;
+      const round = size.belowNeck(x, y, z) - cut.neck;
+      if (cut.strap) {
+        const depth = 0.035 + (cut.scoop - 0.015) * smoothstep(neck.z - 0.03, neck.z + 0.03, z);
+        return Math.min(
+          round,
+          (Math.hypot(x / strapStart, Math.max(0, throat + 0.02 - y) / depth) - 1) * 0.07,
+        );
+      }
       if (!cut.vee) return round;
       return Math.min(round, x * 0.86 - (y - throat + cut.vee) * 0.46 + behind(z));
     },
@@ -97,14 +106,15 @@ export function top(size, choice, tuckedAt) {
   return {
     garment: "top",
     color: choice.color,
-    overlap: cut.strap ? 0.004 : undefined,
     covers: (x, y, z) => Math.min(neckline(x, y, z), cuff(x, y, z), hem(x, y), front(x, y, z)),
     hang: (y) =>
       cut.hang *
       (size.isWoman ? 0.7 : 1) *
       (tuckedAt ? smoothstep(tuckedAt, tuckedAt + 0.16, y) : drawnIn(y)),
     ease(x, y, z) {
-      const collar = cut.collar * smoothstep(0.035, 0.005, size.belowNeck(x, y, z));
+      const depth = size.belowNeck(x, y, z);
+      const hood = cut.collar === "hood" ? withinHood(x, depth, size.behindNeck(z)) : 0;
+      const collar = cut.stand * smoothstep(0.035, 0.005, depth) + 0.017 * smoothstep(0, 0.025, hood);
       if (size.pastArmhole(x, y) > 0)
         return overShoulder + (cut.ease - overShoulder) * 0.4 * smoothstep(0, 0.1, size.arm.along(x, y, z));
       const overWaistband =
