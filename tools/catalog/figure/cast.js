@@ -1,5 +1,5 @@
 // `age`, `muscle` and `weight` run from -1 (or 0 for age) to 1. `shape` adds MakeHuman targets.
-// `face` and `hair` are read by head/, in millimetres; `hair.tied` is the style when it is tied back.
+// `accent` colours their hats. `face` and `hair` are read by head/, in millimetres; `hair.tied` is the style when it is tied back.
 const CAUCASIAN = { caucasian: 1 };
 const AFRICAN = { african: 0.85, caucasian: 0.15 };
 const ASIAN = { asian: 0.85, caucasian: 0.15 };
@@ -7,13 +7,14 @@ const MIXED = { caucasian: 0.55, african: 0.2, asian: 0.25 };
 
 const SHARED_FACE = { iris: 0x5c3420, hasCrease: true, eyeTilt: 1.2 };
 const SHARED_SHAPE = {
-  "ears/l-ear-size-small": 0.25,
-  "ears/r-ear-size-small": 0.25,
+  "neck/neck-scale-depth-less": 0.35,
+  "neck/neck-double-less": 0.5,
   "nose/nose-point-up": 0.2,
 };
 const DEFAULTS = {
   female: {
     face: {
+      jawTaper: 0.13,
       lashes: 1,
       eyeHeight: 6.6,
       browWeight: 3.6,
@@ -27,8 +28,9 @@ const DEFAULTS = {
   },
   male: {
     face: {
+      jawTaper: 0.05,
       lashes: 0,
-      eyeHeight: 5.7,
+      eyeHeight: 5.6,
       browWeight: 5.4,
       browArch: 2.6,
       noseWidth: 13.5,
@@ -36,7 +38,13 @@ const DEFAULTS = {
       gloss: 0.25,
       blush: 0.3,
     },
-    shape: { "chin/chin-width-max": 0.25, "chin/chin-prominent-more": 0.2 },
+    shape: {
+      "nose/nose-scale-vert-decr": 0.25,
+      "nose/nose-scale-depth-decr": 0.15,
+      "chin/chin-width-max": 0.15,
+      "neck/neck-scale-horiz-less": 0.2,
+      "chin/chin-prominent-more": 0.2,
+    },
   },
 };
 
@@ -60,39 +68,47 @@ const ESPRESSO = { color: 0x402a24, sheen: 0x8c6048 };
 
 export const CAST = {
   nia: woman(1.7, AFRICAN, 0xa06644, {
+    accent: 0xe0a030,
     hair: { style: "afro", ...BLACK },
-    face: { lips: 0x9c3640, lipFullness: 1.25, noseWidth: 13.5, eyeTilt: 1.7 },
+    face: { hoops: 13, lips: 0x9c3640, lipFullness: 1.25, noseWidth: 13.5, eyeTilt: 1.7 },
   }),
   mei: woman(1.62, ASIAN, 0xf4cca8, {
     weight: -0.1,
+    accent: 0xc8483c,
     hair: { style: "bob", ...BLUE_BLACK },
     face: { lips: 0xdc5c58, hasCrease: false, eyeHeight: 5.9, eyeTilt: 1.7, browArch: 3, browWeight: 3.2 },
   }),
   sofia: woman(1.66, MIXED, 0xe0a87c, {
     weight: 0.2,
+    accent: 0x2c6c70,
     hair: { style: "waves", tied: "bun", color: 0x5e3624, sheen: 0xb0744a },
     face: { lips: 0xc8504c, browWeight: 4.2, iris: 0x74481e },
   }),
   freya: woman(1.73, CAUCASIAN, 0xf8d4bc, {
+    accent: 0x3c5c8c,
     hair: { style: "ponytail", color: 0xd8a458, sheen: 0xfae2a4 },
     face: { lips: 0xe07c78, iris: 0x4c84a0, brows: 0x94643c, hasFreckles: true, lipFullness: 0.95 },
   }),
   priya: woman(1.64, MIXED, 0xc68a5a, {
+    accent: 0xc85870,
     hair: { style: "braid", tied: "bun", ...BLACK },
-    face: { lips: 0xac444c, eyeHeight: 7.1, browWeight: 4.4 },
+    face: { hoops: 7, lips: 0xac444c, eyeHeight: 7.1, browWeight: 4.4 },
     shape: { "nose/nose-scale-depth-incr": 0.25 },
   }),
   zoe: woman(1.68, { african: 0.6, caucasian: 0.4 }, 0xb87c54, {
     weight: 0.75,
+    accent: 0x3c8068,
     hair: { style: "topPuff", color: 0x502c22, sheen: 0xa4643e },
-    face: { lips: 0xb44c4c, lipFullness: 1.2, noseWidth: 13, hasFreckles: true },
+    face: { hoops: 10, jawTaper: 0.06, lips: 0xb44c4c, lipFullness: 1.2, noseWidth: 13, hasFreckles: true },
     shape: { "head/head-round": 0.3 },
   }),
   ruth: woman(1.65, CAUCASIAN, 0xf2c8ac, {
     age: 0.5,
     weight: 0.25,
+    accent: 0x34507c,
     hair: { style: "crop", color: 0xc8c4c8, sheen: 0xfcfaf6 },
     face: {
+      hoops: 4,
       lips: 0xc85c68,
       iris: 0x5c8078,
       brows: 0x847474,
@@ -104,43 +120,50 @@ export const CAST = {
   }),
   theo: man(1.83, AFRICAN, 0x925c3e, {
     muscle: 0.4,
+    accent: 0xd07838,
     hair: { style: "fade", isFaded: true, ...BLACK },
     face: { lipFullness: 1.05, noseWidth: 16, beard: { density: 0.8, cheeks: false } },
   }),
   kenji: man(1.75, ASIAN, 0xecc298, {
+    accent: 0x4c7060,
     hair: { style: "curtains", ...BLUE_BLACK },
     face: { hasCrease: false, eyeHeight: 5.2, eyeTilt: 1.6, browWeight: 4.8 },
   }),
   mateo: man(1.78, MIXED, 0xd49a6e, {
     muscle: 0.2,
+    accent: 0xb04838,
     hair: { style: "quiff", ...ESPRESSO },
     face: { iris: 0x6c5828, beard: { density: 0.24, cheeks: true } },
   }),
   finn: man(1.82, CAUCASIAN, 0xf6ccb0, {
     weight: -0.1,
+    accent: 0x30486c,
     hair: { style: "sidePart", color: 0xb05c2e, sheen: 0xec9c58 },
     face: { iris: 0x50805c, hasFreckles: true, browWeight: 4.6, blush: 0.45 },
   }),
   arjun: man(1.77, MIXED, 0xba7e52, {
+    accent: 0xd8a038,
     hair: { style: "looseCurls", ...BLACK },
     face: { eyeHeight: 6.2, browWeight: 6 },
     shape: { "nose/nose-scale-depth-incr": 0.3 },
   }),
   omar: man(1.8, MIXED, 0xce966a, {
     weight: 0.7,
+    accent: 0x5c7048,
     hair: { style: "slickBack", color: 0x362624, sheen: 0x78584c },
     face: { browWeight: 6, beard: { density: 0.95, cheeks: true } },
   }),
   walt: man(1.78, { african: 0.8, caucasian: 0.2 }, 0x9e6848, {
     age: 0.55,
     weight: 0.2,
-    hair: { style: "closeCrop", color: 0xb8b4b4, sheen: 0xf4f0ec, isFaded: true },
+    accent: 0x883840,
+    hair: { style: "closeCrop", color: 0x9c9698, sheen: 0xe8e4e0, isFaded: true },
     face: {
       brows: 0x5c5054,
       noseWidth: 15.5,
       eyeTilt: 0.5,
       lipFullness: 0.95,
-      beard: { density: 0.9, cheeks: true, color: 0xd0cac6 },
+      beard: { density: 0.9, cheeks: true, color: 0xbcb6b4 },
     },
   }),
 };

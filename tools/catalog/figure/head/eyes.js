@@ -3,8 +3,8 @@ import { darken, lighten, mix, smoothstep } from "../../draw/color.js";
 import { airbrush, arch, fill, LINE, stroke } from "./brush.js";
 
 const CENTRE = 31.5;
-const HALF_WIDTH = 14.2;
-const IRIS = 6.7;
+const HALF_WIDTH = 14.8;
+const IRIS = 7;
 const WHITE = 0xfdf6ee;
 
 /** Paints one eye, with x measured outward from the nose. `side` is 0 for the left eye and 1 for the right. */
@@ -16,9 +16,9 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
   const lookUp = MathUtils.clamp(gaze.y, -0.7, 0.45);
   const rise = eyeHeight * expression.open[side] * (1 + lookUp * (lookUp < 0 ? 1.05 : 0.35));
   const drop = 4.3 - cheer * 2.9 - Math.min(0, lookUp) * 1.5;
-  const irisX = MathUtils.clamp(gaze.x * 11, -6.3, 6.3) * outward - 0.5;
+  const irisX = MathUtils.clamp(gaze.x * 9.5, -6, 6) * outward - 0.5;
   const irisY = 1.6 + lookUp * 5.5;
-  const shutRise = cheer > 0.5 ? 4.2 : -3.8;
+  const shutRise = cheer > 0.5 ? 4.8 : -4.2;
   const irisLight = lighten(iris, 0.14);
   const irisDark = darken(iris, 0.62);
   const wing = 1.06 + lashes * 0.24;
@@ -56,7 +56,7 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
     }
     if (age > 0 || cheer > 0.6)
       color = stroke(color, tones.line, y + 5.5 + 2.5 * bow, 0.7 * arch((t - 0.2) / 0.65), px, 0.35);
-    const boldness = Math.max(1.7 + lashes * 1.2, px * 1.45);
+    const boldness = Math.max((isShut ? 2.4 : 1.9) + lashes * 1.1, px * 1.45);
     const width = boldness * (t < 0.7 ? 0.25 + 0.75 * smoothstep(-1.15, 0.3, t) : (wing - t) / (wing - 0.7));
     const flick = t > 0.8 ? lashes * (t - 0.8) * 3 : 0;
     const top = lid + width + flick + (t > 0.6 && !isShut ? lashes * 1.6 * arch((t - 1) / 0.4) : 0);

@@ -1,13 +1,14 @@
 // Turns the modelled head into a smooth ground for a painted face.
-import { Vector3 } from "three";
+import { MathUtils, Vector3 } from "three";
 import { smoothstep } from "../../draw/color.js";
 import { relax, vertexNormals } from "../../mesh/mesh.js";
 import { influence } from "../bones.js";
 import { flatten, fromBall, pointsOf, toBall } from "./space.js";
 
 // A slightly large head keeps the face readable in a full-length picture.
-const ENLARGEMENT = 1.05;
+const ENLARGEMENT = 1.07;
 const METRES_PER_UNIT = { female: 0.001, male: 0.00102 };
+const CHIN = { female: -103, male: -114 };
 const EYE_X = 31;
 
 const onHead = influence(/^head$/);
@@ -39,28 +40,29 @@ function closeOpenings(points, neighbours, isOpening) {
 function landmarks(points, mouth) {
   const profile = points.filter(({ x, y, z }) => Math.abs(x) < 4 && y > -150 && z > 0);
   const nose = most(profile, ({ y, z }) => (y > mouth + 24 && y < 0 ? z : 0));
-  const ear = points.filter(({ x, y }) => x > 76 && y > -60 && y < 20);
   return {
     mouth,
     nose: nose.y,
     chin: most(profile, ({ y }) => -y).y,
-    ear: ear.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(ear.length),
+    bridge: most(profile, ({ y, z }) => (Math.abs(y) < 8 ? z : 0)).z,
   };
 }
 
-const earShare = ({ x, y, z }, { ear }) =>
-  smoothstep(64, 72, Math.abs(x)) * smoothstep(1.5, 1, oval(y - ear.y + 3, z - ear.z, 36, 24));
-
-function modelFeatures(point, head) {
+function modelFeatures(point, head, { jawTaper }) {
   const { x, y, z } = point;
   if (y < -130) return;
   if (z > -25) {
     const lips = 3.4 * mound(x, y - head.mouth - 4, 17, 5) + 3.8 * mound(x, y - head.mouth + 6, 16, 5.5);
     point.z += lips + 3.5 * mound(x, y - head.mouth, 24, 14) + 1.5 * mound(Math.abs(x) - EYE_X, y, 14, 11);
-    point.z += 2.5 * mound(Math.abs(x) - 38, y + 32, 20, 20);
+    point.z += 3.5 * mound(Math.abs(x) - 40, y + 30, 20, 18) + 3 * mound(x, y - head.nose - 2, 8, 12);
+    // The outer corners turn away, so that an eye still shows in profile.
+    point.z -= 5 * mound(Math.abs(x) - 48, y, 13, 13);
   }
+  const lowerFace = smoothstep(-35, -105, y) * faceShare(point, head) * smoothstep(-90, -50, z);
+  point.x *= 1 - jawTaper * lowerFace;
+  point.y += jawTaper * 45 * lowerFace * smoothstep(15, -35, z);
   const scalp = smoothstep(0, 45, y - 15 + 65 * smoothstep(-60, -135, z));
-  point.lerp(fromBall(toBall(point).normalize()), scalp * (1 - earShare(point, head)));
+  point.lerp(fromBall(toBall(point).normalize()), scalp);
 }
 
 /** The face is lit as a plain egg with a nose, so that one clean shadow runs down its side. */
@@ -70,9 +72,11 @@ function faceNormal(point, modelled, head) {
   return egg.lerp(modelled, 0.85 * mound(x, y - head.nose - 5, 17, 24)).normalize();
 }
 
-function faceShare({ y, z }, { chin }) {
-  const jaw = chin + 55 * smoothstep(0, -90, z);
-  return smoothstep(jaw - 12, jaw + 6, y);
+/** The height of the jaw's edge, from the chin back to the ear. */
+export const jawline = ({ chin }, z) => chin + 2 + Math.max(0, 8 - z) * 0.3 + 34 * smoothstep(-45, -85, z);
+
+function faceShare({ y, z }, head) {
+  return smoothstep(-14, 3, y - jawline(head, z));
 }
 
 /** Returns the body with `head`: its space and landmarks. The vertex count and order stay the same. */
@@ -82,7 +86,8 @@ export function sculptHead(body) {
   const toHead = (point) => point.sub(eyes).divideScalar(modelled);
   let points = pointsOf(body.positions).map(toHead);
   const mouth = toHead(body.jointAt("oris01____head").lerp(body.jointAt("oris05____head"), 0.5)).y;
-  const head = { origin: eyes, unit: modelled * ENLARGEMENT, ...landmarks(points, mouth + 2) };
+  const measured = landmarks(points, mouth + 2);
+  const ear = most(points, ({ x, y }) => (y > -60 ? x : 0)).z + 5;
 
   closeOpenings(
     points,
@@ -90,13 +95,26 @@ export function sculptHead(body) {
     ({ x, y, z }) =>
       (z > -25 && oval(Math.abs(x) - EYE_X, y - 1, 21, 15) < 1) ||
       (z > -10 && oval(x, y - mouth, 31, 14) < 1) ||
-      (z > 10 && oval(Math.abs(x) - 8, y - head.nose + 9, 6, 4) < 1),
+      (Math.abs(x) > 55 && oval(y + 19, z - ear + 1, 38, 27) < 1) ||
+      (z > 10 && oval(Math.abs(x) - 8, y - measured.nose + 9, 6, 4) < 1),
   );
+  const shortening = (CHIN[body.person.sex] + 20) / (measured.chin + 20);
+  const shortened = (y) => (y > -20 ? y : (y + 20) * shortening - 20);
+  points.forEach((point, vertex) =>
+    point.setY(MathUtils.lerp(point.y, shortened(point.y), onHead(body, vertex))),
+  );
+  const head = {
+    origin: eyes,
+    unit: modelled * ENLARGEMENT,
+    bridge: measured.bridge,
+    nose: shortened(measured.nose),
+    mouth: shortened(measured.mouth),
+    chin: shortened(measured.chin),
+  };
   const face = points.map((point) => faceShare(point, head));
-  const easing = (vertex) =>
-    face[vertex] * (points[vertex].z > 5 ? 1 : 0.35 + earShare(points[vertex], head));
+  const easing = (vertex) => face[vertex] * (points[vertex].z > 5 ? 1 : 0.5);
   points = pointsOf(relax(body, flatten(points), 4, (vertex) => Math.min(1, easing(vertex))));
-  points.forEach((point) => modelFeatures(point, head));
+  points.forEach((point) => modelFeatures(point, head, body.person.face));
 
   const positions = flatten(
     points.map((point, vertex) =>
@@ -116,6 +134,10 @@ export function sculptHead(body) {
     positions,
     normals: flatten(normals),
     keepsNormals: true,
-    soft: Float32Array.from(face),
+    // The ridge of the nose keeps its line against the far cheek.
+    soft: Float32Array.from(
+      points,
+      ({ x, y }, vertex) => face[vertex] * (1 - 0.6 * mound(x, y - head.nose - 5, 9, 14)),
+    ),
   };
 }

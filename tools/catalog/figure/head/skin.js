@@ -1,30 +1,22 @@
 // Paints the skin: one flat colour, with the face drawn on it from the front.
-import { darken, lighten, mix, smoothstep } from "../../draw/color.js";
+import { mix, smoothstep } from "../../draw/color.js";
 import { airbrush, arch, fill, stroke } from "./brush.js";
 import { EXPRESSIONS } from "./expressions.js";
 import { browPainter, eyePainter } from "./eyes.js";
 import { hairline } from "./hair/scalp.js";
 import { mouthPainter } from "./mouth.js";
+import { jawline } from "./sculpt.js";
 import { bearingOf, scatter, through } from "./space.js";
+import { tonesOf } from "./tones.js";
 
-function tonesOf({ skin, face, hair }) {
-  const shade = mix(darken(skin, 0.2), 0xa83c2c, 0.16);
-  return {
-    shade,
-    line: darken(shade, 0.5),
-    lid: darken(shade, 0.08),
-    light: mix(lighten(skin, 0.22), 0xffd8b0, 0.15),
-    blush: mix(skin, 0xe8484c, 0.42),
-    lip: face.lips ?? mix(darken(skin, 0.1), 0xb84c50, 0.36),
-    brow: face.brows ?? darken(hair.color, 0.25),
-  };
-}
+const EYE_SIZE = 1.08;
 
 function nosePainter({ face: { noseWidth } }, tones) {
   return (under, x, y, px) => {
     const t = x / noseWidth;
     let color = mix(under, tones.blush, airbrush(x, y, 15, 12) * 0.35);
     color = mix(color, tones.light, airbrush(x, y - 12, 4.5, 22) * 0.6);
+    color = mix(color, tones.shade, airbrush(x - 9.5 + y * 0.06, y - 12, 5.5, 24) * 0.42);
     const base = -9.2 + 3.4 * t * t;
     color = stroke(color, tones.shade, y - base - 0.6, 4.4 * arch(t), px, 0.75);
     const nostril = (t - 0.56) / 0.32;
@@ -34,7 +26,8 @@ function nosePainter({ face: { noseWidth } }, tones) {
   };
 }
 
-function beardPainter({ face: { beard }, hair }, { mouth, nose, chin }) {
+function beardPainter({ face: { beard }, hair }, head) {
+  const { mouth, nose } = head;
   const { density, cheeks, color = hair.color } = beard;
   const cheekLine = through([
     [0, mouth - 15],
@@ -42,12 +35,18 @@ function beardPainter({ face: { beard }, hair }, { mouth, nose, chin }) {
     [30, mouth + 1],
     [44, mouth + 11],
     [58, mouth + 28],
-    [68, -8],
+    [66, -8],
+    [70, 10],
   ]);
   return (under, x, y, z, px) => {
-    const jaw = chin - 10 + 62 * smoothstep(-25, -85, z);
+    const jaw = jawline(head, z) - 9;
     const edge = density < 0.6 ? 6 : px;
-    const around = Math.min(cheekLine(x) - y, y - jaw, z + 58, cheeks ? 99 : 33 - x);
+    const around = Math.min(
+      cheekLine(x) - y,
+      y - jaw,
+      z + 54 + Math.min(0, y + 50) * 0.12,
+      cheeks ? 99 : 33 - x - (y - mouth + 8) ** 2 * 0.011,
+    );
     const moustache = Math.min(
       nose - 12.5 - 9 * (x / 29) ** 3 - y,
       y - mouth - 3 + x * x * 0.008,
@@ -78,10 +77,10 @@ function facePainter({ person, head }, tones, { expression: name, gaze }) {
   return (under, x, y, px) => {
     const across = Math.abs(x);
     const side = x > 0 ? 0 : 1;
-    let color = mix(under, tones.blush, airbrush(across - 41, y + 30, 25, 19) * person.face.blush);
+    let color = mix(under, tones.blush, airbrush(across - 42, y + 29, 28, 20) * person.face.blush);
     if (person.face.hasFreckles && px < 0.9 && y < -8 && y > -34)
       color = freckle(color, tones.shade, x, y, px);
-    if (y > -12 && y < 18) color = eyes[side](color, across, y, px);
+    if (y > -13 && y < 19) color = eyes[side](color, across, y / EYE_SIZE, px);
     if (y > 8) return brows[side](color, across, y, px);
     if (across < 20 && y > head.nose - 13) color = nose(color, across, y - head.nose, px);
     const fold = (y - head.mouth - 11) / 11;
@@ -100,7 +99,7 @@ export function paintSkin(body, look) {
   const beard = person.face.beard && beardPainter(person, head);
   const hairEdge = hairline(person);
   const scale = 1 / head.unit;
-  const lowest = head.origin.y + (head.chin - 20) * head.unit;
+  const lowest = head.origin.y + (head.chin - 34) * head.unit;
 
   return (restX, restY, restZ, pixelSize) => {
     if (restY < lowest) return skin;
@@ -109,14 +108,15 @@ export function paintSkin(body, look) {
     const z = (restZ - head.origin.z) * scale;
     const px = pixelSize * scale;
     const across = Math.abs(x);
-    const earY = (y - head.ear.y) / 17;
-    const earZ = (z - head.ear.z - 3) / 10;
-    const fromEar = Math.sqrt(earY * earY + earZ * earZ);
-    if (across > 73 && fromEar < 2) {
-      const warm = mix(skin, tones.shade, smoothstep(0.9, 0.3, fromEar) * 0.7);
-      return stroke(warm, tones.line, (fromEar - 0.9) * 10, Math.min(1, 0.5 + earY * 0.5 - earZ), px, 0.6);
-    }
-    let color = beard ? beard(skin, across, y, z, px) : skin;
+    const underJaw = jawline(head, z) - y;
+    let color = fill(
+      skin,
+      tones.shade,
+      underJaw,
+      px,
+      0.6 * smoothstep(30, 4, underJaw) * smoothstep(-84, -56, z),
+    );
+    if (beard) color = beard(color, across, y, z, px);
     if (z > -35 && y < 36) color = face(color, x, y, px);
     const density = hair.isFaded ? 0.25 + 0.75 * smoothstep(-15, 50, y) : 1;
     return fill(color, hair.color, y - hairEdge(bearingOf(across, z)), px, density);

@@ -1,4 +1,4 @@
-import { flatten, fromBall, liftOf, pointsOf, toBall, wear } from "../space.js";
+import { flatten, fromBall, liftOf, pointsOf, toBall } from "../space.js";
 import { drapeLock, trunkSurface } from "./drape.js";
 import * as long from "./long.js";
 import { curlPaint, strandPaint } from "./paint.js";
@@ -6,32 +6,30 @@ import * as short from "./short.js";
 
 const STYLES = { ...long, ...short };
 
-/** Flattens the hair wherever it is deeper than room(point) allows. */
-function press(positions, room) {
+/** Flattens the hair wherever it is deeper than one of the limits allows. */
+function press(positions, limits) {
   return flatten(
     pointsOf(positions).map((point) => {
-      const limit = room(point);
+      const limit = Math.min(...limits.map((room) => room(point)));
       return liftOf(point) > limit ? fromBall(toBall(point).normalize(), limit) : point;
     }),
   );
 }
 
-/** A person's hair. `room(point)` is the depth that is left for it under what they wear. */
-export function hairMeshes(body, { isTied, hasHat, room }) {
+/** A person's hair in head space. Each of `limits` gives the depth left at a point under something worn. */
+export function hairMeshes(body, { isTied, hasHat, limits }) {
   const { hair } = body.person;
   const parts = STYLES[(isTied && hair.tied) || hair.style](body.person, { hasHat });
   const surface = parts.some(({ firstLoose }) => firstLoose) && trunkSurface(body);
   const paints = { strands: strandPaint(hair), curls: curlPaint(hair) };
   const seam = Symbol("hair");
-  return parts.map(({ firstLoose, isCurl, standsApart, ...part }, index) =>
-    wear(body, {
-      ...part,
-      positions: press(part.positions, room),
-      paint: isCurl ? paints.curls : paints.strands,
-      soft: new Float32Array(part.positions.length / 3).fill(isCurl ? 1 : 0.6),
-      seam: standsApart ? undefined : seam,
-      // Locks lie at three depths, so that neighbours overlap cleanly on a shoulder.
-      drape: firstLoose && drapeLock(firstLoose, surface, (index % 3) * 0.003),
-    }),
-  );
+  return parts.map(({ firstLoose, isCurl, standsApart, ...part }, index) => ({
+    ...part,
+    positions: press(part.positions, limits),
+    paint: isCurl ? paints.curls : paints.strands,
+    soft: new Float32Array(part.positions.length / 3).fill(isCurl ? 1 : 0.6),
+    seam: standsApart ? undefined : seam,
+    // Locks lie at three depths, so that neighbours overlap cleanly on a shoulder.
+    drape: firstLoose && drapeLock(firstLoose, surface, (index % 3) * 0.003),
+  }));
 }

@@ -5,7 +5,7 @@ import { direction, flatten, fromBall, ringIndices, scatter, SKULL } from "../sp
 
 export const RING = 6;
 
-const pointed = (t) => (0.55 + 0.45 * smoothstep(0, 0.25, t)) * (1 - smoothstep(0.55, 1.45, t) * 2) ** 0.8;
+const pointed = (t) => (0.55 + 0.45 * smoothstep(0, 0.25, t)) * (1 - Math.max(0, t * 2.5 - 1.5) ** 2.2);
 export const blunt = (t) => (0.55 + 0.45 * smoothstep(0, 0.25, t)) * (1 - 0.75 * smoothstep(0.86, 1, t));
 
 /** Away from the skull, or from the column below it. */
@@ -30,7 +30,7 @@ export function lock(
     const out = outward(centre);
     const across = along.clone().cross(out).normalize();
     const up = across.clone().cross(along).normalize();
-    const size = taper(t * 0.999) || 0;
+    const size = taper(t);
     for (let corner = 0; corner < RING; corner++) {
       const angle = (corner / RING) * Math.PI * 2;
       const offset = across

@@ -56,11 +56,11 @@ const tendrils = () =>
   bothSides(
     [
       [
-        [46, 46, 2],
-        [58, 18, 5],
-        [62, -20, 1],
-        [61, -48, -1],
-        [64, -72, -5],
+        [52, 40, 3],
+        [64, 14, 6],
+        [69, -18, 5],
+        [68, -44, 2],
+        [73, -68, -3],
       ],
     ],
     1,
@@ -85,22 +85,22 @@ export const bun = (person, { hasHat }) => [
   ...sweptTo(person, hasHat ? -25 : 90),
   ...wings(-8),
   ...tendrils(),
-  ...knot(onSkull(180, hasHat ? -32 : 96, 27), 35),
+  ...knot(onSkull(180, hasHat ? -40 : 92, 27), 35),
 ];
 
 export function ponytail(person, { hasHat }) {
-  const height = hasHat ? -12 : 80;
+  const height = hasHat ? -20 : 80;
   const { y, z } = onSkull(180, height);
   const tail = Array.from({ length: 7 }, (_, seed) => {
     const x = Math.sin(seed * 0.9) * 15;
     const back = Math.cos(seed * 0.9) * 12;
     const path = [
       [0, y - 4, z + 4],
-      [x * 0.4, y + (hasHat ? -4 : 22) + back * 0.4, z - 26],
-      [x + 8, y - 16, -205 - back],
-      [x * 1.4 + 20, y - 95, -204 - back],
-      [x + 26, y - 160, -190 - back],
-      [x * 1.3 + 40, y - 200 - (seed % 3) * 16, -196 - back],
+      [x * 0.4, y + (hasHat ? -4 : 32) + back * 0.4, z - 26],
+      [x + 14, y - 16, -205 - back],
+      [x * 1.5 + 38, y - 95, -200 - back],
+      [x * 1.2 + 50, y - 160, -186 - back],
+      [x * 1.3 + 66, y - 200 - (seed % 3) * 16, -192 - back],
     ];
     return lock(curveThrough(path, 20), { width: 17, depth: 13, seed, hangsBelow: y - 12 });
   });
@@ -135,36 +135,36 @@ export function waves(person) {
   const part = -14;
   const side = (sign) => [
     [
-      [part, 69, 1],
-      [part / 2 + sign * 27, 62, 12],
-      [sign * 56, 22, 10],
-      [sign * 68, -45, 7],
-      [sign * 62, -125, 8],
-      [sign * 48, -245, 20],
+      [part, 72, 2],
+      [part / 2 + sign * 25, 56, 12],
+      [sign * 58, 18, 10],
+      [sign * 72, -45, 6],
+      [sign * 64, -125, 6],
+      [sign * 40, -255, 20],
     ],
     [
       [part * 1.4, 92, 5],
       [part / 2 + sign * 44, 87, 17],
       [sign * 72, 36, 19],
       [sign * 82, -40, 21],
-      [sign * 76, -120, 24],
-      [sign * 62, -235, 32],
+      [sign * 70, -120, 18],
+      [sign * 48, -240, 28],
     ],
     [
       [part * 5, 108, 7],
-      [sign * 92, 94, 17],
-      [sign * 104, 38, 19],
-      [sign * 110, -40, 21],
-      [sign * 120, -120, 25],
-      [sign * 130, -235, 32],
+      [sign * 80, 95, 17],
+      [sign * 94, 38, 19],
+      [sign * 104, -40, 20],
+      [sign * 128, -120, 20],
+      [sign * 144, -235, 28],
     ],
     [
       [-170, 103, 7],
       [sign * 140, 86, 15],
       [sign * 142, 34, 15],
       [sign * 145, -40, 13],
-      [sign * 150, -120, 14],
-      [sign * 156, -255, 18],
+      [sign * 154, -120, 14],
+      [sign * 162, -255, 18],
     ],
     [
       [-178, 98, 7],
@@ -176,7 +176,14 @@ export function waves(person) {
     ],
   ];
   const options = { width: 18, depth: 6, rows: 28, wave: 8, ragged: 36, hangsBelow: -45 };
-  return [scalp(person, () => 8, { strands: 0 }), ...[1, -1].flatMap((sign) => fan(side(sign), 12, options))];
+  return [
+    scalp(person, () => 8, { strands: 0 }),
+    ...[1, -1].flatMap((sign) => [
+      // The hair divides at the shoulder: no lock may land on top of it.
+      ...fan(side(sign).slice(0, 2), 4, options),
+      ...fan(side(sign).slice(2), 7, { ...options, width: 22 }),
+    ]),
+  ];
 }
 
 export function bob(person) {
@@ -184,9 +191,9 @@ export function bob(person) {
     [
       [8, 104, 6],
       [48, 84, 13],
-      [60, 26, 11],
-      [66, -45, 9],
-      [58, -96, -8],
+      [64, 26, 11],
+      [72, -45, 9],
+      [66, -94, -8],
     ],
     [
       [70, 109, 7],
@@ -211,14 +218,17 @@ export function bob(person) {
   ]);
   return [
     scalp(person, () => 8, { strands: 0 }),
-    ...bothSides(sides, 11, { width: 16, depth: 5, rows: 18, taper: blunt, hangsBelow: -50 }),
+    ...bothSides(sides, 11, { width: 19, depth: 5, rows: 18, taper: blunt, hangsBelow: -50 }),
     ...fan(fringe, 9, { width: 11, depth: 3, taper: blunt, ragged: 3 }),
   ];
 }
 
-export const afro = (person) => curls(person, ({ y, z }) => 40 + y * 10 - z * 4, { count: 170, radius: 19 });
+export const afro = (person, { hasHat }) =>
+  hasHat
+    ? [...sweptTo(person, -20), ...[-132, 132].flatMap((bearing) => puff(onSkull(bearing, -44, 24), 44))]
+    : curls(person, ({ y, z }) => 42 + y * 6 - z * 4, { count: 130, radius: 21 });
 
 export const topPuff = (person, { hasHat }) => [
   ...sweptTo(person, hasHat ? -20 : 100),
-  ...puff(onSkull(180, hasHat ? -28 : 106, 36), 52),
+  ...puff(onSkull(180, hasHat ? -40 : 100, 28), 52),
 ];

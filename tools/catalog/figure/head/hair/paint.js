@@ -17,7 +17,7 @@ export function strandPaint({ color, sheen }) {
     const flick = arch(((across * 3) % 1) * 2 - 1) * (5 + 9 * scatter(Math.floor(place * 3)));
     const band = height > 0 ? SHEEN_HEIGHT : -95;
     const reach = flick * (height > 0 ? 1 : 2.2) - Math.abs(height - band - (chance - 0.5) * 9);
-    tone = fill(tone, sheen, reach, pixelSize * 2000, height > 0 ? 0.62 : 0.3);
+    tone = fill(tone, sheen, reach, pixelSize * 2000, height > 0 ? 0.5 : 0.25);
     tone = stroke(
       tone,
       line,

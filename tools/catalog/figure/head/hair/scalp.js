@@ -3,15 +3,15 @@ import { smoothstep } from "../../../draw/color.js";
 import { direction, flatten, fromBall, ringIndices, SKULL, through } from "../space.js";
 
 const BEHIND_EAR = [
-  [86, 6],
-  [100, 9],
-  [113, -4],
-  [126, -42],
+  [86, 0],
+  [100, 4],
+  [111, -10],
+  [122, -42],
   [150, -60],
   [180, -64],
 ];
 const HAIRLINES = {
-  female: through([[0, 66], [20, 64], [38, 53], [54, 30], [66, 10], [77, -12], ...BEHIND_EAR]),
+  female: through([[0, 66], [20, 64], [38, 53], [54, 30], [66, 10], [78, -8], ...BEHIND_EAR]),
   male: through([[0, 65], [24, 65], [41, 61], [49, 36], [62, 20], [71, -17], [80, -19], ...BEHIND_EAR]),
 };
 const COLUMNS = 72;

@@ -20,12 +20,12 @@ function backAndSides(person, lift) {
     [
       [110, 100, lift],
       [132, 55, lift + 2],
-      [142, -30, 3],
+      [138, -36, 3],
     ],
     [
       [175, 104, lift],
       [175, 55, lift + 2],
-      [175, -42, 4],
+      [175, -52, 7],
     ],
   ];
   return [
@@ -93,7 +93,7 @@ const belowParting = (lift) =>
 /** The top brushed up from the hairline and back. */
 function brushedBack(height, lean, options) {
   const front = [-1, 0, 1].map((sign) => {
-    const rise = height * (sign ? 0.62 : 1);
+    const rise = height * (sign ? 0.8 : 1);
     return [
       [sign * 38, 64, -2],
       [sign * 38 + lean * 0.4, 76, rise * 0.8],
@@ -131,7 +131,7 @@ export const crop = (person) => [
   ...sweptAcross(17, 28, { tousle: 7, ragged: 10 }),
 ];
 
-export const quiff = (person) => [...backAndSides(person, 5), ...brushedBack(30, 16, { tousle: 12 })];
+export const quiff = (person) => [...backAndSides(person, 5), ...brushedBack(24, 22, { tousle: 5 })];
 
 export const slickBack = (person) => [...backAndSides(person, 4), ...brushedBack(17, -6, {})];
 
@@ -176,4 +176,5 @@ export const looseCurls = (person) =>
     lowest: 8,
   });
 
-export const closeCrop = (person) => curls(person, () => 6, { count: 330, radius: 7, lowest: 30 });
+export const closeCrop = (person) =>
+  curls(person, ({ y }) => 1 + 6 * smoothstep(0.1, 0.7, y), { count: 420, radius: 5, lowest: 36 });
