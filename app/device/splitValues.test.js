@@ -31,20 +31,24 @@ test("any text comes back as it was stored, and removing it leaves nothing", () 
     { seed: 1 },
   ));
 
-test("a failure or a kill during a write leaves the old value or the new one", () =>
-  fc.assert(
-    fc.asyncProperty(text, text, fc.constantFrom(...FAULT_KINDS), fc.nat(4), async (old, next, kind, at) => {
-      await open().set("key", old);
+test("failures and kills during writes never leave a mix of two values", () => {
+  const write = fc.record({ value: text, kind: fc.constantFrom(...FAULT_KINDS), at: fc.nat(3) });
+  return fc.assert(
+    fc.asyncProperty(text, fc.array(write), async (first, writes) => {
       const run = createFaultyRun();
-      run.plan({ kind, at });
-      open(run.wrap(backend))
-        .set("key", next)
-        .catch(() => {});
-      await settle();
-      expect([old, next]).toContain(await open().get("key"));
+      const storage = open(run.wrap(backend));
+      await storage.set("key", first);
+      for (const { value, ...fault } of writes) {
+        const old = await open().get("key");
+        run.plan(fault);
+        storage.set("key", value).catch(() => {});
+        await settle();
+        expect([old, value]).toContain(await open().get("key"));
+      }
     }),
-    { seed: 1, numRuns: 300 },
-  ));
+    { seed: 1, numRuns: 500 },
+  );
+});
 
 test("adding to the end of a large value rewrites only its tail", async () => {
   const storage = open();
