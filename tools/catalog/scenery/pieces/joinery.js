@@ -1,5 +1,6 @@
 // Furniture parts that carry their own collision solid, so the drawn and the touched surface cannot drift apart.
 import { box, cylinder, rod } from "../../mesh/shapes.js";
+import { times } from "./chance.js";
 
 export const block = (size, paint, options = {}) => ({
   ...box(size, paint, options),
@@ -60,7 +61,6 @@ export const feltAs = ({ solids }, parts) =>
   parts.flat(Infinity).map((part, i) => ({ ...part, solids: i === 0 ? solids : [] }));
 export const bulk = (size, at) => ({ solids: [{ box: size, at, turn: 0 }] });
 
-export const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
 export const bothSides = (make) => [make(-1), make(1)];
 export const corners = (make) => bothSides((x) => bothSides((z) => make(x, z)));
 /** Calls make(position, index) at `count` even steps from one end to the other. */

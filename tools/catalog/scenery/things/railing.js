@@ -1,4 +1,5 @@
 import { ball, lathe, rod } from "../../mesh/shapes.js";
+import { times } from "../pieces/chance.js";
 import {
   along,
   assemble,
@@ -8,7 +9,6 @@ import {
   forward,
   pole,
   standing,
-  times,
   upward,
 } from "../pieces/joinery.js";
 

@@ -1,6 +1,7 @@
 import { darken, lighten, region } from "../../draw/color.js";
 import { box } from "../../mesh/shapes.js";
-import { assemble, bulk, feltAs, times, upward } from "../pieces/joinery.js";
+import { times } from "../pieces/chance.js";
+import { assemble, bulk, feltAs, upward } from "../pieces/joinery.js";
 
 const RISE = 0.17;
 const TREAD = 0.32;

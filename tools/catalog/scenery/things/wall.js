@@ -1,6 +1,7 @@
 import { lighten } from "../../draw/color.js";
 import { box } from "../../mesh/shapes.js";
-import { assemble, bothSides, forward, standing, times } from "../pieces/joinery.js";
+import { times } from "../pieces/chance.js";
+import { assemble, bothSides, forward, standing } from "../pieces/joinery.js";
 
 export default ({ length = 3, height = 3.2, color }, palette) => {
   const trim = lighten(palette.stone, 0.35);
