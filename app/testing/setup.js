@@ -14,3 +14,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 170 }),
   };
 });
+
+// Views have this method on phones and in browsers, but not in React Native's Jest mocks.
+require("react-native").View.prototype.getBoundingClientRect = () => ({
+  x: 0,
+  y: 0,
+  width: 390,
+  height: 520,
+});

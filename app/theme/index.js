@@ -37,6 +37,9 @@ export const fonts = {
 const face = (family, size, lineHeight) =>
   `font-family: ${family}; font-size: ${size}px; line-height: ${lineHeight}px;`;
 
+/** As a style object, for tiles, which render too often to go through styled-components. */
+export const captionFace = { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 };
+
 /** CSS fragments for styled-components. */
 export const type = {
   countdown: face(fonts.bold, 160, 180),
@@ -50,7 +53,7 @@ export const type = {
   direction: face(fonts.medium, 15, 20),
   small: face(fonts.regular, 14, 20),
   chip: face(fonts.semibold, 13, 18),
-  caption: face(fonts.medium, 12, 16),
+  caption: face(captionFace.fontFamily, captionFace.fontSize, captionFace.lineHeight),
   tabular: "font-variant: tabular-nums;",
 };
 

@@ -1,0 +1,42 @@
+import { Pressable, Text, View } from "react-native";
+import { colors } from "../../theme";
+import { PICTURE_SHAPE } from "../../utils/gridLayout";
+import Picture from "./Picture";
+import { CAPTION_LINES, LARGEST_CAPTION, styles } from "./Tile.styles";
+
+const LONG_PRESS_MS = 350;
+const pressedLook = ({ pressed }) => pressed && styles.pressed;
+
+/** A 3:4 picture that opens something. Children lie over it, outside its button, and place themselves. */
+export default function Tile({ source, width, label, caption, tint, fit, children, ...props }) {
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        delayLongPress={LONG_PRESS_MS}
+        style={pressedLook}
+        {...props}
+      >
+        <View
+          style={[
+            styles.picture,
+            { width, height: width / PICTURE_SHAPE, backgroundColor: tint ?? colors.emptyPicture },
+          ]}
+        >
+          <Picture source={source} fit={fit} />
+        </View>
+        {caption && (
+          <Text
+            numberOfLines={CAPTION_LINES}
+            maxFontSizeMultiplier={LARGEST_CAPTION}
+            style={[styles.caption, { width }]}
+          >
+            {caption}
+          </Text>
+        )}
+      </Pressable>
+      {children}
+    </>
+  );
+}

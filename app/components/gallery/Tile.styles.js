@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { captionFace, colors, opacity, radii, space } from "../../theme";
+
+export const CAPTION_LINES = 2;
+export const LARGEST_CAPTION = 1.5;
+
+export const captionHeight = (fontScale) =>
+  space.sm + CAPTION_LINES * captionFace.lineHeight * Math.min(fontScale, LARGEST_CAPTION);
+
+// Plain style objects, because these views render on every row scrolled.
+export const styles = StyleSheet.create({
+  pressed: { opacity: opacity.pressed },
+  picture: { overflow: "hidden", borderRadius: radii.tile },
+  caption: { ...captionFace, paddingTop: 6, paddingHorizontal: 2, color: colors.text },
+});

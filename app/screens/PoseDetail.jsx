@@ -1,0 +1,137 @@
+import { useCallback } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import confirm from "../components/common/confirm";
+import Icon from "../components/common/Icon";
+import IconButton from "../components/common/IconButton";
+import { Column, Screen } from "../components/common/Layout";
+import { Small, Title } from "../components/common/Text";
+import PosePicture from "../components/poses/PosePicture";
+import PoseRecipe from "../components/poses/PoseRecipe";
+import SimilarPoses from "../components/poses/SimilarPoses";
+import { revealInOrigin } from "../context/viewerOrigins";
+import useFavoriteToggle from "../hooks/useFavoriteToggle";
+import useKeys from "../hooks/useKeys";
+import useShootPose from "../hooks/useShootPose";
+import { useActions, usePose } from "../hooks/useStores";
+import useViewerOrigin from "../hooks/useViewerOrigin";
+import { sizes, space } from "../theme";
+import { labelOf } from "../utils/tags";
+import { fitPicture } from "../utils/viewerGeometry";
+import * as Styled from "./PoseDetail.styles";
+
+// Leaves the title and the setup in view below the picture.
+const PICTURE_SHARE = 0.58;
+
+const DELETE_POSE = {
+  title: "Delete this pose?",
+  message: "Shots taken with it are kept.",
+  confirmLabel: "Delete pose",
+};
+
+export default function PoseDetail({ navigation, route }) {
+  const { poseId, poseIds, origin } = route.params;
+  const pose = usePose(poseId);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const favorite = useFavoriteToggle(poseId);
+  const shoot = useShootPose();
+  const { deleteCustomPose } = useActions();
+  useKeys({ back: navigation.goBack });
+
+  // This screen and the grid behind it follow the viewer as it pages.
+  const follow = useCallback(
+    (id) => {
+      if (id === poseId) return;
+      navigation.setParams({ poseId: id });
+      revealInOrigin(origin, id);
+    },
+    [navigation, origin, poseId],
+  );
+  const picture = useViewerOrigin(route.key, follow);
+
+  async function remove() {
+    if ((await confirm(DELETE_POSE)) && (await deleteCustomPose(poseId))) navigation.goBack();
+  }
+
+  // A deleted pose is gone a moment before its screen is.
+  if (!pose) return <Screen />;
+
+  const room = { width: Math.min(width, sizes.readableWidth) - 2 * space.lg, height: height * PICTURE_SHARE };
+  const tags = [pose.subject, pose.situation, pose.bodyPosition].map(labelOf);
+
+  return (
+    <Screen testID="pose-detail">
+      <Styled.Scroll>
+        <Column>
+          <Styled.Hero
+            aria-label={`See ${pose.title} fullscreen`}
+            onPress={() => navigation.push("PoseViewer", { poseId, poseIds, origin: route.key })}
+            testID="detail-picture"
+          >
+            <Styled.HeroFrame ref={picture} collapsable={false} style={fitPicture(pose, room)}>
+              <PosePicture pose={pose} />
+              <Styled.Expand>
+                <Icon name="expand-outline" size={sizes.smallIcon} />
+              </Styled.Expand>
+            </Styled.HeroFrame>
+          </Styled.Hero>
+          <Styled.Text>
+            <Styled.Naming>
+              <Title testID="detail-title">{pose.title}</Title>
+              <Small>{(pose.builtIn ? tags : ["Custom", ...tags]).join(" · ")}</Small>
+            </Styled.Naming>
+            {!pose.builtIn && (
+              <Styled.Row>
+                <Styled.Wide
+                  variant="secondary"
+                  icon="create-outline"
+                  label="Edit"
+                  onPress={() => navigation.navigate("CustomPoseEditor", { poseId })}
+                  testID="edit-pose"
+                />
+                <Styled.Wide
+                  variant="destructive"
+                  icon="trash-outline"
+                  label="Delete"
+                  onPress={remove}
+                  testID="delete-pose"
+                />
+              </Styled.Row>
+            )}
+            <PoseRecipe pose={pose} />
+          </Styled.Text>
+          <SimilarPoses pose={pose} />
+        </Column>
+      </Styled.Scroll>
+      <Styled.Back $inset={insets.top}>
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          fill="scrim"
+          onPress={() => navigation.goBack()}
+          testID="detail-back"
+        />
+      </Styled.Back>
+      <Styled.Footer $inset={insets.bottom}>
+        <Column>
+          <Styled.Row>
+            <IconButton
+              label="Favorite"
+              fill="surface"
+              {...favorite}
+              style={Styled.heart}
+              testID="detail-favorite"
+            />
+            <Styled.Wide
+              icon="camera"
+              label="Shoot this pose"
+              onPress={() => shoot(poseId, poseIds)}
+              testID="shoot-pose"
+            />
+          </Styled.Row>
+        </Column>
+      </Styled.Footer>
+    </Screen>
+  );
+}

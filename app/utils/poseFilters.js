@@ -1,0 +1,36 @@
+import { BODY_POSITIONS, labelOf, SITUATIONS, SUBJECTS } from "./tags";
+
+export const FACETS = [
+  { key: "subject", label: "Subject", values: SUBJECTS },
+  { key: "situation", label: "Situation", values: SITUATIONS },
+  { key: "bodyPosition", label: "Body position", values: BODY_POSITIONS },
+];
+
+export const SWITCHES = [
+  { key: "favoritesOnly", label: "Favorites only", icon: "heart-outline" },
+  { key: "customOnly", label: "Custom only", icon: "create-outline" },
+];
+
+/** A filter is on when its key holds a tag or true. */
+export const NO_FILTERS = {};
+
+export function filterPoses(
+  poses,
+  { subject, situation, bodyPosition, favoritesOnly, customOnly },
+  favorites,
+) {
+  return poses.filter(
+    (pose) =>
+      (!subject || pose.subject === subject) &&
+      (!situation || pose.situation === situation) &&
+      (!bodyPosition || pose.bodyPosition === bodyPosition) &&
+      (!favoritesOnly || favorites.has(pose.id)) &&
+      (!customOnly || !pose.builtIn),
+  );
+}
+
+/** `{ key, label }` for each filter that is on. */
+export const activeFilters = (filters) => [
+  ...FACETS.filter(({ key }) => filters[key]).map(({ key }) => ({ key, label: labelOf(filters[key]) })),
+  ...SWITCHES.filter(({ key }) => filters[key]),
+];

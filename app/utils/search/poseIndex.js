@@ -1,0 +1,147 @@
+import { BODY_POSITIONS, SITUATIONS, SUBJECTS } from "../tags";
+import { createSpelling } from "./spelling";
+import { isFiller, isNegation, partsOf, readTerms, relatedTerms, termOf } from "./terms";
+import { isEmoji, splitWords } from "./words";
+
+const WEIGHT = { tag: 16, title: 6, keyword: 6, partOfKeyword: 4, indirect: 1, exactTitle: 1000 };
+const LONGEST_QUERY = 200;
+
+const facetByTerm = new Map(
+  [SUBJECTS, SITUATIONS, BODY_POSITIONS].flatMap((tags, facet) => tags.map((tag) => [termOf(tag), facet])),
+);
+
+/** Search over titles, tags and keywords. Poses are added one by one, so that building can be spread out. */
+export function createPoseIndex() {
+  const poses = [];
+  // term -> (pose's number -> weight)
+  const postings = new Map();
+  const numbersByTitle = new Map();
+  const termsByText = new Map();
+  const uses = (term) => postings.get(term)?.size ?? 0;
+  const spelling = createSpelling(uses);
+
+  function termsIn(text) {
+    if (!termsByText.has(text)) {
+      const words = splitWords(text);
+      words.forEach(spelling.learn);
+      const whole = readTerms(words).map(({ term }) => term);
+      termsByText.set(text, {
+        all: [...whole, ...whole.flatMap(partsOf)],
+        only: whole.length === 1 && whole[0],
+      });
+    }
+    return termsByText.get(text);
+  }
+
+  function add(pose) {
+    const number = poses.push(pose) - 1;
+    const weights = new Map();
+    const raise = (term, weight) => weights.set(term, Math.max(weights.get(term) ?? 0, weight));
+    for (const keyword of pose.keywords) {
+      const { all, only } = termsIn(keyword);
+      for (const term of all) raise(term, term === only ? WEIGHT.keyword : WEIGHT.partOfKeyword);
+    }
+    for (const tag of [pose.subject, pose.situation, pose.bodyPosition]) raise(termsIn(tag).only, WEIGHT.tag);
+    for (const term of new Set(termsIn(pose.title).all)) raise(term, (weights.get(term) ?? 0) + WEIGHT.title);
+
+    weights.forEach((weight, term) => {
+      if (!postings.has(term)) postings.set(term, new Map());
+      postings.get(term).set(number, weight);
+    });
+    const title = splitWords(pose.title).join(" ");
+    if (!numbersByTitle.has(title)) numbersByTitle.set(title, []);
+    numbersByTitle.get(title).push(number);
+  }
+
+  /** Each pose's weight for one word or phrase of a query; 0 where it doesn't match. */
+  function weigh({ term, word }) {
+    const weights = new Uint8Array(poses.length);
+    const credit = (each, cap = Infinity) =>
+      postings.get(each)?.forEach((weight, number) => {
+        if (weight > weights[number] && cap > weights[number]) weights[number] = weight < cap ? weight : cap;
+      });
+
+    // Only an unknown word is the start of another: "men" must not find "menu".
+    const whole = !isFiller(term) && (uses(term) > 0 || relatedTerms(term).length > 0);
+    for (const each of whole ? [term] : spelling.completions(word).filter((other) => !isFiller(other))) {
+      credit(each);
+      relatedTerms(each).forEach((other) => credit(other, WEIGHT.indirect));
+    }
+
+    const [first, ...others] = partsOf(term);
+    postings.get(first)?.forEach((_, number) => {
+      if (others.every((part) => postings.get(part)?.has(number))) weights[number] += WEIGHT.indirect;
+    });
+    return weights;
+  }
+
+  function readQuery(words) {
+    const terms = readTerms(spelling.mend(words));
+    const wanted = [];
+    const unwanted = [];
+    let negated = false;
+    for (const each of terms) {
+      if (isNegation(each.term)) negated = true;
+      else if (!isFiller(each.term) && !(isEmoji(each.term) && uses(each.term) === 0)) {
+        (negated ? unwanted : wanted).push(each);
+        negated = false;
+      }
+    }
+    // A lone "be" or "cu" is the start of a word, where a lone "poses" asks for everything.
+    const starting =
+      terms.length === 1 && wanted.length === 0 && terms[0].word.length <= 2 && !isEmoji(words[0]);
+    return { wanted: starting ? terms : wanted, unwanted };
+  }
+
+  /** How many of the wanted words each pose has, and their total weight. */
+  function tally(wanted) {
+    const facets = new Set(wanted.map(({ term }) => facetByTerm.get(term)));
+    // "Couple beach sitting" names tags, so a standing pose with "sitting" in its title won't do.
+    const tagsOnly = wanted.length > 1 && facets.size === wanted.length && !facets.has(undefined);
+    const least = tagsOnly ? WEIGHT.tag : 1;
+    const hits = new Uint8Array(poses.length);
+    const scores = new Uint16Array(poses.length);
+    let most = 0;
+    for (const weights of wanted.map(weigh)) {
+      for (let number = 0; number < weights.length; number += 1) {
+        if (weights[number] < least) continue;
+        scores[number] += weights[number];
+        if (++hits[number] > most) most = hits[number];
+      }
+    }
+    return { hits, scores, most, tagsOnly };
+  }
+
+  /** The poses that match, best first and otherwise in the order they were added. */
+  function search(query) {
+    const words = splitWords(query.slice(0, LONGEST_QUERY));
+    if (words.length === 0) return poses;
+    const { wanted, unwanted } = readQuery(words);
+    let found = tally(wanted);
+    let needed = wanted.length;
+
+    if (found.most < needed && !found.tagsOnly) {
+      if (spelling.completions(wanted[needed - 1].word).some(isFiller)) {
+        // "Engagement po" is on its way to "engagement poses".
+        needed -= 1;
+        found = tally(wanted.slice(0, needed));
+      } else if (found.most > needed / 2) {
+        needed = found.most;
+      }
+    }
+
+    const { hits, scores } = found;
+    const matches = hits.map((count) => count >= needed);
+    for (const { term } of unwanted) postings.get(term)?.forEach((_, number) => (matches[number] = 0));
+    for (const number of numbersByTitle.get(words.join(" ")) ?? []) {
+      matches[number] = 1;
+      scores[number] = WEIGHT.exactTitle;
+    }
+
+    const byScore = [];
+    matches.forEach((match, number) => match && (byScore[scores[number]] ??= []).push(poses[number]));
+    return [].concat(...Object.values(byScore).reverse());
+  }
+
+  return { add, search };
+}
