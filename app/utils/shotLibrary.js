@@ -21,8 +21,8 @@ export function groupShots(shots) {
   const groups = new Map();
   for (const shot of shots) {
     const rank = sceneRank(shot);
-    if (!groups.has(rank)) groups.set(rank, { title: sceneTitle(shot), shots: [] });
-    groups.get(rank).shots.push(shot);
+    if (!groups.has(rank)) groups.set(rank, { title: sceneTitle(shot), items: [] });
+    groups.get(rank).items.push(shot);
   }
   return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
 }

@@ -29,7 +29,7 @@ test("filters combine with AND", () => {
 });
 
 test("every shot lands in one subject × situation group, with untagged ones last", () => {
-  expect(groupShots(shots).map((group) => [group.title, ids(group.shots)])).toEqual([
+  expect(groupShots(shots).map((group) => [group.title, ids(group.items)])).toEqual([
     ["Solo · City", "c"],
     ["Solo", "e"],
     ["Couple · Beach/resort", "bd"],
