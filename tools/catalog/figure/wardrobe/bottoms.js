@@ -41,6 +41,16 @@ function legOf({ leg, knee, crotch }, cut, hemY) {
   };
 }
 
+/** Trouser legs meet in a narrow fork, a little below the body's own. */
+function dropFork({ crotch }, point) {
+  const near = smoothstep(0.075, 0, Math.abs(point.x)) * smoothstep(0.11, 0.01, Math.abs(point.y - crotch));
+  return point.set(
+    point.x * (1 - 0.75 * near * smoothstep(crotch + 0.03, crotch, point.y)),
+    point.y - 0.016 * near,
+    point.z,
+  );
+}
+
 export function bottom(size, choice) {
   const cut = CUTS[choice.kind];
   const topY = waistline(size);
@@ -51,6 +61,7 @@ export function bottom(size, choice) {
     color: choice.color,
     covers: between(size, topY, hemY),
     ease: () => (cut.knee ? 0.006 : 0.004),
+    reshape: cut.knee ? (point) => dropFork(size, point) : undefined,
     tube: cut.knee ? legOf(size, cut, hemY) : undefined,
     paint: paintBottom(size, choice, { ...cut, topY, hemY }),
   };

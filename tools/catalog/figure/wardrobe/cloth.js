@@ -3,9 +3,10 @@
 //   ease(x, y, z)    how far it stands off the form
 //   hang(y)          0 where it follows the trunk, 1 where it falls straight
 //   tube(x, y, z)    where it is a sleeve or leg: { limb, along, radius, share }
+//   reshape(point)   any last change of shape, with x signed
 import { Vector3 } from "three";
-import { darken } from "../../draw/color.js";
-import { clip, subdivide } from "../../mesh/mesh.js";
+import { darken, smoothstep } from "../../draw/color.js";
+import { clip, relax, subdivide, vertexNormals } from "../../mesh/mesh.js";
 import { BONES } from "../bones.js";
 
 /** How far a layer runs on under the one that covers it. */
@@ -23,6 +24,7 @@ function letOut({ mesh, close, hung, normals }, piece) {
     const hang = piece.hang?.(close[i + 1]) ?? 0;
     const ease = piece.ease(Math.abs(close[i]), close[i + 1], close[i + 2]);
     for (let k = i; k < i + 3; k++) p[k] = close[k] + (hung[k] - close[k]) * hang + normals[k] * ease;
+    piece.reshape?.(point.fromArray(p, i)).toArray(p, i);
     const tube = piece.tube?.(Math.abs(close[i]), close[i + 1], close[i + 2]);
     if (!tube) continue;
     const side = Math.sign(mesh.positions[i]);
@@ -32,6 +34,24 @@ function letOut({ mesh, close, hung, normals }, piece) {
     point.setX(Math.max(0.002, point.x) * side).toArray(p, i);
   }
   return p;
+}
+
+/** The form let out to the piece. Its `rest` holds the point on the skin straight beneath each vertex. */
+function fitted(form, piece) {
+  const { mesh } = form;
+  const positions = letOut(form, piece);
+  // Eased normals give the broad, clean shadow shapes of a drawing.
+  const normals = relax(mesh, vertexNormals({ positions, indices: mesh.indices }), 5);
+  const rest = new Float32Array(positions.length);
+  for (let i = 0; i < rest.length; i += 3) {
+    axis.fromArray(normals, i).normalize().toArray(normals, i);
+    const gap = point.fromArray(positions, i).dot(axis) - point.fromArray(mesh.positions, i).dot(axis);
+    point
+      .fromArray(positions, i)
+      .addScaledVector(axis, -Math.max(0, gap) - 0.007)
+      .toArray(rest, i);
+  }
+  return { ...mesh, positions, normals, rest };
 }
 
 function roughCut(mesh, field) {
@@ -61,7 +81,7 @@ function facing({ positions, rest, weights, indices }, isOnEdge) {
   };
   corners.forEach((vertex, n) => {
     point.fromArray(positions, vertex * 3).toArray(strip.positions, n * 6);
-    point.lerp(axis.fromArray(rest, vertex * 3), 1.2).toArray(strip.positions, n * 6 + 3);
+    point.fromArray(rest, vertex * 3).toArray(strip.positions, n * 6 + 3);
     const row = weights.subarray(vertex * BONES.length, (vertex + 1) * BONES.length);
     for (const copy of [0, 1]) strip.weights.set(row, (n * 2 + copy) * BONES.length);
   });
@@ -69,25 +89,38 @@ function facing({ positions, rest, weights, indices }, isOnEdge) {
 }
 
 /** A field that is positive wherever none of the pieces hides what lies beneath. */
-export const uncovered = (pieces) => (x, y, z) => {
+const uncovered = (pieces) => (x, y, z) => {
   let least = 1;
   for (const { covers } of pieces) least = Math.min(least, OVERLAP - covers(Math.abs(x), y, z));
   return least;
 };
 
+/** The skin that the pieces leave showing. It dips away under a sleeveless top, whose edges lie closest to it. */
+export function skinShowing(body, pieces) {
+  const bare = clip(body, uncovered(pieces));
+  const { positions: p, normals } = bare;
+  for (const { covers } of pieces.filter((piece) => piece.isSleeveless))
+    for (let i = 0; i < p.length; i += 3) {
+      const dip = 0.011 * smoothstep(0, OVERLAP, covers(Math.abs(p[i]), p[i + 1], p[i + 2]));
+      for (let k = i; k < i + 3; k++) p[k] -= normals[k] * dip;
+    }
+  return bare;
+}
+
 /** The piece's meshes, without the parts that the `outer` pieces hide. */
 export function sew(form, piece, outer) {
   const shows = uncovered(outer);
   const field = (x, y, z) => Math.min(piece.covers(Math.abs(x), y, z), shows(x, y, z));
-  const whole = { ...form.mesh, positions: letOut(form, piece), rest: form.mesh.positions };
-  const cut = clip(subdivide(roughCut(whole, field)), field);
+  const whole = fitted(form, piece);
+  // Only tops are seen close enough to need finer triangles.
+  const cut = clip(piece.garment === "top" ? subdivide(roughCut(whole, field)) : whole, field);
   const p = cut.positions;
   const isOnEdge = new Uint8Array(p.length / 3).map(
     (_, i) => field(p[i * 3], p[i * 3 + 1], p[i * 3 + 2]) < 0.006,
   );
   const shared = { garment: piece.garment, seam: piece };
   return [
-    { ...cut, ...shared, rest: p, paint: piece.paint },
+    { ...cut, ...shared, rest: p, keepsNormals: true, paint: piece.paint },
     { ...facing(cut, isOnEdge), ...shared, paint: darken(piece.color, 0.3) },
   ];
 }

@@ -33,7 +33,7 @@ export const COLLARS = {
     ({ edge }) =>
       edge < 0.009 ? region(accent, 1) : 0,
   crew: ribBand(0.02),
-  roll: ribBand(0.05),
+  roll: ribBand(0.042),
   pointed: ({ color }) =>
     turnedDown(
       [
@@ -112,4 +112,4 @@ export const COLLARS = {
 };
 
 /** How far inside a hood a point lies: it rings the neck, and `behind` it, from 0 to 1, lies down the back. */
-export const withinHood = (x, depth, behind) => 0.045 + behind * Math.max(0, 0.11 - x * x * 7) - depth;
+export const withinHood = (x, depth, behind) => 0.032 + behind * Math.max(0, 0.125 - x * x * 7) - depth;

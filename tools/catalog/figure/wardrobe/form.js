@@ -11,22 +11,22 @@ const onHead = influence(/^head/);
 function wrap(mesh, size, radiusAt) {
   const { crotch, waist, shoulder, throat, armpit } = size;
   const share = (x, y) =>
-    smoothstep(crotch + 0.005, crotch + 0.075, y) *
+    smoothstep(crotch - 0.005, crotch + 0.06, y) *
     smoothstep(throat, shoulder.y - 0.03, y) *
     smoothstep(0, -0.02 - 0.05 * smoothstep(armpit.y - 0.08, armpit.y, y), size.pastArmhole(Math.abs(x), y));
   const skin = mesh.positions;
   const shares = new Float32Array(skin.length / 3).map((_, i) => share(skin[i * 3], skin[i * 3 + 1]));
-  const looseness = (vertex) => {
-    const nearFork = smoothstep(
-      0.13,
-      0.06,
-      Math.hypot(skin[vertex * 3] * 1.3, skin[vertex * 3 + 1] - crotch - 0.03),
-    );
-    return Math.max(0.12, nearFork, Math.min(1, shares[vertex] * 3) * 0.6);
-  };
+  // Only bust and fork are ironed hard: elsewhere cloth must stay over the skin whose bone weights it shares.
+  const ironing = shares.map((_, vertex) => {
+    const [x, y, z] = [Math.abs(skin[vertex * 3]), skin[vertex * 3 + 1], skin[vertex * 3 + 2]];
+    const nearFork = smoothstep(0.13, 0.06, Math.hypot(x * 1.3, y - crotch - 0.03));
+    const nearBust =
+      smoothstep(armpit.y + 0.03, armpit.y - 0.01, y) * smoothstep(armpit.x, armpit.x - 0.04, x);
+    return Math.max(nearFork, z > waist.z && y > waist.y - 0.06 ? nearBust : 0);
+  });
   let p = skin;
   for (let round = 0; round < 4; round++) {
-    p = relax(mesh, p, 4, looseness);
+    p = relax(mesh, p, 4, (vertex) => Math.max(0.1, ironing[vertex]));
     for (let i = 0; i < p.length; i += 3) {
       if (shares[i / 3] === 0) continue;
       const depth = p[i + 2] - waist.z;
@@ -38,13 +38,13 @@ function wrap(mesh, size, radiusAt) {
   }
   // Smoothing shrinks shoulders and limbs, so they are let back out to the skin.
   const normals = vertexNormals(mesh);
-  const sunk = shares.map((onGirth, vertex) => {
+  const sunk = ironing.map((ironed, vertex) => {
     let depth = 0;
     for (let k = vertex * 3; k < vertex * 3 + 3; k++) depth += (skin[k] - p[k]) * normals[k];
-    return Math.max(0, depth) * (1 - onGirth) * smoothstep(0.6, 0.3, looseness(vertex));
+    return Math.max(0, depth) * smoothstep(0.7, 0.3, ironed);
   });
   const lift = relax(mesh, sunk, 1);
-  return relax(mesh, p, 1, (vertex) => shares[vertex]).map(
+  return relax(mesh, p, 1, (vertex) => ironing[vertex]).map(
     (value, k) => value + normals[k] * lift[Math.floor(k / 3)],
   );
 }

@@ -1,14 +1,14 @@
 // Dresses a body in layers. Whatever a layer hides is cut away, so nothing can poke through in any pose.
-import { clip } from "../../mesh/mesh.js";
 import { bottom, waistline } from "./bottoms.js";
-import { sew, uncovered } from "./cloth.js";
+import { sew, skinShowing } from "./cloth.js";
 import { formOf } from "./form.js";
 import { chooseOutfit } from "./outfits.js";
 import { shoes } from "./shoes.js";
 import { skirt, SKIRTS } from "./skirt.js";
 import { top } from "./tops.js";
 
-export { chooseOutfit, STYLES } from "./outfits.js";
+export { STYLES } from "./looks.js";
+export { chooseOutfit };
 
 /** The outfit's pieces, outermost first. */
 function layersOf(body, form, outfit) {
@@ -30,7 +30,7 @@ export function dress(body, outfit = chooseOutfit({ person: body.person })) {
   const layers = layersOf(body, form, outfit);
   return {
     meshes: layers.flatMap((piece, depth) => piece.meshes ?? sew(form, piece, layers.slice(0, depth))),
-    bare: clip(body, uncovered(layers)),
+    bare: skinShowing(body, layers),
     sole: layers.at(-1).sole ?? 0,
   };
 }

@@ -24,19 +24,27 @@ function crossSection({ positions: p }, y, reach) {
   return { y, x: outer, z: (back + front) / 2, radius: (outer - inner + front - back) / 4 };
 }
 
-/** A limb of two straight bones. `along` is the distance down it, and `axisAt` the point that far down. */
+/**
+ * A limb of two straight bones. A point lies `along` it, `beside` it on the joint's hinge, and `inward` toward the
+ * crook of the joint. `axisAt` is the centre so far along.
+ */
 function limb(root, joint, end) {
   const upper = joint.clone().sub(root).normalize();
   const lower = end.clone().sub(joint).normalize();
   const bend = root.distanceTo(joint);
+  const hinge = lower.clone().cross(upper).normalize();
+  const offset = (x, y, z, to) => (x - joint.x) * to.x + (y - joint.y) * to.y + (z - joint.z) * to.z;
+  const blended = (above, below) => (x, y, z) => {
+    const past = smoothstep(-0.1, 0.1, offset(x, y, z, upper) + offset(x, y, z, lower));
+    return offset(x, y, z, above) * (1 - past) + offset(x, y, z, below) * past;
+  };
+  const fromJoint = blended(upper, lower);
   return {
     bend,
     length: bend + joint.distanceTo(end),
-    along(x, y, z) {
-      const above = (x - joint.x) * upper.x + (y - joint.y) * upper.y + (z - joint.z) * upper.z;
-      const below = (x - joint.x) * lower.x + (y - joint.y) * lower.y + (z - joint.z) * lower.z;
-      return bend + (above + below < 0 ? above : below);
-    },
+    along: (x, y, z) => bend + fromJoint(x, y, z),
+    beside: (x, y, z) => offset(x, y, z, hinge),
+    inward: blended(upper.clone().cross(hinge), lower.clone().cross(hinge)),
     axisAt: (along, target) => target.copy(joint).addScaledVector(along < bend ? upper : lower, along - bend),
   };
 }
@@ -71,7 +79,7 @@ export function measure(body) {
     knee,
     ankle: footL,
     arm: limb(armL, forearmL, handL),
-    leg: limb(setBack(thighL, -0.015), setBack(shinL, 0.014), setBack(footL, 0.008)),
+    leg: limb(setBack(thighL, -0.015), setBack(shinL, 0.014), footL),
     /** How far past the armhole a point lies: positive on a sleeve. */
     pastArmhole: (x, y) => x - armpit.x - (y < armpit.y ? (armpit.y - y) * 0.35 : (y - armpit.y) * 0.04),
     behindNeck: (z) => smoothstep(neck.z, neck.z - 0.06, z),

@@ -1,168 +1,17 @@
 // Chooses what someone wears. An outfit is plain data: { top, jacket, bottom, shoes, isTucked }.
 import { channels } from "../../draw/color.js";
+import { LOOKS } from "./looks.js";
 import { COLORS } from "./palette.js";
 
-// A look is "top bottom shoes", then any of a jacket, "tucked", and a print for the top.
-const SUMMER = {
-  female: [
-    "tank shorts sandals tucked",
-    "campShirt shorts sandals tucked leaves",
-    "tank wideTrousers sandals tucked",
-    "rolledShirt shorts sandals tucked pinstripes",
-    "tee shorts sneakers tucked stripes",
-  ],
-  male: [
-    "campShirt shorts sandals leaves",
-    "rolledShirt shorts loafers",
-    "tee shorts sneakers stripes",
-    "campShirt chinos sandals awning",
-    "campShirt shorts sneakers flowers",
-  ],
-};
-const LOOKS = {
-  casual: {
-    female: [
-      "tee jeans sneakers tucked",
-      "breton jeans loafers tucked stripes",
-      "knit jeans sneakers",
-      "rolledShirt jeans sneakers tucked",
-      "blouse jeans loafers tucked dots",
-      "tee wideTrousers sneakers tucked",
-      "breton wideTrousers sneakers tucked",
-    ],
-    male: [
-      "tee jeans sneakers",
-      "breton chinos sneakers stripes",
-      "knit jeans sneakers",
-      "rolledShirt chinos sneakers",
-      "rolledShirt jeans boots checks",
-      "tee chinos sneakers tucked",
-    ],
-  },
-  smart: {
-    female: [
-      "tee wideTrousers loafers blazer",
-      "blouse wideTrousers loafers tucked",
-      "turtleneck wideTrousers boots tucked",
-      "shirt chinos loafers tucked pinstripes",
-      "turtleneck jeans boots blazer",
-    ],
-    male: [
-      "tee chinos loafers blazer",
-      "shirt chinos loafers tucked",
-      "turtleneck chinos boots tucked",
-      "rolledShirt chinos loafers tucked pinstripes",
-      "turtleneck chinos boots blazer",
-    ],
-  },
-  street: {
-    female: [
-      "tee wideTrousers sneakers denimJacket",
-      "hoodie jeans trainers",
-      "tee jeans boots blazer",
-      "turtleneck jeans boots tucked",
-      "tee wideTrousers trainers tucked band",
-    ],
-    male: [
-      "tee chinos sneakers denimJacket",
-      "hoodie jeans trainers",
-      "tee wideTrousers sneakers band",
-      "tee jeans boots denimJacket",
-      "shirt jeans boots checks",
-    ],
-  },
-  cozy: {
-    female: [
-      "knit joggers none",
-      "knit leggings none band",
-      "hoodie leggings none",
-      "breton wideTrousers none stripes",
-      "knit jeans none",
-    ],
-    male: [
-      "knit joggers none",
-      "hoodie joggers none",
-      "tee joggers none",
-      "knit chinos none band",
-      "rolledShirt joggers none checks",
-    ],
-  },
-  travel: {
-    female: [
-      "breton chinos sneakers tucked stripes",
-      "rolledShirt wideTrousers sneakers tucked",
-      "tee chinos boots denimJacket",
-      "knit jeans boots",
-      "rolledShirt shorts trainers tucked checks",
-    ],
-    male: [
-      "rolledShirt chinos boots checks",
-      "tee chinos trainers denimJacket",
-      "knit jeans boots band",
-      "rolledShirt shorts trainers",
-      "tee chinos sneakers stripes",
-    ],
-  },
-  summer: SUMMER,
-  swim: {
-    female: [
-      "swimsuit none none",
-      "swimsuit none none stripes",
-      "swimsuit shorts none tucked",
-      "swimsuit none none dots",
-    ],
-    male: [
-      "tank swimShorts none",
-      "campShirt swimShorts none leaves",
-      "tee swimShorts none",
-      "tank swimShorts none stripes",
-    ],
-  },
-  sport: {
-    female: [
-      "sportsTop leggings trainers tucked",
-      "tee runningShorts trainers",
-      "tank runningShorts trainers tucked",
-      "tee leggings trainers band",
-      "sportsTop joggers trainers tucked",
-    ],
-    male: [
-      "tee runningShorts trainers",
-      "tank runningShorts trainers",
-      "tee joggers trainers band",
-      "tee runningShorts trainers band",
-    ],
-  },
-  yoga: {
-    female: ["sportsTop leggings none tucked", "tank leggings none", "tank joggers none tucked"],
-    male: ["tank joggers none", "tee joggers none", "tee runningShorts none"],
-  },
-  dress: {
-    female: [
-      "blouse wideTrousers sandals tucked",
-      "tank wideTrousers sandals tucked",
-      "blouse wideTrousers loafers tucked flowers",
-    ],
-    male: [
-      "rolledShirt chinos loafers tucked",
-      "campShirt chinos loafers",
-      "rolledShirt chinos loafers pinstripes",
-    ],
-    skirted: [
-      "bodice sundress sandals tucked",
-      "bodice sundress sandals tucked flowers",
-      "tee sundress sneakers tucked dots",
-      "blouse midiSkirt loafers tucked",
-      "breton midiSkirt sneakers tucked stripes",
-      "blouse sundress sandals tucked leaves",
-    ],
-  },
-};
-export const STYLES = Object.keys(LOOKS);
-
-// Neighbours in this ring differ in hue and in lightness, and any six in a row sit well together.
-const TOP_COLORS =
-  "terracotta cream teal mustard plum sky cherry butter forest rose cobalt coral sage navy lilac".split(" ");
+// Each person in a picture wears a different family of colour, and neighbours in this ring are far apart.
+const FAMILIES = [
+  ["terracotta", "cherry", "coral"],
+  ["cream", "chalk"],
+  ["forest", "teal", "sage"],
+  ["mustard", "butter"],
+  ["cobalt", "sky", "navy"],
+  ["plum", "rose", "lilac"],
+];
 const BOTTOM_COLORS = {
   jeans: ["denim", "indigo", "paleDenim"],
   chinos: ["sand", "navy", "olive", "camel", "charcoal", "cream"],
@@ -188,6 +37,7 @@ const POCKETED = ["jeans", "chinos", "wideTrousers", "joggers", "shorts", "swimS
 const CONTRAST = 72;
 
 const distance = (one, other) => Math.hypot(...channels(one).map((value, k) => value - channels(other)[k]));
+const contrast = (color, others) => Math.min(CONTRAST, ...others.map((other) => distance(color, other)));
 const isLight = (color) => distance(color, COLORS.chalk) < 175;
 
 function hash(text) {
@@ -198,25 +48,19 @@ function hash(text) {
 
 /** The first of the named colours that stands out from all the others, or else the one that comes nearest to it. */
 function standingOut(names, others) {
-  const contrast = (color) => Math.min(CONTRAST, ...others.map((other) => distance(color, other)));
   return names
     .map((name) => COLORS[name])
-    .reduce((best, color) => (contrast(color) > contrast(best) ? color : best));
+    .reduce((best, color) => (contrast(color, others) > contrast(best, others) ? color : best));
 }
 
 const rotated = (list, start) => list.map((_, i) => list[(start + i) % list.length]);
 
-/**
- * The ring's colours that stand out from the background go to the slots in turn. One that is too near the wearer's
- * skin gives way to a spare from the far end, which small groups never reach.
- */
+/** Families go to the slots in turn, and those that would be lost against the background go last. */
 function topColor(person, seed, slot, avoid) {
-  const ring = rotated(TOP_COLORS, hash(`top ${seed}`));
-  const isClear = (name) => avoid.every((color) => distance(COLORS[name], color) >= CONTRAST);
-  const clear = ring.filter(isClear);
-  const usable = [...clear, ...ring.filter((name) => !isClear(name))];
-  const spares = rotated(usable.slice(0, Math.max(clear.length, 9)).slice(3).reverse(), slot);
-  return standingOut([usable[slot % usable.length], ...spares], [person.skin]);
+  const ring = rotated(FAMILIES, hash(`family ${seed}`));
+  const isClear = (family) => family.some((name) => contrast(COLORS[name], avoid) === CONTRAST);
+  const family = [...ring.filter(isClear), ...ring.filter((one) => !isClear(one))][slot % ring.length];
+  return standingOut(rotated(family, hash(`shade ${seed} ${slot}`)), [person.skin, ...avoid]);
 }
 
 function chooseLook({ person, style, seed, slot, allowsSkirt, needsPockets, needsLongSleeves }) {

@@ -9,7 +9,7 @@ export const COLORS = {
   forest: 0x2f6b4f,
   sage: 0x93b58c,
   teal: 0x1f8f8c,
-  cobalt: 0x2f5cc4,
+  cobalt: 0x3660b8,
   sky: 0x8fbbe6,
   plum: 0x7d3a68,
   lilac: 0xb49bd8,

@@ -25,7 +25,7 @@ function leather({ kind, color }, { length, height }) {
   return (x, y, z) => {
     const along = z / length;
     const up = y / height;
-    if (up < 0) return region(along > 0.28 && along < 0.42 ? darken(cocoa, 0.7) : darken(cocoa, 0.3), 1);
+    if (up < 0) return region(darken(cocoa, 0.35), 1);
     if (kind === "boots") {
       if (up > 0.85 && Math.abs(along - 0.22) < 0.04 + up * 0.02) return region(dark, 2);
       return region(color, along > 0.84 ? 3 : 0);

@@ -15,26 +15,27 @@ const VAMP = [
   [0.58, -0.015, 0.77, 0.86],
   [0.75, -0.01, 0.65, 0.83],
 ];
-const LACED = [...VAMP, [0.95, 0, 0.56, 0.82], [1.14, 0, 0.49, 0.8], [1.12, 0.12, 0.35, 0.3]];
+const LACED = [...VAMP, [0.95, 0, 0.56, 0.82], [1.14, 0, 0.49, 0.8], [1.14, 0.12, 0.35, 0.3]];
 const LASTS = {
   sneakers: { sole: 0.016, rings: LACED },
   trainers: { sole: 0.022, rings: LACED },
-  loafers: { sole: 0.012, taper: 0.12, rings: [...VAMP, [0.9, 0, 0.57, 0.82], [0.89, 0.12, 0.35, 0.3]] },
+  loafers: { sole: 0.012, taper: 0.2, rings: [...VAMP, [0.92, 0, 0.57, 0.84], [0.92, 0.12, 0.35, 0.3]] },
   boots: {
     sole: 0.018,
-    taper: 0.1,
+    taper: 0.18,
     rings: [
       ...VAMP,
       [1, 0, 0.53, 0.82],
-      [1.3, 0.01, 0.45, 0.8],
-      [1.7, 0.01, 0.42, 0.8],
-      [2.3, 0, 0.42, 0.84],
-      [2.3, 0.12, 0.3, 0.3],
+      [1.25, 0.01, 0.42, 0.78],
+      [1.55, 0.01, 0.37, 0.74],
+      [1.9, 0.01, 0.37, 0.74],
+      [1.9, 0.12, 0.3, 0.3],
     ],
   },
   sandals: {
     sole: 0.013,
-    spread: 1.1,
+    spread: 1.16,
+    taper: 0,
     rings: [
       [0.03, -0.02, 1.035, 1],
       [0.03, 0.3, 0.7, 0.02],
@@ -45,10 +46,15 @@ const LASTS = {
 /** The left foot's size, and `local`, which gives a point's place across it and along it from the heel. */
 function footOf({ positions: p, joints: { footL, toesL } }) {
   const ahead = toesL.clone().sub(footL).setY(0).normalize();
+  const instep = [];
   let [heel, toe, inner, outer] = [0, 0, 0, 0];
   for (let i = 0; i < p.length; i += 3) {
-    if (p[i] < 0 || p[i + 1] > footL.y * 0.6) continue;
+    if (p[i] < 0 || p[i + 1] > footL.y * 2) continue;
     const along = (p[i] - footL.x) * ahead.x + (p[i + 2] - footL.z) * ahead.z;
+    if (p[i + 1] > footL.y * 0.6) {
+      instep.push([p[i + 1], along]);
+      continue;
+    }
     const across = (p[i] - footL.x) * ahead.z - (p[i + 2] - footL.z) * ahead.x;
     [heel, toe] = [Math.min(heel, along), Math.max(toe, along)];
     [inner, outer] = [Math.min(inner, across), Math.max(outer, across)];
@@ -61,6 +67,9 @@ function footOf({ positions: p, joints: { footL, toesL } }) {
     lean: (outer + inner) / 2,
     ball: (toesL.clone().sub(footL).dot(ahead) - heel) / length,
     shareAlong: (x, z) => ((x - footL.x) * ahead.x + (z - footL.z) * ahead.z - heel) / length,
+    /** How far forward the foot reaches above a height. */
+    instep: (y) =>
+      instep.reduce((most, [up, along]) => (up > y ? Math.max(most, (along - heel) / length) : most), 0),
     place(across, y, share) {
       const along = heel + share * length;
       return [footL.x + ahead.x * along + ahead.z * across, y, footL.z + ahead.z * along - ahead.x * across];
@@ -69,7 +78,7 @@ function footOf({ positions: p, joints: { footL, toesL } }) {
 }
 
 function shoe(foot, last, side) {
-  const { sole, taper = 0, spread = 1 } = last;
+  const { sole, taper = 0.06, spread = 1 } = last;
   const underfoot = -sole / foot.height;
   const rings = [
     [underfoot, 0.3, 0.7, 0.02],
@@ -78,11 +87,14 @@ function shoe(foot, last, side) {
     [0, -0.025, 1.04, 1.04],
     ...last.rings,
   ];
+  const toes = rings.map(([height, , toe, width]) =>
+    height > 0.7 && width > 0.5 ? Math.max(toe, foot.instep(height * foot.height - 0.006) + 0.015) : toe,
+  );
   const rest = [];
   const mesh = loft(rings.length, AROUND, (ring, k, weights) => {
-    const [height, heel, toe, width] = rings[ring];
+    const [height, heel, , width] = rings[ring];
     const turn = (SIGN[side] * k * 2 * Math.PI) / AROUND;
-    const share = heel + ((toe - heel) * (1 + Math.cos(turn))) / 2;
+    const share = heel + ((toes[ring] - heel) * (1 + Math.cos(turn))) / 2;
     const round = Math.sign(Math.sin(turn)) * Math.abs(Math.sin(turn)) ** 0.72;
     const fullness =
       0.8 +
@@ -128,6 +140,6 @@ export function shoes(body, choice) {
   return {
     meshes: [...pair, ...straps].map((mesh) => ({ ...mesh, garment: "shoes" })),
     sole: last.sole,
-    covers: (x, y) => (isOpen ? -1 : topline - y),
+    covers: (x, y) => (isOpen ? -1 : topline + 0.007 - y),
   };
 }

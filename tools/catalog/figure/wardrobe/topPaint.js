@@ -63,18 +63,17 @@ const FRONTS = {
   },
 };
 
-function sleevePaint({ arm, shoulder }, choice, cut, print) {
+function sleevePaint({ arm }, choice, cut, print) {
   const end = cut.sleeve * arm.length;
   const creases = folds([
     [-0.035, -0.012, 0.03, 0.004, 0.006],
     [-0.02, 0.026, 0.04, 0.02, -0.004],
     [-0.04, -0.06, 0.012, -0.034, 0.005],
   ]);
-  const axis = shoulder.clone();
   return (x, y, z, pixel) => {
     const along = arm.along(x, y, z);
-    arm.axisAt(along, axis);
-    const [over, ahead] = [(x - axis.x + y - axis.y) * 0.707, z - axis.z];
+    const over = arm.beside(x, y, z);
+    const ahead = arm.inward(x, y, z);
     const across = Math.atan2(ahead, over) * 0.048;
     if (end - along < cut.band) {
       if (cut.isRibbed) return ribbed(choice.color, across, pixel);
@@ -158,7 +157,7 @@ export function paintTop(size, choice, cut) {
     const across =
       side +
       Math.sign(side) *
-        Math.max(0, 0.085 - Math.abs(depth)) *
+        Math.max(0, 0.04 - Math.abs(depth) * 0.6) *
         smoothstep(0.07, 0.15, x) *
         smoothstep(armpit.y + 0.05, armpit.y - 0.03, y);
     if (hasHemBand && at.aboveHem < 0.042)

@@ -7,12 +7,12 @@ import { paintTop } from "./topPaint.js";
 // hem     height above the hip joints        neck    how far the neckline lies below the neck's base
 // vee     how far the front dips             stand   how far the collar stands off the neck
 // scoop   a sleeveless top's neck depth      gap     half the width of a jacket's opening
-const TOP = { ease: 0.008, hang: 0.8, hem: 0.015, neck: 0.002, stand: 0, band: 0, collar: "binding" };
-const LONG = { sleeve: 0.96, cuff: 0.034 };
-const SHIRT = { neck: -0.024, stand: 0.007, vee: 0.06, collar: "pointed", front: "shirt" };
+const TOP = { ease: 0.008, hang: 0.8, hem: 0.005, neck: 0.002, stand: 0, band: 0, collar: "binding" };
+const LONG = { sleeve: 0.985, cuff: 0.034 };
+const SHIRT = { neck: -0.019, stand: 0.007, vee: 0.06, collar: "pointed", front: "shirt" };
 const KNIT = { ...LONG, gather: 0.031, band: 0.05, isRibbed: true };
 const FITTED = { ease: 0.004, hang: 0 };
-const JACKET = { ...LONG, ease: 0.015, neck: -0.024, stand: 0.007, cuff: 0.04 };
+const JACKET = { ...LONG, ease: 0.015, neck: -0.019, stand: 0.007, cuff: 0.04 };
 const CUTS = {
   tee: { sleeve: 0.28, cuff: 0.052 },
   breton: { sleeve: 0.74, cuff: 0.039, neck: 0.014 },
@@ -22,7 +22,7 @@ const CUTS = {
   campShirt: { ...SHIRT, sleeve: 0.35, cuff: 0.056, vee: 0.085, hang: 1, hem: 0, collar: "camp" },
   blouse: { sleeve: 0.9, cuff: 0.054, gather: 0.03, band: 0.03, neck: 0.006, vee: 0.075, front: "blouse" },
   knit: { ...KNIT, ease: 0.012, cuff: 0.044, neck: -0.005, stand: 0.002, collar: "crew" },
-  turtleneck: { ...KNIT, ease: 0.007, hang: 0.45, neck: -0.046, stand: 0.003, collar: "roll" },
+  turtleneck: { ...KNIT, ease: 0.007, hang: 0.45, neck: -0.054, stand: 0.003, collar: "roll" },
   hoodie: {
     ...KNIT,
     ease: 0.014,
@@ -63,11 +63,11 @@ function edgesOf(size, cut, hemY) {
       const past = size.pastArmhole(x, y);
       if (cut.sleeve) return Math.max(-past, cut.sleeve * arm.length - arm.along(x, y, z));
       const across = Math.max(0, armpit.x + 0.02 - x) / (armpit.x + 0.02 - strapEdge);
-      const down = Math.max(0, armpit.y + 0.075 - y) / 0.11;
+      const down = Math.max(0, armpit.y + 0.09 - y) / 0.118;
       return Math.min(-past, (Math.hypot(across, down) - 1) * 0.08);
     },
     hem(x, y) {
-      if (cut.hasLegs) return y - (crotch - 0.035 + x * 0.42);
+      if (cut.hasLegs) return y - (crotch - 0.03 + x * 0.58);
       return size.pastArmhole(x, y) > 0 && y > crotch ? 1 : y - hemY;
     },
     front(x, y, z) {
@@ -106,6 +106,7 @@ export function top(size, choice, tuckedAt) {
   return {
     garment: "top",
     color: choice.color,
+    isSleeveless: !cut.sleeve,
     covers: (x, y, z) => Math.min(neckline(x, y, z), cuff(x, y, z), hem(x, y), front(x, y, z)),
     hang: (y) =>
       cut.hang *
@@ -115,12 +116,16 @@ export function top(size, choice, tuckedAt) {
       const depth = size.belowNeck(x, y, z);
       const hood = cut.collar === "hood" ? withinHood(x, depth, size.behindNeck(z)) : 0;
       const collar = cut.stand * smoothstep(0.035, 0.005, depth) + 0.017 * smoothstep(0, 0.025, hood);
-      if (size.pastArmhole(x, y) > 0)
-        return overShoulder + (cut.ease - overShoulder) * 0.4 * smoothstep(0, 0.1, size.arm.along(x, y, z));
+      // No skin is left under a sleeve's cap, so it can round off the corner of the shoulder.
+      const cap = cut.sleeve
+        ? smoothstep(0.1, 0.02, Math.hypot(x - size.shoulder.x - 0.035, y - size.shoulder.y - 0.025))
+        : 0;
+      const slope = cap * (size.isWoman ? 0.005 : 0.011);
+      if (size.pastArmhole(x, y) > 0) return overShoulder - slope;
       const overWaistband =
         cut.hasLegs || tuckedAt ? 0 : 0.013 * smoothstep(size.waist.y + 0.1, size.waist.y, y);
       const slack = (cut.ease - overShoulder) * smoothstep(size.shoulder.y, size.armpit.y - 0.06, y);
-      return Math.max(overWaistband, (overShoulder + slack) * free(y)) + collar;
+      return Math.max(overWaistband, (overShoulder + slack) * free(y)) + collar - slope;
     },
     tube: cut.sleeve ? sleeveOf(size, cut) : undefined,
     paint: paintTop(size, choice, { ...cut, hemY, tuckedAt, edges }),
