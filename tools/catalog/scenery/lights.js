@@ -1,6 +1,6 @@
 // `subject` and `place` hold the colours that multiply lit and shaded surfaces. `elevation` is in degrees.
 import { MathUtils, Vector3 } from "three";
-import { paintSky } from "./sky.js";
+import { paintReflection, paintSky } from "./sky.js";
 
 const DAY = {
   elevation: 42,
@@ -21,7 +21,7 @@ const GOLDEN = {
   elevation: 19,
   side: 48,
   subject: { sun: 0xfff2dc, shade: 0xc0a4bc },
-  place: { sun: 0xffedd0, shade: 0xb8a4c4 },
+  place: { sun: 0xffeedc, shade: 0xb8a4c4 },
   haze: 0xffdcb4,
   hazeDistance: 300,
   sky: [0xffe0a4, 0xfbd4b4, 0x8cbcd8],
@@ -34,11 +34,12 @@ const BACKLIGHT = {
   side: 160,
   rim: 0.7,
   subject: { sun: 0xfff2d4, shade: 0xf6e2da },
-  place: { sun: 0xffe8c4, shade: 0xdcbcc0 },
+  place: { sun: 0xffe8d4, shade: 0xdcbcc0 },
   haze: 0xffd4a8,
   hazeDistance: 120,
   sky: [0xffe09c, 0xfcbc98, 0xbca8d4],
   clouds: { lit: 0xf0a8a4, belly: 0xffecc4, flatness: 2.4 },
+  water: { dark: 0x8c8cb8, bright: 0xffe4b8, share: 0.72 },
 };
 const WINDOW = {
   ...DAY,
@@ -62,7 +63,7 @@ export const LIGHTS = {
     side: 30,
     softness: 0.12,
     subject: { sun: 0xfcfafa, shade: 0xd0c6d8 },
-    place: { sun: 0xf2f2f6, shade: 0xcccade },
+    place: { sun: 0xf8f6f6, shade: 0xd4d0e0 },
     sky: [0xf3f0e8, 0xd3e4ea, 0xa8cbe2],
     clouds: { lit: 0xfcfaf4, belly: 0xdce0ec, flatness: 1.4 },
   },
@@ -73,10 +74,12 @@ export const LIGHTS = {
     side: 171,
     rim: 0.35,
     subject: { sun: 0x5a3848, shade: 0x3c2840 },
-    place: { sun: 0xf0a888, shade: 0x80587c },
-    haze: 0xffb888,
+    place: { sun: 0xe8a4a4, shade: 0x8c608c },
+    haze: 0xf8a090,
+    hazeDistance: 90,
     sky: [0xffd080, 0xf89070, 0x7860a8],
     clouds: { lit: 0xb86890, belly: 0xffb884, flatness: 3.2 },
+    water: { dark: 0x80508c, bright: 0xffc488, share: 0.93 },
     glow: 0xffdc88,
   },
   night: {
@@ -86,7 +89,7 @@ export const LIGHTS = {
     rim: 0.3,
     rimColor: 0xa8c0ff,
     subject: { sun: 0xffecd4, shade: 0xac98bc },
-    place: { sun: 0x9c90b4, shade: 0x64649c },
+    place: { sun: 0xa498c0, shade: 0x64649c },
     haze: 0x34386c,
     sky: [0x9c6498, 0x3c4080, 0x161e48],
     clouds: { lit: 0x44488a, belly: 0x6c5898, flatness: 3 },
@@ -98,5 +101,5 @@ export function placeLight(name, camera, side = LIGHTS[name].side) {
   const light = LIGHTS[name];
   const bearing = Math.atan2(-camera.right.z, camera.right.x) + MathUtils.degToRad(side);
   const toSun = new Vector3().setFromSphericalCoords(1, MathUtils.degToRad(90 - light.elevation), bearing);
-  return { ...light, name, side, toSun, sky: paintSky(light, toSun) };
+  return { ...light, name, side, toSun, sky: paintSky(light, toSun), reflect: paintReflection(light, toSun) };
 }

@@ -1,5 +1,5 @@
 // A poster sky: a graded wash, flat-bottomed clouds in two tones, a ringed low sun, and stars at night.
-import { mix, smoothstep } from "../draw/color.js";
+import { GLOW, mix, smoothstep } from "../draw/color.js";
 import { dice, hash, times } from "./pieces/chance.js";
 
 /** Clouds by bearing and height (the sine of elevation), each a row of puffs. Lower ones are smaller, as if farther. */
@@ -73,5 +73,21 @@ export function paintSky(
     if (fromSun < 0.034) return 0xfffbe4;
     const rings = fromSun < 0.056 ? 0.4 : fromSun < 0.09 ? 0.24 : fromSun < 0.14 ? 0.1 : 0;
     return mix(color, glow, rings + 0.5 * smoothstep(0.6, 0, fromSun));
+  };
+}
+
+/** The region that marks a colour as water. */
+export const WATER = 63;
+
+/** Returns reflect(color, x, y, z): water seen along a ray takes a low sun's colours, with a path of light beneath it. */
+export function paintReflection({ water }, toSun) {
+  if (!water) return (color) => color;
+  const sunBearing = Math.atan2(toSun.x, -toSun.z);
+  return (color, x, y, z) => {
+    // Foam and glints are the only parts of water with much red in them.
+    const paleness = ((color >> 16) & 255) / 255;
+    const path = smoothstep(0.07 - y * 0.5, 0, Math.abs(Math.atan2(x, -z) - sunBearing));
+    const gleam = mix(water.dark, water.bright, paleness * paleness + path * (0.2 + paleness));
+    return mix(color, gleam, water.share + path * 0.3) | GLOW;
   };
 }

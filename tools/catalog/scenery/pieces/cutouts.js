@@ -79,3 +79,8 @@ export const backdrop = (...meshes) =>
     .flat(Infinity)
     .filter(Boolean)
     .map((mesh) => ({ ...mesh, casts: false }));
+
+export const mirrored = (meshes) => group(meshes, { scale: [-1, 1, 1] });
+
+/** A backdrop that swaps left and right in odd variants. */
+export const arranged = (variant, ...meshes) => backdrop(variant % 2 ? mirrored(meshes) : meshes);

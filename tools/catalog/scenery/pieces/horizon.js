@@ -24,7 +24,7 @@ export function ridge(distance, rise, paint, { foot = 0, ...options } = {}) {
     });
     if (i) indices.push(i * 2 - 2, i * 2, i * 2 - 1, i * 2, i * 2 + 1, i * 2 - 1);
   }
-  return { positions, normals, rest, indices: Uint32Array.from(indices), paint, ...options };
+  return { positions, normals, rest, indices: Uint32Array.from(indices), paint, rise, ...options };
 }
 
 export const hills = (distance, height, color, options) =>

@@ -140,3 +140,20 @@ export function parasol(at, color, { tilt = 0, scale = 1 } = {}) {
   );
   return group([rod([0, -0.1, 0], [0, 2.4, 0], 0.02, 0xc8a478), canopy], { at, scale, turn: [-8, 0, tilt] });
 }
+
+export function floodlight(at, height, isNight) {
+  const lamps = times(8, (i) =>
+    ball(0.019, isNight ? 0xfffcec | GLOW : CREAM, {
+      at: [((i % 4) - 1.5) * 0.044, 0.955 + (i >> 2) * 0.044, 0.012],
+      sides: 8,
+    }),
+  );
+  return group(
+    [
+      rod([0, 0, 0], [0, 0.95, 0], 0.011, 0x98a4b0, { top: 0.006 }),
+      box([0.19, 0.1, 0.015], 0x708090, { at: [0, 0.977, 0] }),
+      lamps,
+    ],
+    { at, scale: height },
+  );
+}

@@ -1,8 +1,9 @@
-import { lighten, mix, smoothstep } from "../../draw/color.js";
+import { lighten, mix, region, smoothstep } from "../../draw/color.js";
 import { group, slab } from "../../mesh/shapes.js";
+import { WATER } from "../sky.js";
 import { fract, hash, swell } from "./chance.js";
 
-const FOAM = 0xfffdf6;
+const FOAM = region(0xfffdf6, WATER);
 
 /** True on lens-shaped dashes that keep a readable size all the way to the horizon. */
 export function isGlint(x, z, share) {
@@ -19,7 +20,7 @@ export function water(shallow, deep, from, { reach = 40, glint = lighten(shallow
   return (x, y, z) => {
     const out = Math.max(0, from - z);
     const depth = Math.sqrt(out / reach) + 0.2 * swell(x / (2 + out * 0.2), Math.log(out + 2) * 4);
-    const color = mix(shallow, deep, Math.floor(depth * 5) / 5);
+    const color = region(mix(shallow, deep, Math.floor(depth * 5) / 5), WATER);
     if (isGlint(x, z, 0.17)) return mix(color, glint, 0.75);
     return isGlint(x + 31, z * 1.04, 0.22) ? mix(color, deep, 0.45) : color;
   };
