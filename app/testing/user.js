@@ -11,12 +11,12 @@ export const tap = async (name, role = "button") => press(await screen.findByRol
 export const typeInto = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
-/** Answers the next system dialog by pressing the button with this text. */
+/** Answers system dialogs from now on by pressing the button with this text. */
 export function willAnswer(text) {
   return jest
     .spyOn(Alert, "alert")
     .mockClear()
-    .mockImplementationOnce((title, message, buttons) =>
+    .mockImplementation((title, message, buttons) =>
       buttons.find((button) => button.text === text).onPress(),
     );
 }
