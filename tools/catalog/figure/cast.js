@@ -14,7 +14,7 @@ const SHARED_SHAPE = {
 const DEFAULTS = {
   female: {
     face: {
-      jawTaper: 0.13,
+      jawTaper: 0.09,
       lashes: 1,
       eyeHeight: 6.6,
       browWeight: 3.6,
@@ -24,7 +24,7 @@ const DEFAULTS = {
       gloss: 0.8,
       blush: 0.6,
     },
-    shape: { "head/head-oval": 0.3, "nose/nose-scale-horiz-decr": 0.3, "neck/neck-scale-horiz-less": 0.3 },
+    shape: { "head/head-oval": 0.15, "nose/nose-scale-horiz-decr": 0.3, "neck/neck-scale-horiz-less": 0.3 },
   },
   male: {
     face: {
@@ -62,7 +62,7 @@ const member =
 const woman = member("female");
 const man = member("male");
 
-const BLACK = { color: 0x2e2228, sheen: 0x70585c };
+const BLACK = { color: 0x33252b, sheen: 0x7c6266 };
 const BLUE_BLACK = { color: 0x2a2632, sheen: 0x666a88 };
 const ESPRESSO = { color: 0x402a24, sheen: 0x8c6048 };
 
@@ -86,8 +86,9 @@ export const CAST = {
   }),
   freya: woman(1.73, CAUCASIAN, 0xf8d4bc, {
     accent: 0x3c5c8c,
-    hair: { style: "ponytail", color: 0xd8a458, sheen: 0xfae2a4 },
-    face: { lips: 0xe07c78, iris: 0x4c84a0, brows: 0x94643c, hasFreckles: true, lipFullness: 0.95 },
+    hair: { style: "ponytail", color: 0xd29c50, sheen: 0xfae2a4 },
+    face: { lips: 0xe07c78, iris: 0x4c84a0, brows: 0x94643c, hasFreckles: true, lipFullness: 1 },
+    shape: { "nose/nose-scale-depth-decr": 0.45 },
   }),
   priya: woman(1.64, MIXED, 0xc68a5a, {
     accent: 0xc85870,
@@ -106,9 +107,9 @@ export const CAST = {
     age: 0.5,
     weight: 0.25,
     accent: 0x34507c,
-    hair: { style: "crop", color: 0xc8c4c8, sheen: 0xfcfaf6 },
+    hair: { style: "sweptBob", color: 0xc8c4c8, sheen: 0xfcfaf6 },
     face: {
-      hoops: 4,
+      jawTaper: 0.13,
       lips: 0xc85c68,
       iris: 0x5c8078,
       brows: 0x847474,
@@ -118,11 +119,11 @@ export const CAST = {
       lipFullness: 0.85,
     },
   }),
-  theo: man(1.83, AFRICAN, 0x925c3e, {
+  theo: man(1.83, AFRICAN, 0x986040, {
     muscle: 0.4,
     accent: 0xd07838,
     hair: { style: "fade", isFaded: true, ...BLACK },
-    face: { lipFullness: 1.05, noseWidth: 16, beard: { density: 0.8, cheeks: false } },
+    face: { lips: 0xa45c50, lipFullness: 1.05, noseWidth: 16, beard: { density: 0.45 } },
   }),
   kenji: man(1.75, ASIAN, 0xecc298, {
     accent: 0x4c7060,
@@ -133,13 +134,20 @@ export const CAST = {
     muscle: 0.2,
     accent: 0xb04838,
     hair: { style: "quiff", ...ESPRESSO },
-    face: { iris: 0x6c5828, beard: { density: 0.24, cheeks: true } },
+    face: { iris: 0x6c5828, beard: { density: 0.24 } },
   }),
   finn: man(1.82, CAUCASIAN, 0xf6ccb0, {
     weight: -0.1,
     accent: 0x30486c,
     hair: { style: "sidePart", color: 0xb05c2e, sheen: 0xec9c58 },
-    face: { iris: 0x50805c, hasFreckles: true, browWeight: 4.6, blush: 0.45 },
+    face: {
+      lips: 0xd8907c,
+      brows: 0x84401f,
+      iris: 0x50805c,
+      hasFreckles: true,
+      browWeight: 4.6,
+      blush: 0.45,
+    },
   }),
   arjun: man(1.77, MIXED, 0xba7e52, {
     accent: 0xd8a038,
@@ -151,7 +159,7 @@ export const CAST = {
     weight: 0.7,
     accent: 0x5c7048,
     hair: { style: "slickBack", color: 0x362624, sheen: 0x78584c },
-    face: { browWeight: 6, beard: { density: 0.95, cheeks: true } },
+    face: { browWeight: 6, beard: { density: 0.88 } },
   }),
   walt: man(1.78, { african: 0.8, caucasian: 0.2 }, 0x9e6848, {
     age: 0.55,
@@ -163,7 +171,7 @@ export const CAST = {
       noseWidth: 15.5,
       eyeTilt: 0.5,
       lipFullness: 0.95,
-      beard: { density: 0.9, cheeks: true, color: 0xbcb6b4 },
+      beard: { density: 0.9, color: 0xbcb6b4 },
     },
   }),
 };

@@ -17,24 +17,24 @@ const AT_EASE = {
   teeth: 6.5,
   purse: 0,
 };
-const PURSED = { width: 12, curl: 0.4, purse: 1 };
+const PURSED = { width: 13.5, curl: 0.4, purse: 1 };
 
 const CHANGES = {
-  soft: { cheer: 0.35, width: 25, curl: 5, brow: [0.5, 0.5] },
-  smile: { cheer: 0.5, width: 27, curl: 6, gap: 7.5, brow: [1, 1] },
-  grin: { open: [0.92, 0.92], cheer: 0.8, width: 29.5, curl: 7, gap: 11.5, teeth: 8, brow: [1.8, 1.8] },
-  laugh: { open: [0, 0], cheer: 1, width: 28.5, curl: 6, gap: 18, brow: [2.5, 2.5], slant: 1.8 },
-  calm: { open: [0.9, 0.9], curl: 2.4 },
+  soft: { cheer: 0.45, width: 25.5, curl: 6, brow: [0.5, 0.5] },
+  smile: { cheer: 0.5, width: 26.5, curl: 5.2, gap: 8.5, teeth: 7.2, brow: [1, 1] },
+  grin: { open: [0.92, 0.92], cheer: 0.8, width: 28.5, curl: 5.6, gap: 12, teeth: 8.5, brow: [1.8, 1.8] },
+  laugh: { open: [0, 0], cheer: 1, width: 27.5, curl: 5, gap: 18, brow: [2.5, 2.5], slant: 1.8 },
+  calm: { open: [0.9, 0.9], curl: 3.2 },
   confident: {
     open: [0.92, 0.86],
     cheer: 0.4,
     width: 24.5,
-    curl: 3.8,
-    skew: 2.2,
+    curl: 4.6,
+    skew: 2.6,
     brow: [3.2, -0.3],
     slant: -0.3,
   },
-  dreamy: { open: [0, 0], cheer: 0, width: 25, curl: 5, brow: [1.2, 1.2], slant: 1.5 },
+  dreamy: { open: [0, 0], cheer: 0, width: 25, curl: 6, brow: [1.2, 1.2], slant: 1.5 },
   kiss: { ...PURSED, open: [0, 0], cheer: 0, brow: [1.5, 1.5], slant: 1.5 },
   pout: { ...PURSED, brow: [2, 2], slant: 1 },
   wink: { open: [1, 0], cheer: 0.65, width: 27, curl: 6, skew: -1.6, gap: 8, brow: [2.8, -1] },

@@ -14,10 +14,10 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
   const isShut = expression.open[side] === 0;
   const { cheer } = expression;
   const lookUp = MathUtils.clamp(gaze.y, -0.7, 0.45);
-  const rise = eyeHeight * expression.open[side] * (1 + lookUp * (lookUp < 0 ? 1.05 : 0.35));
+  const rise = eyeHeight * expression.open[side] * (1 + lookUp * (lookUp < 0 ? 1.05 : 0.5));
   const drop = 4.3 - cheer * 2.9 - Math.min(0, lookUp) * 1.5;
   const irisX = MathUtils.clamp(gaze.x * 9.5, -6, 6) * outward - 0.5;
-  const irisY = 1.6 + lookUp * 5.5;
+  const irisY = 1.6 + lookUp * (lookUp < 0 ? 5.5 : 3.4);
   const shutRise = cheer > 0.5 ? 4.8 : -4.2;
   const irisLight = lighten(iris, 0.14);
   const irisDark = darken(iris, 0.62);
@@ -56,7 +56,7 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
     }
     if (age > 0 || cheer > 0.6)
       color = stroke(color, tones.line, y + 5.5 + 2.5 * bow, 0.7 * arch((t - 0.2) / 0.65), px, 0.35);
-    const boldness = Math.max((isShut ? 2.4 : 1.9) + lashes * 1.1, px * 1.45);
+    const boldness = Math.max((isShut ? 2.4 : 1.9) + lashes * 1.1, px * 1.7);
     const width = boldness * (t < 0.7 ? 0.25 + 0.75 * smoothstep(-1.15, 0.3, t) : (wing - t) / (wing - 0.7));
     const flick = t > 0.8 ? lashes * (t - 0.8) * 3 : 0;
     const top = lid + width + flick + (t > 0.6 && !isShut ? lashes * 1.6 * arch((t - 1) / 0.4) : 0);
@@ -73,7 +73,7 @@ export function browPainter({ face }, tones, expression, side) {
     if (t < 0 || t > 1) return under;
     const curve = 1 - (t < 0.6 ? ((0.6 - t) / 0.6) ** 2 : 1.25 * ((t - 0.6) / 0.4) ** 2);
     const middle = level + browArch * curve + expression.slant * (1 - t * 1.6);
-    const width = browWeight * Math.sqrt(Math.min(1, t * 14)) * (1 - 0.92 * t ** 3);
+    const width = (browWeight + px * 0.4) * Math.sqrt(Math.min(1, t * 14)) * (1 - 0.92 * t ** 3);
     return stroke(under, tones.brow, y - middle, width, px, 0.72 + 0.28 * smoothstep(0, 0.25, t));
   };
 }

@@ -20,9 +20,10 @@ export function roomUnderHat(point) {
 
 /**
  * A surface spun round the head. `profile(angle)` lists [elevation, lift, reach, drop] rows: a place over the skull,
- * then a move out from the hat's axis and down it. Paint receives the angle in turns and the row.
+ * then a move out from the hat's axis and down it. `spread` narrows that move sideways.
+ * Paint receives the angle in turns and the row.
  */
-function spun(profile, paint) {
+function spun(profile, paint, spread = 1) {
   const columns = Array.from({ length: COLUMNS + 1 }, (_, column) => (column / COLUMNS - 0.5) * Math.PI * 2);
   const rows = profile(0).length;
   const points = [];
@@ -31,7 +32,7 @@ function spun(profile, paint) {
     for (const angle of columns) {
       const [elevation, lift, reach = 0, drop = 0] = profile(angle)[row];
       const toward = new Vector3().setFromSphericalCoords(1, Math.PI / 2 - elevation, angle);
-      const move = new Vector3(Math.sin(angle) * reach, -drop, Math.cos(angle) * reach);
+      const move = new Vector3(Math.sin(angle) * reach * spread, -drop, Math.cos(angle) * reach);
       points.push(fromBall(toward.applyAxisAngle(ACROSS, TILT), lift).add(move.applyAxisAngle(ACROSS, TILT)));
       rest.push(angle / (Math.PI * 2) + 0.5, row, 0);
     }
@@ -71,11 +72,11 @@ function sunhat(color) {
 function cap(color) {
   const peak = (angle) => {
     const ahead = Math.sqrt(Math.max(0, 1 - (angle / 1.18) ** 2)) * smoothstep(1.3, 0.5, Math.abs(angle));
-    return steps(5, (t) => [RIM + 0.02, 9, t * 68 * ahead, t * ahead * (11 + 42 * Math.sin(angle) ** 2)]);
+    return steps(5, (t) => [RIM + 0.02, 9, t * 64 * ahead, t * ahead * (15 + 34 * Math.sin(angle) ** 2)]);
   };
   return [
     spun(() => crown((t) => 10 + 6 * Math.sin(t * 3)), ribbed(color, 6, 0.8)),
-    spun(peak, darken(color, 0.14)),
+    spun(peak, darken(color, 0.14), 0.1),
     ball(6, color, { at: fromBall(AXIS, 11).toArray(), sides: 10, isHat: true }),
   ];
 }

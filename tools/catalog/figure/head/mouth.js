@@ -1,4 +1,4 @@
-import { darken, lighten, mix } from "../../draw/color.js";
+import { darken, lighten, mix, smoothstep } from "../../draw/color.js";
 import { airbrush, arch, fill, stroke } from "./brush.js";
 
 const TEETH = 0xfffaf2;
@@ -16,7 +16,7 @@ export function mouthPainter({ face }, tones, { width, curl, skew, gap, teeth, p
   function between(x, y, top, bottom, px) {
     const tongue = level - gap + (gap - teeth) * 0.55 * arch(x / (width * 0.55)) - y;
     const color = gap - teeth > 4 ? fill(THROAT, TONGUE, tongue, px) : THROAT;
-    const white = Math.min(y - (top - teeth), width * 0.84 - Math.abs(x), (y - bottom) * 2);
+    const white = Math.min(y - top + teeth * Math.sqrt(arch(x / (width * 0.9))) - 0.2, (y - bottom) * 2);
     return fill(color, TEETH, white, px);
   }
 
@@ -24,7 +24,11 @@ export function mouthPainter({ face }, tones, { width, curl, skew, gap, teeth, p
     const t = x / width;
     if (t * t > 1.5) return under;
     const bow = arch(t);
-    const seam = level + curl * t * t + skew * t * (1 + 0.4 * t * Math.sign(skew));
+    // A small, distant smile needs a deeper curve to read as one.
+    const seam =
+      level +
+      curl * (1 + 0.4 * smoothstep(0.6, 1.6, px)) * t * t +
+      skew * t * (1 + 0.4 * t * Math.sign(skew));
     const top = gap > 0 ? seam + gap * 0.1 * Math.sqrt(bow) : seam - 0.7 * arch(x / 5);
     const bottom = gap > 0 ? seam - gap * 0.9 * bow ** 0.68 : top;
     const upperEdge = top + fullness * (5.6 * bow ** (1.1 - purse * 0.5) - 1.1 * arch(x / 4.5) ** 2);
@@ -35,7 +39,7 @@ export function mouthPainter({ face }, tones, { width, curl, skew, gap, teeth, p
       const lip = y > top ? upperLip : mix(tones.lip, gloss, shine);
       color = fill(color, lip, Math.min(upperEdge - y, y - lowerEdge), px);
       if (gap > 0) color = fill(color, between(x, y, top, bottom, px), Math.min(top - y, y - bottom), px);
-      color = stroke(color, parting, y - top, Math.max(gap > 0 ? 0.7 : 1.1, px * (gap > 0 ? 0.5 : 1)), px);
+      color = stroke(color, parting, y - top, Math.max(gap > 0 ? 0.7 : 1.1, px * (gap > 0 ? 0.5 : 1.3)), px);
     }
     if (purse > 0) return fill(color, THROAT, (1 - (x / 3) ** 2 - ((y - top) / 1.5) ** 2) * 0.8, px);
     const tuck = Math.abs(x) - width - 0.4 + (y - seam) * 0.7;

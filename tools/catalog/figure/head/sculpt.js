@@ -1,14 +1,16 @@
 // Turns the modelled head into a smooth ground for a painted face.
-import { MathUtils, Vector3 } from "three";
+import { Vector3 } from "three";
 import { smoothstep } from "../../draw/color.js";
 import { relax, vertexNormals } from "../../mesh/mesh.js";
 import { influence } from "../bones.js";
-import { flatten, fromBall, pointsOf, toBall } from "./space.js";
+import { flatten, fromBall, pointsOf, through, toBall } from "./space.js";
 
 // A slightly large head keeps the face readable in a full-length picture.
-const ENLARGEMENT = 1.07;
-const METRES_PER_UNIT = { female: 0.001, male: 0.00102 };
-const CHIN = { female: -103, male: -114 };
+// `nose`, `mouth` and `chin` are the heights that those features are moved to.
+const PROPORTIONS = {
+  female: { modelled: 0.001, enlargement: 1.07, nose: -31, mouth: -63, chin: -103 },
+  male: { modelled: 0.00102, enlargement: 1.1, nose: -34, mouth: -67, chin: -112 },
+};
 const EYE_X = 31;
 
 const onHead = influence(/^head$/);
@@ -48,13 +50,22 @@ function landmarks(points, mouth) {
   };
 }
 
+function levelFeatures(points, body, measured, levels) {
+  const shift = through([
+    ...["chin", "mouth", "nose"].map((name) => [measured[name], levels[name] - measured[name]]),
+    [-5, 0],
+  ]);
+  points.forEach((point, vertex) => (point.y += shift(point.y) * onHead(body, vertex)));
+}
+
 function modelFeatures(point, head, { jawTaper }) {
   const { x, y, z } = point;
   if (y < -130) return;
   if (z > -25) {
     const lips = 3.4 * mound(x, y - head.mouth - 4, 17, 5) + 3.8 * mound(x, y - head.mouth + 6, 16, 5.5);
     point.z += lips + 3.5 * mound(x, y - head.mouth, 24, 14) + 1.5 * mound(Math.abs(x) - EYE_X, y, 14, 11);
-    point.z += 3.5 * mound(Math.abs(x) - 40, y + 30, 20, 18) + 3 * mound(x, y - head.nose - 2, 8, 12);
+    point.z += 3.5 * mound(Math.abs(x) - 40, y + 30, 20, 18) + 1.5 * mound(x, y - head.nose - 2, 11, 12);
+    point.z += 3 * mound(x, y - head.chin - 12, 20, 13);
     // The outer corners turn away, so that an eye still shows in profile.
     point.z -= 5 * mound(Math.abs(x) - 48, y, 13, 13);
   }
@@ -81,7 +92,7 @@ function faceShare({ y, z }, head) {
 
 /** Returns the body with `head`: its space and landmarks. The vertex count and order stay the same. */
 export function sculptHead(body) {
-  const modelled = METRES_PER_UNIT[body.person.sex];
+  const { modelled, enlargement, ...levels } = PROPORTIONS[body.person.sex];
   const eyes = body.jointAt("eye.L____head").setX(0);
   const toHead = (point) => point.sub(eyes).divideScalar(modelled);
   let points = pointsOf(body.positions).map(toHead);
@@ -95,22 +106,11 @@ export function sculptHead(body) {
     ({ x, y, z }) =>
       (z > -25 && oval(Math.abs(x) - EYE_X, y - 1, 21, 15) < 1) ||
       (z > -10 && oval(x, y - mouth, 31, 14) < 1) ||
-      (Math.abs(x) > 55 && oval(y + 19, z - ear + 1, 38, 27) < 1) ||
+      (Math.abs(x) > 50 && oval(y + 21, z - ear - 2, 44, 31) < 1) ||
       (z > 10 && oval(Math.abs(x) - 8, y - measured.nose + 9, 6, 4) < 1),
   );
-  const shortening = (CHIN[body.person.sex] + 20) / (measured.chin + 20);
-  const shortened = (y) => (y > -20 ? y : (y + 20) * shortening - 20);
-  points.forEach((point, vertex) =>
-    point.setY(MathUtils.lerp(point.y, shortened(point.y), onHead(body, vertex))),
-  );
-  const head = {
-    origin: eyes,
-    unit: modelled * ENLARGEMENT,
-    bridge: measured.bridge,
-    nose: shortened(measured.nose),
-    mouth: shortened(measured.mouth),
-    chin: shortened(measured.chin),
-  };
+  levelFeatures(points, body, measured, levels);
+  const head = { origin: eyes, unit: modelled * enlargement, bridge: measured.bridge, ...levels };
   const face = points.map((point) => faceShare(point, head));
   const easing = (vertex) => face[vertex] * (points[vertex].z > 5 ? 1 : 0.5);
   points = pointsOf(relax(body, flatten(points), 4, (vertex) => Math.min(1, easing(vertex))));
@@ -120,7 +120,7 @@ export function sculptHead(body) {
     points.map((point, vertex) =>
       point
         .clone()
-        .multiplyScalar(modelled * (1 + (ENLARGEMENT - 1) * onHead(body, vertex)))
+        .multiplyScalar(modelled * (1 + (enlargement - 1) * onHead(body, vertex)))
         .add(eyes),
     ),
   );

@@ -15,8 +15,8 @@ function nosePainter({ face: { noseWidth } }, tones) {
   return (under, x, y, px) => {
     const t = x / noseWidth;
     let color = mix(under, tones.blush, airbrush(x, y, 15, 12) * 0.35);
-    color = mix(color, tones.light, airbrush(x, y - 12, 4.5, 22) * 0.6);
-    color = mix(color, tones.shade, airbrush(x - 9.5 + y * 0.06, y - 12, 5.5, 24) * 0.42);
+    color = mix(color, tones.light, airbrush(x, y - 9, 4.5, 18) * 0.6);
+    color = mix(color, tones.shade, airbrush(x - 9.5 + y * 0.06, y - 10, 5.5, 20) * 0.36);
     const base = -9.2 + 3.4 * t * t;
     color = stroke(color, tones.shade, y - base - 0.6, 4.4 * arch(t), px, 0.75);
     const nostril = (t - 0.56) / 0.32;
@@ -28,33 +28,24 @@ function nosePainter({ face: { noseWidth } }, tones) {
 
 function beardPainter({ face: { beard }, hair }, head) {
   const { mouth, nose } = head;
-  const { density, cheeks, color = hair.color } = beard;
-  const cheekLine = through([
-    [0, mouth - 15],
-    [19, mouth - 13],
-    [30, mouth + 1],
-    [44, mouth + 11],
-    [58, mouth + 28],
+  const { density, color = hair.color } = beard;
+  const upperEdge = through([
+    [0, nose - 14],
+    [14, nose - 14],
+    [26, mouth + 13],
+    [35, mouth + 7],
+    [46, mouth + 13],
+    [58, mouth + 29],
     [66, -8],
     [70, 10],
   ]);
+  const feather = density < 0.6 ? 6 : 1.2;
   return (under, x, y, z, px) => {
-    const jaw = jawline(head, z) - 9;
-    const edge = density < 0.6 ? 6 : px;
-    const around = Math.min(
-      cheekLine(x) - y,
-      y - jaw,
-      z + 54 + Math.min(0, y + 50) * 0.12,
-      cheeks ? 99 : 33 - x - (y - mouth + 8) ** 2 * 0.011,
-    );
-    const moustache = Math.min(
-      nose - 12.5 - 9 * (x / 29) ** 3 - y,
-      y - mouth - 3 + x * x * 0.008,
-      33 - x,
-      z + 20,
-    );
-    const tuft = Math.min(5 - x, mouth - y, y - mouth + 20, z);
-    return fill(under, color, Math.max(around, moustache, tuft), edge, density);
+    const reach = z + 54 + Math.min(0, y + 50) * 0.12;
+    const inside = Math.min(upperEdge(x) - y, y - jawline(head, z) + 9, reach);
+    const bearded = fill(under, color, inside, Math.max(px, feather), density);
+    // The beard thins around the lips, which keeps a smile readable.
+    return mix(bearded, under, Math.min(0.8, airbrush(x, y - mouth + 4, 31, 16) * 1.5));
   };
 }
 
@@ -72,7 +63,9 @@ function facePainter({ person, head }, tones, { expression: name, gaze }) {
   const eyes = [0, 1].map((side) => eyePainter(person, tones, expression, gaze, side));
   const brows = [0, 1].map((side) => browPainter(person, tones, expression, side));
   const nose = nosePainter(person, tones);
-  const mouth = mouthPainter(person, tones, expression);
+  // Seen from above, the curve of a face lifts its outer corners into a sly look, so they are drawn lower.
+  const fromAbove = Math.min(0.5, Math.max(0, gaze.y));
+  const mouth = mouthPainter(person, tones, { ...expression, curl: expression.curl * (1 - fromAbove * 1.1) });
   const smileLines = (person.age > 0 ? 0.3 : 0) + Math.max(0, expression.cheer - 0.4) * 0.5;
   return (under, x, y, px) => {
     const across = Math.abs(x);
@@ -80,11 +73,12 @@ function facePainter({ person, head }, tones, { expression: name, gaze }) {
     let color = mix(under, tones.blush, airbrush(across - 42, y + 29, 28, 20) * person.face.blush);
     if (person.face.hasFreckles && px < 0.9 && y < -8 && y > -34)
       color = freckle(color, tones.shade, x, y, px);
-    if (y > -13 && y < 19) color = eyes[side](color, across, y / EYE_SIZE, px);
-    if (y > 8) return brows[side](color, across, y, px);
+    const level = y + fromAbove * (x * x - 900) * 0.005;
+    if (level > -13 && level < 19) color = eyes[side](color, across, level / EYE_SIZE, px);
+    if (level > 8) return brows[side](color, across, level - fromAbove * 5, px);
     if (across < 20 && y > head.nose - 13) color = nose(color, across, y - head.nose, px);
     const fold = (y - head.mouth - 11) / 11;
-    const foldX = expression.width + 2.5 - 4.5 * fold - 2 * fold * fold;
+    const foldX = Math.max(23, expression.width) + 2.5 - 4.5 * fold - 2 * fold * fold;
     color = stroke(color, tones.line, across - foldX, 0.9 * arch(fold), px, smileLines);
     return Math.abs(y - head.mouth + 6) < 22 ? mouth(color, x, y - head.mouth, px) : color;
   };
@@ -116,8 +110,8 @@ export function paintSkin(body, look) {
       px,
       0.6 * smoothstep(30, 4, underJaw) * smoothstep(-84, -56, z),
     );
-    if (beard) color = beard(color, across, y, z, px);
-    if (z > -35 && y < 36) color = face(color, x, y, px);
+    if (beard && z > -60) color = beard(color, across, y, z, px);
+    if (z > -35 && y < 40) color = face(color, x, y, px);
     const density = hair.isFaded ? 0.25 + 0.75 * smoothstep(-15, 50, y) : 1;
     return fill(color, hair.color, y - hairEdge(bearingOf(across, z)), px, density);
   };

@@ -3,8 +3,9 @@ import { SphereGeometry, Vector3 } from "three";
 import { bearingOf, flatten, fromBall, pointsOf, scatter } from "../space.js";
 import { hairline, scalp } from "./scalp.js";
 
-const TUFT = new SphereGeometry(1, 10, 6).rotateX(Math.PI / 2);
-const TUFT_POINTS = pointsOf(TUFT.attributes.position.array);
+const tuftShape = (sides, rings) => new SphereGeometry(1, sides, rings).rotateX(Math.PI / 2);
+const SMALL_TUFT = tuftShape(8, 5);
+const LARGE_TUFT = tuftShape(10, 6);
 const AHEAD = new Vector3(0, 0, 1);
 
 /** Directions spread evenly over a ball, in a sunflower spiral. */
@@ -15,16 +16,18 @@ const spiral = (count) =>
 
 /** Its paint coordinates are those of a unit disc that faces outward, then its height on the cloud. */
 function tuft(centre, outward, radius, seed) {
+  const shape = radius > 12 ? LARGE_TUFT : SMALL_TUFT;
+  const corners = pointsOf(shape.attributes.position.array);
   const axis = AHEAD.clone().add(outward).normalize();
-  const offsets = TUFT_POINTS.map((point) =>
+  const offsets = corners.map((point) =>
     point.clone().applyAxisAngle(AHEAD, seed).applyAxisAngle(axis, Math.PI),
   );
   const size = radius * (0.8 + 0.4 * scatter(seed));
   return {
     positions: flatten(offsets.map((offset) => centre.clone().addScaledVector(offset, size))),
     normals: flatten(offsets.map((offset) => outward.clone().addScaledVector(offset, 0.3).normalize())),
-    rest: flatten(TUFT_POINTS.map((point) => point.clone().setZ(outward.y))),
-    indices: TUFT.index.array,
+    rest: flatten(corners.map((point) => point.clone().setZ(outward.y))),
+    indices: shape.index.array,
     isCurl: true,
   };
 }
@@ -34,15 +37,15 @@ export function curls(person, lift, { count, radius, lowest = -99 }) {
     const root = fromBall(toward);
     const above = root.y - Math.max(lowest, hairline(person)(Math.abs(bearingOf(root.x, root.z))));
     if (above < radius * 0.3) return [];
-    const depth = lift(toward) * Math.min(1, 0.3 + above / 36) - radius * 0.45;
+    const depth = lift(toward) * Math.min(1, 0.45 + above / 40) - radius * 0.45;
     return [tuft(fromBall(toward, depth), toward, radius, seed)];
   });
-  return [scalp(person, (toward) => lift(toward) - 2, { lowest, strands: 0 }), ...tufts];
+  return [scalp(person, (toward) => lift(toward) - 2, lowest), ...tufts];
 }
 
 export const puff = (centre, size) => [
   tuft(centre, AHEAD, size * 0.85, 1),
-  ...spiral(44).map((toward, seed) =>
-    tuft(centre.clone().addScaledVector(toward, size * 0.72), toward, size * 0.36, seed),
+  ...spiral(36).map((toward, seed) =>
+    tuft(centre.clone().addScaledVector(toward, size * 0.72), toward, size * 0.39, seed),
   ),
 ];

@@ -4,7 +4,7 @@ import { BONE, influence } from "../../bones.js";
 import { pointsOf } from "../space.js";
 import { RING } from "./locks.js";
 
-const OVER_CLOTHES = 0.026;
+const OVER_CLOTHES = 0.024;
 const OVER_GROUND = 0.012;
 // Short of 1, so that hair keeps some of its cut and does not curtain a bowed face.
 const GRAVITY = 0.75;
@@ -20,13 +20,12 @@ export function trunkSurface(body) {
     .filter(({ point }, vertex) => point.y > body.joints.armL.y - 0.2 && onTrunk(body, vertex) > 0.5);
 }
 
-function pushOffTrunk(point, surface, skeleton, clearance) {
+const inChestSpace = (point, { at, spin, rest }) =>
+  point.clone().sub(at[BONE.chest]).applyQuaternion(spin[BONE.chest].clone().invert()).add(rest[BONE.chest]);
+
+function pushOffTrunk(point, skeleton, { surface, clearance, side }) {
   const spin = skeleton.spin[BONE.chest];
-  const atRest = point
-    .clone()
-    .sub(skeleton.at[BONE.chest])
-    .applyQuaternion(spin.clone().invert())
-    .add(skeleton.rest[BONE.chest]);
+  const atRest = inChestSpace(point, skeleton);
   const normal = new Vector3();
   const nearby = new Vector3();
   let total = 0;
@@ -40,7 +39,15 @@ function pushOffTrunk(point, surface, skeleton, clearance) {
   }
   if (total === 0) return;
   const height = atRest.sub(nearby.divideScalar(total)).dot(normal.normalize());
-  if (height < clearance) point.addScaledVector(normal.applyQuaternion(spin), clearance - height);
+  if (height >= clearance) return;
+  // On top of a shoulder, hair slips off to the front or the back instead of fanning out along it.
+  const onTop = Math.max(0, normal.y) ** 2;
+  const slip = new Vector3(
+    normal.x * (1 - onTop) ** 2,
+    normal.y * 0.5,
+    normal.z + side * onTop * 1.3,
+  ).normalize();
+  point.addScaledVector(slip.applyQuaternion(spin), (clearance - height) * 1.15);
 }
 
 function pushOffPlace(point, surroundings) {
@@ -65,15 +72,18 @@ export const drapeLock = (firstLoose, surface, thickness) => (mesh, skeleton, su
     DOWN,
   );
   const hung = spine.slice(0, firstLoose);
+  const side = Math.sign(inChestSpace(spine.at(-1), skeleton).z - skeleton.rest[BONE.neck].z - 0.01);
   for (let row = firstLoose; row < spine.length; row++) {
     const looseness = Math.min(1, (row - firstLoose + 1) / 4);
     const step = spine[row].clone().sub(spine[row - 1]);
     step.applyQuaternion(new Quaternion().slerp(fall, looseness * GRAVITY));
+    // Hair has no stiffness of its own, so what is left of its cut gives way toward the tip.
+    step.lerp(DOWN.clone().multiplyScalar(step.length()), 0.25 * looseness);
     const point = hung[row - 1].clone().add(step);
-    for (let round = 0; round < 3; round++) {
-      pushOffTrunk(point, surface, skeleton, (OVER_CLOTHES + thickness) * looseness);
+    for (let round = 0; round < 5; round++) {
+      pushOffTrunk(point, skeleton, { surface, side, clearance: (OVER_CLOTHES + thickness) * looseness });
       pushOffPlace(point, surroundings);
-      if (round < 2)
+      if (round < 4)
         point
           .sub(hung[row - 1])
           .setLength(step.length())

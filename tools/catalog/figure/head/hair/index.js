@@ -23,11 +23,11 @@ export function hairMeshes(body, { isTied, hasHat, limits }) {
   const surface = parts.some(({ firstLoose }) => firstLoose) && trunkSurface(body);
   const paints = { strands: strandPaint(hair), curls: curlPaint(hair) };
   const seam = Symbol("hair");
-  return parts.map(({ firstLoose, isCurl, standsApart, ...part }, index) => ({
+  return parts.map(({ firstLoose, isCurl, isPlain, standsApart, ...part }, index) => ({
     ...part,
     positions: press(part.positions, limits),
-    paint: isCurl ? paints.curls : paints.strands,
-    soft: new Float32Array(part.positions.length / 3).fill(isCurl ? 1 : 0.6),
+    paint: isPlain ? hair.color : paints[isCurl ? "curls" : "strands"],
+    soft: new Float32Array(part.positions.length / 3).fill(isCurl || isPlain ? 1 : 0.75),
     seam: standsApart ? undefined : seam,
     // Locks lie at three depths, so that neighbours overlap cleanly on a shoulder.
     drape: firstLoose && drapeLock(firstLoose, surface, (index % 3) * 0.003),

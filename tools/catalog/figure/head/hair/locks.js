@@ -86,7 +86,7 @@ export function fan(guides, count, { rows = 12, ragged = 0, tousle = 0, wave = 0
     tip[2] += tousle * scatter(seed + 0.3);
     const spine = comb(stops, rows, options.hangsBelow !== undefined);
     for (const point of spine) {
-      const swing = wave * smoothstep(30, -70, point.y) * Math.sin(point.y / 19 + index * 0.35);
+      const swing = wave * smoothstep(-10, -110, point.y) * Math.sin(point.y / 19 + index * 0.35);
       const out = outwardAt(point).setY(0);
       point.addScaledVector(out, swing * 0.6).x += swing * 0.7 * Math.sign(stops[1][0]);
     }

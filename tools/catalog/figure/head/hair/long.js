@@ -24,7 +24,7 @@ function sweptTo(person, height) {
     from(135, 150, height * 0.5 - 20),
     from(172, 175, height * 0.5 - 28),
   ];
-  return [scalp(person, () => 4, { strands: 0 }), ...bothSides(guides, 11, { width: 15, depth: 3 })];
+  return [scalp(person, () => 4), ...bothSides(guides, 11, { width: 15, depth: 3 })];
 }
 
 /** Two soft wings from a parting to behind the ears. `part` is the parting's bearing. */
@@ -64,7 +64,7 @@ const tendrils = () =>
       ],
     ],
     1,
-    { width: 3.6, depth: 1.6, hangsBelow: -45 },
+    { width: 3.6, depth: 1.6, hangsBelow: -Infinity },
   );
 
 /** Locks coiled round a ball. */
@@ -95,14 +95,15 @@ export function ponytail(person, { hasHat }) {
     const x = Math.sin(seed * 0.9) * 15;
     const back = Math.cos(seed * 0.9) * 12;
     const path = [
-      [0, y - 4, z + 4],
-      [x * 0.4, y + (hasHat ? -4 : 32) + back * 0.4, z - 26],
-      [x + 14, y - 16, -205 - back],
+      [0, y - 8, z + 8],
+      [x * 0.5, y + (hasHat ? -4 : 24) + back * 0.4, z - 24],
+      [x * 0.8 + 5, y + (hasHat ? -10 : 22) + back * 0.6, z - 52 - back * 0.5],
+      [x + 16, y - 28, -205 - back],
       [x * 1.5 + 38, y - 95, -200 - back],
       [x * 1.2 + 50, y - 160, -186 - back],
-      [x * 1.3 + 66, y - 200 - (seed % 3) * 16, -192 - back],
+      [x * 1.3 + 66, y - 235 - (seed % 3) * 16, -192 - back],
     ];
-    return lock(curveThrough(path, 20), { width: 17, depth: 13, seed, hangsBelow: y - 12 });
+    return lock(curveThrough(path, 30), { width: 20, depth: 15, seed, hangsBelow: y - 12 });
   });
   return [...sweptTo(person, height), ...wings(16), ...tendrils(), ...tail];
 }
@@ -123,7 +124,7 @@ export function braid(person) {
     const spine = line.map((point, row) => {
       const phase = row * 0.42 + (seed * Math.PI * 2) / 3;
       const swing = (1 - row / 130) * smoothstep(56, 48, row);
-      return point.clone().add(new Vector3(Math.sin(phase) * 13 * swing, 0, Math.sin(phase * 2) * 7 * swing));
+      return point.clone().add(new Vector3(Math.sin(phase) * 17 * swing, 0, Math.sin(phase * 2) * 7 * swing));
     });
     const taper = (t) => (t < 0.86 ? 1 - t * 0.45 : 0.3 + 0.8 * Math.sin(((t - 0.86) / 0.14) * 3.4));
     return { ...lock(spine, { width: 13, depth: 11, taper, seed, hangsBelow: -70 }), standsApart: true };
@@ -140,7 +141,7 @@ export function waves(person) {
       [sign * 58, 18, 10],
       [sign * 72, -45, 6],
       [sign * 64, -125, 6],
-      [sign * 40, -255, 20],
+      [sign * 44, -280, 22],
     ],
     [
       [part * 1.4, 92, 5],
@@ -148,7 +149,7 @@ export function waves(person) {
       [sign * 72, 36, 19],
       [sign * 82, -40, 21],
       [sign * 70, -120, 18],
-      [sign * 48, -240, 28],
+      [sign * 56, -270, 34],
     ],
     [
       [part * 5, 108, 7],
@@ -156,7 +157,7 @@ export function waves(person) {
       [sign * 94, 38, 19],
       [sign * 104, -40, 20],
       [sign * 128, -120, 20],
-      [sign * 144, -235, 28],
+      [sign * 140, -265, 34],
     ],
     [
       [-170, 103, 7],
@@ -164,7 +165,7 @@ export function waves(person) {
       [sign * 142, 34, 15],
       [sign * 145, -40, 13],
       [sign * 154, -120, 14],
-      [sign * 162, -255, 18],
+      [sign * 158, -280, 22],
     ],
     [
       [-178, 98, 7],
@@ -172,15 +173,15 @@ export function waves(person) {
       [sign * 176, 30, 13],
       [sign * 176, -40, 11],
       [sign * 176, -120, 10],
-      [sign * 177, -270, 14],
+      [sign * 177, -285, 14],
     ],
   ];
-  const options = { width: 18, depth: 6, rows: 28, wave: 8, ragged: 36, hangsBelow: -45 };
+  const options = { width: 18, depth: 6, rows: 28, wave: 10, ragged: 36, hangsBelow: -45 };
   return [
-    scalp(person, () => 8, { strands: 0 }),
+    scalp(person, () => 8),
     ...[1, -1].flatMap((sign) => [
       // The hair divides at the shoulder: no lock may land on top of it.
-      ...fan(side(sign).slice(0, 2), 4, options),
+      ...fan(side(sign).slice(0, 2), 5, { ...options, width: 20 }),
       ...fan(side(sign).slice(2), 7, { ...options, width: 22 }),
     ]),
   ];
@@ -217,16 +218,51 @@ export function bob(person) {
     [sign * 43, 25 - Math.abs(sign) * 5, 5],
   ]);
   return [
-    scalp(person, () => 8, { strands: 0 }),
+    scalp(person, () => 8),
     ...bothSides(sides, 11, { width: 19, depth: 5, rows: 18, taper: blunt, hangsBelow: -50 }),
     ...fan(fringe, 9, { width: 11, depth: 3, taper: blunt, ragged: 3 }),
   ];
 }
 
+export function sweptBob(person) {
+  const side = (sign) => [
+    [
+      [20, 70, 1],
+      [12 + sign * 22, 66, 16],
+      [sign * 54, 32, 13],
+      [sign * 76, -8, 13],
+      [sign * 76, -60, -2],
+    ],
+    [
+      [28, 90, 5],
+      [16 + sign * 42, 90, 21],
+      [sign * 74, 48, 21],
+      [sign * 92, -4, 25],
+      [sign * 96, -68, 2],
+    ],
+    [
+      [90, 106, 8],
+      [sign * 100, 97, 19],
+      [sign * 116, 48, 21],
+      [sign * 124, -6, 22],
+      [sign * 130, -70, -4],
+    ],
+    [
+      [176, 100, 8],
+      [sign * 174, 84, 16],
+      [sign * 174, 40, 17],
+      [sign * 175, -10, 14],
+      [sign * 176, -70, -8],
+    ],
+  ];
+  const options = { width: 17, depth: 6, rows: 18, taper: blunt, ragged: 6, hangsBelow: -Infinity };
+  return [scalp(person, () => 9), ...[1, -1].flatMap((sign) => fan(side(sign), 12, options))];
+}
+
 export const afro = (person, { hasHat }) =>
   hasHat
     ? [...sweptTo(person, -20), ...[-132, 132].flatMap((bearing) => puff(onSkull(bearing, -44, 24), 44))]
-    : curls(person, ({ y, z }) => 42 + y * 6 - z * 4, { count: 130, radius: 21 });
+    : curls(person, ({ y, z }) => 42 + y * 6 - z * 4, { count: 150, radius: 21 });
 
 export const topPuff = (person, { hasHat }) => [
   ...sweptTo(person, hasHat ? -20 : 100),

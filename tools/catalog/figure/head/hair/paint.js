@@ -8,7 +8,6 @@ const SHEEN_HEIGHT = 76;
 export function strandPaint({ color, sheen }) {
   const line = darken(color, 0.5);
   return (place, along, height, pixelSize) => {
-    if (height < -900) return color;
     const seed = Math.floor(place);
     const across = place - seed;
     const chance = scatter(seed);

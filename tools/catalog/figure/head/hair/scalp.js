@@ -21,10 +21,10 @@ const ROWS = 14;
 export const hairline = ({ sex }) => HAIRLINES[sex];
 
 /** `lift(direction)` is the mass's depth. It sinks into the skin at the hairline, or at `lowest` above a fade. */
-export function scalp(person, lift, { lowest = -99, strands = 26 } = {}) {
+export function scalp(person, lift, lowest = -99) {
   const points = [];
   const normals = [];
-  const rest = [];
+
   for (let row = 0; row < ROWS; row++)
     for (let column = 0; column <= COLUMNS; column++) {
       const bearing = (column / COLUMNS) * 360 - 180;
@@ -35,12 +35,11 @@ export function scalp(person, lift, { lowest = -99, strands = 26 } = {}) {
       const depth = Math.sqrt(smoothstep(0, 0.42, elevation - from)) * (lift(toward) + 1) - 1;
       points.push(fromBall(toward, depth));
       normals.push(toward);
-      rest.push((column / COLUMNS) * strands, row / ROWS, strands > 0 ? points.at(-1).y : -999);
     }
   return {
     positions: flatten(points),
     normals: flatten(normals),
-    rest: Float32Array.from(rest),
+    isPlain: true,
     indices: ringIndices(ROWS, COLUMNS + 1),
   };
 }

@@ -29,42 +29,42 @@ function backAndSides(person, lift) {
     ],
   ];
   return [
-    scalp(person, ({ y }) => 2 + lift * smoothstep(-0.3, 0.7, y), { strands: 0 }),
+    scalp(person, ({ y }) => 2 + lift * smoothstep(-0.3, 0.7, y)),
     ...[guides, mirrored(guides)].flatMap((side) => fan(side, 9, { width: 15, depth: 3, rows: 9 })),
   ];
 }
 
-/** The top combed across from a parting on the right. `fall` is how low the front lock sweeps over the brow. */
-const sweptAcross = (height, fall, options) =>
+/** The top combed across from a parting on the right. */
+const sweptAcross = () =>
   fan(
     [
       [
         [-36, 66, 0],
-        [-14, 72 - fall * 0.3, height],
-        [24, 68 - fall * 0.8, height * 0.9],
-        [62, 48 - fall, 7],
+        [-14, 72, 16],
+        [24, 66, 17],
+        [60, 48, 5],
       ],
       [
         [-54, 84, 5],
-        [-14, 99, height + 3],
-        [48, 92, height + 1],
-        [86, 56 - fall, 11],
+        [-14, 99, 19],
+        [48, 92, 19],
+        [86, 56, 9],
       ],
       [
         [-105, 94, 7],
-        [-110, 109, height - 1],
-        [105, 100, height - 2],
-        [118, 62 - fall, 11],
+        [-110, 109, 16],
+        [105, 100, 16],
+        [118, 62, 10],
       ],
       [
         [-150, 88, 7],
-        [-172, 98, height - 5],
-        [160, 88, height - 6],
-        [150, 55 - fall, 10],
+        [-172, 98, 13],
+        [160, 88, 13],
+        [150, 55, 10],
       ],
     ],
     11,
-    { width: 15, depth: 5, rows: 14, ...options },
+    { width: 15, depth: 5, rows: 14, tousle: 6 },
   );
 
 const belowParting = (lift) =>
@@ -119,17 +119,7 @@ function brushedBack(height, lean, options) {
   ];
 }
 
-export const sidePart = (person) => [
-  ...backAndSides(person, 6),
-  ...belowParting(10),
-  ...sweptAcross(19, 0, { tousle: 7 }),
-];
-
-export const crop = (person) => [
-  ...backAndSides(person, 11),
-  ...belowParting(15),
-  ...sweptAcross(17, 28, { tousle: 7, ragged: 10 }),
-];
+export const sidePart = (person) => [...backAndSides(person, 6), ...belowParting(10), ...sweptAcross()];
 
 export const quiff = (person) => [...backAndSides(person, 5), ...brushedBack(24, 22, { tousle: 5 })];
 
@@ -177,4 +167,4 @@ export const looseCurls = (person) =>
   });
 
 export const closeCrop = (person) =>
-  curls(person, ({ y }) => 1 + 6 * smoothstep(0.1, 0.7, y), { count: 420, radius: 5, lowest: 36 });
+  curls(person, ({ y }) => 1 + 6 * smoothstep(0.1, 0.7, y), { count: 380, radius: 5.5, lowest: 36 });
