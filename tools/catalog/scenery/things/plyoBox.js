@@ -7,7 +7,7 @@ export default ({ height = 0.5, color = 0xdfb982 }) => {
     const isJoint = Math.abs(x) > 0.28 && Math.abs(z) > 0.23 && Math.floor(y / 0.1) & 1;
     return isJoint ? darken(color, 0.25) : color;
   };
-  return assemble([standing([0.6, height, 0.5], plywood, { round: 0.008 })], {
+  return assemble([standing([0.6, height, 0.5], plywood)], {
     top: upward([0, height, 0], [0.25, 0.2]),
   });
 };

@@ -6,12 +6,15 @@ import { STEEL } from "../pieces/weights.js";
 
 export default ({ handleHeight = 0.98, color }, { accent }) => {
   const shell = color ?? accent;
-  const ribbed = (x, y) =>
-    Math.abs(y) < 0.23 && Math.abs(x) < 0.16 && (x + 1.007) % 0.05 < 0.014 ? darken(shell, 0.16) : shell;
+  const ribbed = (x, y, z) =>
+    Math.abs(z) < 0.006
+      ? GEAR_BLACK
+      : Math.abs(y) < 0.23 && Math.abs(x) < 0.16 && (x + 1.007) % 0.05 < 0.014
+        ? darken(shell, 0.16)
+        : shell;
   return assemble(
     [
       block([0.42, 0.58, 0.26], ribbed, { at: [0, 0.35, 0], round: 0.04 }),
-      box([0.424, 0.584, 0.012], GEAR_BLACK, { at: [0, 0.35, 0], round: 0.04, scale: [0.99, 0.995, 1] }),
       corners((x, z) =>
         cylinder(0.03, 0.03, GEAR_BLACK, { at: [x * 0.16, 0.03, z * 0.085], turn: [0, 0, 90], sides: 12 }),
       ),

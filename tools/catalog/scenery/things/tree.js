@@ -11,8 +11,8 @@ export default ({ color = LEAF.fresh }) => {
     const [angle, reach] = [i * 2.4, Math.sqrt((i + 0.5) / 26)];
     return [
       Math.cos(angle) * reach * 1.8,
-      3.55 + Math.sin(angle) * reach * 0.9,
-      hash(i) * 1.2 - 0.7,
+      3.4 + Math.sin(angle) * reach * 0.9,
+      i < 14 ? 0.15 + hash(i) * 0.5 : hash(i) * 1.2 - 0.7,
       0.5 + hash(i, 1) * 0.2,
     ];
   });
