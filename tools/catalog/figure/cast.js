@@ -86,7 +86,7 @@ export const CAST = {
   }),
   freya: woman(1.73, CAUCASIAN, 0xf8d4bc, {
     accent: 0x3c5c8c,
-    hair: { style: "ponytail", color: 0xd29c50, sheen: 0xfae2a4 },
+    hair: { style: "ponytail", tied: "bun", color: 0xd29c50, sheen: 0xfae2a4 },
     face: { lips: 0xe07c78, iris: 0x4c84a0, brows: 0x94643c, hasFreckles: true, lipFullness: 1 },
     shape: { "nose/nose-scale-depth-decr": 0.45 },
   }),

@@ -76,7 +76,7 @@ function cap(color) {
   };
   return [
     spun(() => crown((t) => 10 + 6 * Math.sin(t * 3)), ribbed(color, 6, 0.8)),
-    spun(peak, darken(color, 0.14), 0.1),
+    spun(peak, darken(color, 0.14), 0.3),
     ball(6, color, { at: fromBall(AXIS, 11).toArray(), sides: 10, isHat: true }),
   ];
 }

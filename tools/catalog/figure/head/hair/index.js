@@ -1,10 +1,11 @@
 import { flatten, fromBall, liftOf, pointsOf, toBall } from "../space.js";
 import { drapeLock, trunkSurface } from "./drape.js";
-import * as long from "./long.js";
+import * as loose from "./loose.js";
 import { curlPaint, strandPaint } from "./paint.js";
 import * as short from "./short.js";
+import * as tied from "./tied.js";
 
-const STYLES = { ...long, ...short };
+const STYLES = { ...loose, ...short, ...tied };
 
 /** Flattens the hair wherever it is deeper than one of the limits allows. */
 function press(positions, limits) {

@@ -94,5 +94,7 @@ export function fan(guides, count, { rows = 12, ragged = 0, tousle = 0, wave = 0
   });
 }
 
-export const mirrored = (guides) =>
-  guides.map((stops) => stops.map(([bearing, ...rest]) => [-bearing, ...rest]));
+const mirrored = (guides) => guides.map((stops) => stops.map(([bearing, ...rest]) => [-bearing, ...rest]));
+
+export const bothSides = (guides, count, options) =>
+  [guides, mirrored(guides)].flatMap((side) => fan(side, count, options));

@@ -1,7 +1,7 @@
 // Short styles. Guides are [bearing, y, lift] stops from root to tip.
 import { smoothstep } from "../../../draw/color.js";
 import { curls } from "./curls.js";
-import { fan, mirrored } from "./locks.js";
+import { bothSides, fan } from "./locks.js";
 import { scalp } from "./scalp.js";
 
 /** A close base, with the sides brushed back over the ears and the back combed down. */
@@ -30,7 +30,7 @@ function backAndSides(person, lift) {
   ];
   return [
     scalp(person, ({ y }) => 2 + lift * smoothstep(-0.3, 0.7, y)),
-    ...[guides, mirrored(guides)].flatMap((side) => fan(side, 9, { width: 15, depth: 3, rows: 9 })),
+    ...bothSides(guides, 9, { width: 15, depth: 3, rows: 9 }),
   ];
 }
 
@@ -115,7 +115,7 @@ function brushedBack(height, lean, options) {
   ];
   return [
     ...fan(front, 8, { width: 14, depth: 7, ...options }),
-    ...[crown, mirrored(crown)].flatMap((side) => fan(side, 4, { width: 16, depth: 6, ...options })),
+    ...bothSides(crown, 4, { width: 16, depth: 6, ...options }),
   ];
 }
 
