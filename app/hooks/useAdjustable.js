@@ -1,4 +1,4 @@
-import { clamp } from "../utils/viewfinder";
+import { clamp } from "../utils/clamp";
 import { useDevices } from "./useStores";
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };

@@ -3,8 +3,9 @@ import Icon from "../components/common/Icon";
 import Sheet from "../components/common/Sheet";
 import { Body, Small } from "../components/common/Text";
 import PoseRecipe from "../components/poses/PoseRecipe";
+import useKeys from "../hooks/useKeys";
 import { usePose, usePoseImage } from "../hooks/useStores";
-import { useViewerOrigin } from "../hooks/useViewerOrigin";
+import useViewerOrigin from "../hooks/useViewerOrigin";
 import { colors } from "../theme";
 import { Scroll, Show, Thumbnail, Words } from "./Recipe.styles";
 
@@ -14,6 +15,7 @@ export default function Recipe({ navigation, route }) {
   const pose = usePose(route.params.poseId);
   const source = usePoseImage(pose, "thumbnail");
   const origin = useViewerOrigin(ORIGIN);
+  useKeys({ back: navigation.goBack });
   const show = () =>
     navigation.navigate("PoseViewer", { poseId: pose.id, poseIds: [pose.id], origin: ORIGIN });
 

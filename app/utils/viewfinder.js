@@ -3,11 +3,6 @@ export const PHONE_ASPECT = 3 / 4;
 export const CROP_GUIDE_ASPECT = 4 / 5;
 export const EXPOSURE_LIMIT = 2;
 
-export function clamp(value, min, max) {
-  "worklet";
-  return Math.max(min, Math.min(max, value));
-}
-
 function centred(area, aspect, width) {
   const height = width / aspect;
   return { x: area.x + (area.width - width) / 2, y: area.y + (area.height - height) / 2, width, height };

@@ -1,7 +1,8 @@
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { space } from "../../theme";
-import { clamp, containRect, PHONE_ASPECT } from "../../utils/viewfinder";
+import { clamp } from "../../utils/clamp";
+import { containRect, PHONE_ASPECT } from "../../utils/viewfinder";
 import Icon from "../common/Icon";
 import { Badge, Card, Glass, Target } from "./CornerReference.styles";
 import ReferencePicture from "./ReferencePicture";

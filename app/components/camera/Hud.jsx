@@ -30,7 +30,7 @@ export default function Hud({ pose, reference, controls, shooting, lowStorage })
           <PoseBar />
         </Stack>
       )}
-      <Stage onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+      <Stage testID="camera-stage" onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
         {pose && stage && !reference.enlarged && (
           <CornerReference
             pose={pose}

@@ -7,7 +7,8 @@ import {
   usePhotoOutput,
   VisionCamera,
 } from "react-native-vision-camera";
-import { clamp, PHONE_ASPECT } from "../../utils/viewfinder";
+import { clamp } from "../../utils/clamp";
+import { PHONE_ASPECT } from "../../utils/viewfinder";
 import { describeOptics, exposureBias, mainLensZoom } from "./visionOptics";
 
 const FULL_QUALITY = { containerFormat: "jpeg", quality: 1, targetResolution: CommonResolutions.HIGHEST_4_3 };

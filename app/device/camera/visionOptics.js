@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
-import { clamp, EXPOSURE_LIMIT, zoomLabel } from "../../utils/viewfinder";
+import { clamp } from "../../utils/clamp";
+import { EXPOSURE_LIMIT, zoomLabel } from "../../utils/viewfinder";
 
 // Past this, digital zoom only enlarges noise.
 const MAX_ZOOM = 10;
