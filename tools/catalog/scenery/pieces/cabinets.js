@@ -4,7 +4,7 @@ import { framedArt } from "./artworks.js";
 import { times } from "./chance.js";
 import { bothSides, corners } from "./joinery.js";
 import { sconce } from "./lamps.js";
-import { windowAt } from "./openings.js";
+import { nicheAt, windowAt } from "./openings.js";
 import { shelves, stillLife } from "./ornaments.js";
 import { pottedPlant } from "./pots.js";
 import { BRASS, IVORY } from "./schemes.js";

@@ -4,6 +4,7 @@ import { times } from "./chance.js";
 import { backdrop } from "./cutouts.js";
 import { lamplit } from "./finishes.js";
 import { bothSides } from "./joinery.js";
+import { portalOutline, WALL_DEPTH } from "./openings.js";
 import { outlook } from "./outlooks.js";
 import { IVORY } from "./schemes.js";
 

@@ -9,6 +9,7 @@ import { LEAF } from "../pieces/foliage.js";
 import { masonry, paving } from "../pieces/grounds.js";
 import { LOFT_WINDOW } from "../pieces/gymKit.js";
 import { along, bothSides } from "../pieces/joinery.js";
+import { portalOutline } from "../pieces/openings.js";
 import { vessel } from "../pieces/ornaments.js";
 import { fern } from "../pieces/palms.js";
 import { placed, room } from "../pieces/room.js";

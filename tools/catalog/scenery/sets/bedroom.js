@@ -5,7 +5,7 @@ import { boarding, dado, parquet, sprigs, withRoundRug } from "../pieces/finishe
 import { decking } from "../pieces/grounds.js";
 import { bothSides } from "../pieces/joinery.js";
 import { pendant, tableLamp } from "../pieces/lamps.js";
-import { windowAt } from "../pieces/openings.js";
+import { curtainsAround, mirrorAt, windowAt } from "../pieces/openings.js";
 import { shelves, stillLife } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { IVORY, SCHEMES } from "../pieces/schemes.js";

@@ -6,6 +6,7 @@ import { boarding, chequer, panelling, terrazzo } from "../pieces/finishes.js";
 import { handbag } from "../pieces/garments.js";
 import { bothSides } from "../pieces/joinery.js";
 import { pendant } from "../pieces/lamps.js";
+import { curtain, mirrorAt, nicheAt } from "../pieces/openings.js";
 import { shelves } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { BRASS, SCHEMES } from "../pieces/schemes.js";

@@ -6,7 +6,7 @@ import { times } from "../pieces/chance.js";
 import { panelling, parquet, withRug } from "../pieces/finishes.js";
 import { masonry } from "../pieces/grounds.js";
 import { floorLamp, pendant, sconce } from "../pieces/lamps.js";
-import { windowAt } from "../pieces/openings.js";
+import { curtainsAround, mirrorAt, portalOutline, windowAt } from "../pieces/openings.js";
 import { stillLife } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { IVORY, SCHEMES } from "../pieces/schemes.js";

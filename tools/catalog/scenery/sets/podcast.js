@@ -6,6 +6,7 @@ import { slats, withRoundRug } from "../pieces/finishes.js";
 import { decking } from "../pieces/grounds.js";
 import { along, bothSides } from "../pieces/joinery.js";
 import { floorLamp, neon, pendant, tableLamp } from "../pieces/lamps.js";
+import { curtain } from "../pieces/openings.js";
 import { shelves, stillLife } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { CHARCOAL, SCHEMES } from "../pieces/schemes.js";

@@ -5,7 +5,7 @@ import { times } from "../pieces/chance.js";
 import { boarding, dado, parquet, terrazzo, withRoundRug } from "../pieces/finishes.js";
 import { along, bothSides } from "../pieces/joinery.js";
 import { bulbsAt, neon } from "../pieces/lamps.js";
-import { windowAt } from "../pieces/openings.js";
+import { curtainsAround, mirrorAt, portalOutline, windowAt } from "../pieces/openings.js";
 import { shelves, stillLife } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { BRASS, IVORY, SCHEMES } from "../pieces/schemes.js";

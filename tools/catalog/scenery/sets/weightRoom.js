@@ -11,7 +11,7 @@ import {
   plateColumn,
 } from "../pieces/gymKit.js";
 import { stripLight } from "../pieces/lamps.js";
-import { windowAt } from "../pieces/openings.js";
+import { mirrorAt, windowAt } from "../pieces/openings.js";
 import { wallClock } from "../pieces/ornaments.js";
 import { placed, room } from "../pieces/room.js";
 import { IVORY, SCHEMES } from "../pieces/schemes.js";

@@ -6,7 +6,7 @@ import { backdrop } from "../pieces/cutouts.js";
 import { dado, parquet, slats } from "../pieces/finishes.js";
 import { decking } from "../pieces/grounds.js";
 import { along } from "../pieces/joinery.js";
-import { windowAt } from "../pieces/openings.js";
+import { mirrorAt, windowAt } from "../pieces/openings.js";
 import { stillLife } from "../pieces/ornaments.js";
 import { CEILING, placed, room } from "../pieces/room.js";
 import { CHARCOAL, IVORY, SCHEMES } from "../pieces/schemes.js";
