@@ -1,81 +1,15 @@
 // Buildings face +z, with the foot of the front's middle at the origin.
-import { darken, GLOW, lighten, mix, region } from "../../draw/color.js";
+import { darken, lighten, region } from "../../draw/color.js";
 import { box, group, slab } from "../../mesh/shapes.js";
 import { fract, hash, times } from "./chance.js";
 import { cutouts } from "./cutouts.js";
 import { creeper, LEAF } from "./foliage.js";
+import { doorAt, shopAt, windowAt } from "./frontage.js";
+import { CREAM, IRON, shaded } from "./tones.js";
 
-export const CREAM = 0xfbf1de;
-export const IRON = 0x46505e;
-export const LAMPLIGHT = 0xffd488 | GLOW;
 const STOREY = 2.7;
 
-export const shaded = (color) => mix(color, 0x4a3868, 0.22);
 const colorAt = (paint, x, y, pixel) => (typeof paint === "function" ? paint(x, y, 0, pixel) : paint);
-
-/** How far a point lies outside an opening whose sill's middle is the origin. */
-export function outsideOpening(u, v, half, height, isArched) {
-  const spring = height - half;
-  if (isArched && v > spring) return Math.sqrt(u * u + (v - spring) ** 2) - half;
-  return Math.max(Math.abs(u) - half, -v, v - height);
-}
-
-const glass = (u, v, isLit) =>
-  isLit ? mix(LAMPLIGHT, 0xf8a060, 0.5 - v * 0.25) : fract((u - v * 0.6) * 0.8) < 0.28 ? 0xa9c6d4 : 0x84a6bc;
-
-/** A framed window with curtains, a sill and optional shutters; 0 beside it. */
-function windowAt(u, v, pixel, { trim, shutter, isArched }, isLit) {
-  const across = Math.abs(u);
-  if (across > 0.88 || v < -0.22 || v > 1.55) return 0;
-  const outside = outsideOpening(u, v, 0.4, 1.42, isArched);
-  if (outside < 0) {
-    if (outside > -0.04 || across < 0.02 || Math.abs(v - 0.95) < 0.016 || Math.abs(v - 0.48) < 0.012)
-      return region(CREAM, 2);
-    const pane = across > 0.34 - v * v * 0.13 ? (isLit ? 0xffecc0 | GLOW : 0xe4e4dc) : glass(u, v, isLit);
-    return region(
-      outsideOpening(u - 0.05, v + 0.1, 0.4, 1.42, isArched) > -0.04 && v > 0.1 ? shaded(pane) : pane,
-      2,
-    );
-  }
-  if (v < 0) return across < 0.54 && v > -0.09 ? region(trim, 3) : 0;
-  if (outside < 0.08) return region(trim, 4);
-  if (!shutter || v > (isArched ? 1.25 : 1.44) || across < 0.48) return 0;
-  const isSlat = pixel < 0.025 && Math.abs(across - 0.68) < 0.14 && fract(v * 11) < 0.35;
-  return region(isSlat ? darken(shutter, 0.2) : shutter, 5);
-}
-
-function doorAt(u, v, { trim, door, isArched }, isNight) {
-  const outside = outsideOpening(u, v + 0.2, 0.52, 2.55, isArched);
-  if (outside > 0.13) return 0;
-  if (outside > 0) return region(trim, 4);
-  if (v > 1.9)
-    return region(
-      v < 1.95 || Math.abs(Math.abs(u) - (v - 1.9) * 0.7) < 0.015 ? CREAM : glass(u, v, isNight),
-      6,
-    );
-  if ((u - 0.06) ** 2 + (v - 0.95) ** 2 < 0.001) return 0xf0c868;
-  const isPanel = Math.abs(Math.abs(u) - 0.26) < 0.15 && Math.abs(Math.abs(v - 0.95) - 0.45) < 0.33;
-  return isPanel ? region(darken(door, 0.1), 7) : region(door, u > 0 ? 8 : 9);
-}
-
-/** A bay of a shop: a painted front around a window of stocked shelves. */
-function shopAt(u, v, half, { shop }, isNight) {
-  const outside = outsideOpening(u, v - 0.55, half - 0.16, 1.65, false);
-  if (outside > 0)
-    return region(
-      v < 0.42 && v > 0.14 && Math.abs(u) < half - 0.2 ? darken(shop, 0.14) : shop,
-      v < 0.42 && v > 0.14 && Math.abs(u) < half - 0.2 ? 7 : 8,
-    );
-  if (Math.abs(v - 1.85) < 0.025) return region(shop, 8);
-  const pane = glass(u, v, isNight);
-  const [shelf, slot] = [(v - 0.55) / 0.42, u / 0.21];
-  const luck = hash(Math.floor(slot) + shop, Math.floor(shelf));
-  const girth = fract(shelf) < 0.25 + luck * 0.3 ? 0.36 : fract(shelf) < 0.75 && luck > 0.5 ? 0.13 : 0;
-  if (shelf < 3 && fract(shelf) < 0.07) return region(mix(pane, CREAM, 0.7), 2);
-  const isWare = shelf < 3 && luck > 0.2 && Math.abs(fract(slot) - 0.5) < girth;
-  return region(isWare ? mix(pane, WARES[Math.floor(luck * 41) % 4], 0.6) : pane, 2);
-}
-const WARES = [0xf0a060, CREAM, 0xd86c64, 0xf0cc70];
 
 /** A striped canopy with a scalloped valance, fixed to the wall at the origin. */
 export function awning(width, color, stripe = CREAM) {
@@ -196,7 +130,12 @@ export function house({ bays = 2, storeys = 3, bay = 2, isNight, at, turn, scale
   const flank = frontPaint({ ...style, door: 0, shop: 0 }, { bays: 2, bay: 3, storeys, isNight });
   const paint = (x, y, z, pixel) =>
     z > depth / 2 - 0.002 ? front(x, y + height / 2, 0, pixel) : flank(z, y + height / 2, 0, pixel);
-  const tiles = (x, y) => (fract(x * 3.5) < 0.3 || fract(y * 4) < 0.15 ? darken(roof, 0.12) : roof);
+  const tiles = (x, y, z) =>
+    Math.abs(z) > width / 2 && y < 1.7 - Math.abs(x) * 0.56
+      ? colorAt(wall, x, y, 1)
+      : fract(z * 3.5) < 0.3 || fract(y * 4) < 0.15
+        ? darken(roof, 0.12)
+        : roof;
   const centres = times(bays, (i) => (i + 0.5 - bays / 2) * bay);
   const parts = [
     box([width, height, depth], paint, { at: [0, height / 2, -depth / 2] }),
@@ -204,16 +143,15 @@ export function house({ bays = 2, storeys = 3, bay = 2, isNight, at, turn, scale
       at: [0, height, -depth / 2],
     }),
     roof &&
-      cutouts(
+      slab(
         [
-          [
-            [-width / 2 - 0.2, height + 0.1, 0.4],
-            [width / 2 + 0.2, height + 0.1, 0.4],
-            [width / 2 - 0.5, height + 1.5, -2],
-            [0.5 - width / 2, height + 1.5, -2],
-          ],
+          [-3.4, 0],
+          [3.4, 0],
+          [0, 1.9],
         ],
+        width + 0.1,
         tiles,
+        { at: [0, height + 0.1, -depth / 2], turn: 90 },
       ),
     roof &&
       slab(

@@ -136,10 +136,18 @@ export function cypress(at, height, color = LEAF.deep) {
 export function pine(at, height, color = LEAF.deep) {
   const roll = dice(at[0] + at[2]);
   const half = (side) =>
-    times(8, (tier) => {
-      const [y, reach, z] = [0.1 + tier * 0.105, (0.23 - tier * 0.026) * roll(0.9, 1.1), tier * 0.004];
-      const hem = times(7, (i) => [side * reach * (1 - i / 6), y + (i % 2 ? 0.022 : -i * 0.003), z]);
-      return [[0, y + 0.1, z], [0, y + 0.18, z], [side * reach * 0.45, y + 0.07, z], ...hem];
+    times(13, (tier) => {
+      const [y, reach, z] = [
+        0.1 + tier * 0.062 + roll(-0.01, 0.01),
+        (0.21 - tier * 0.0148) * roll(0.85, 1.12),
+        tier * 0.008,
+      ];
+      const hem = times(11, (i) => [
+        side * reach * (1 - i / 10),
+        y + (i % 2 ? 0.012 : -i * 0.002 - roll(0, 0.008)),
+        z,
+      ]);
+      return [[0, y + 0.07, z], [0, y + 0.15, z], [side * reach * 0.45, y + 0.05, z], ...hem];
     });
   const [dark, plain] = leafTones(color);
   const trunk = rod([0, 0, -0.02], [0, 0.2, -0.02], 0.016, BARK, { sides: 5 });

@@ -1,7 +1,7 @@
 // Paints for level ground. Each drops its fine marks once a pixel covers too much to hold them.
 import { darken, lighten, mix, smoothstep } from "../../draw/color.js";
 import { sheet } from "../../mesh/shapes.js";
-import { fract, hash, swell } from "./chance.js";
+import { fract, hash, pick, swell } from "./chance.js";
 
 export const ground = (paint) => sheet([6000, 6000], paint, { ink: "none" });
 
@@ -19,7 +19,7 @@ export const sprinkle = (cell, share, mark) => (x, z) => {
 };
 
 export function grass(color, petal = 0xfffaf0) {
-  const [dark, light] = [mix(color, 0x2c7058, 0.16), mix(color, 0xf4f0a0, 0.2)];
+  const [dark, light] = [mix(color, 0x2c7058, 0.09), mix(color, 0xf4f0a0, 0.17)];
   const tuft = sprinkle(0.26, 0.6, (u, v, luck) => {
     const along = (0.06 - v) / 0.125;
     if (along < 0 || along > 1) return 0;
@@ -55,7 +55,7 @@ export function sand(color, { shells = true } = {}) {
   });
   const grain = sprinkle(0.13, 0.14, (u, v) => (u * u + v * v < 0.00002 ? grit : 0));
   return (x, y, z, pixel) => {
-    const mark = pixel < 0.006 && (shell(x, z) || grain(x, z));
+    const mark = pixel < 0.006 && (shell(x + 3.1, z + 1.24) || grain(x, z));
     if (mark) return mark;
     const drift = swell(x * 0.45, z * 0.7 + 3);
     const base = drift > 0.62 ? pale : color;
@@ -117,3 +117,11 @@ export const dappled = (paint, pools) => (x, y, z, pixel) => {
   }
   return color;
 };
+
+export function shingle(color) {
+  const stones = [lighten(color, 0.5), darken(color, 0.14), mix(color, 0x8890a8, 0.4)];
+  const pebble = sprinkle(0.2, 0.75, (u, v, luck) =>
+    u * u + v * v < 0.001 + 0.002 * fract(luck * 13) ? pick(stones, luck) : 0,
+  );
+  return (x, y, z) => pebble(x * 0.75, z) || color;
+}

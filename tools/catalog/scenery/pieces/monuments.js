@@ -2,12 +2,10 @@
 import { darken, GLOW, mix, region } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, ring, rod, slab } from "../../mesh/shapes.js";
 import { fract, times } from "./chance.js";
-import { cutouts } from "./cutouts.js";
-import { CREAM, IRON, LAMPLIGHT, outsideOpening, shaded } from "./facades.js";
+import { outsideOpening } from "./frontage.js";
+import { CREAM, floodlit, IRON, LAMPLIGHT, shaded } from "./tones.js";
 
 const GILT = 0xf0c058;
-const floodlit = (color, isNight) => (isNight ? mix(color, 0xe8a878, 0.45) | GLOW : color);
-
 /** A square or round stage of a building with `count` arches a side, and its cornice. */
 function arcade([foot, top], width, count, { stone, isNight }, { isRound, x = 0 } = {}) {
   const [height, bay] = [top - foot, ((isRound ? Math.PI : 0.92) * width) / count];
@@ -210,81 +208,5 @@ export function windmill(at, height, color) {
       sails,
     ],
     { at, scale: height },
-  );
-}
-
-export function ferrisWheel(at, height, colors, isNight) {
-  const steel = isNight ? 0xffd8b0 | GLOW : CREAM;
-  const spokes = times(14, (i) => {
-    const end = [Math.sin(i * 0.449) * 0.44, 0.55 + Math.cos(i * 0.449) * 0.44, 0];
-    return [
-      rod([0, 0.55, 0], end, 0.004, steel, { sides: 3 }),
-      ball(0.036, colors[i % colors.length] | (isNight ? GLOW : 0), {
-        at: [end[0], end[1] - 0.03, 0.03],
-        sides: 8,
-      }),
-    ];
-  });
-  const legs = [-0.2, 0.2].map((x) => rod([x, 0, 0.03], [0, 0.55, 0.03], 0.012, CREAM, { sides: 5 }));
-  return group(
-    [spokes, legs, [0.44, 0.3].map((radius) => ring(radius, 0.006, steel, { at: [0, 0.55, 0] }))],
-    { at, scale: height },
-  );
-}
-
-/** A suspension bridge along x, with towers 3 units apart. */
-export function bridge(color, isNight, options) {
-  const cableAt = (x) => 0.3 + 0.66 * (Math.abs(fract(x / 3) - 0.5) * 2) ** 2;
-  const strip = (x, y, toX, toY, wide, tall) => [
-    [x - wide, y - tall, 0.1],
-    [toX - wide, toY - tall, 0.1],
-    [toX + wide, toY + tall, 0.1],
-    [x + wide, y + tall, 0.1],
-  ];
-  const stops = times(120, (i) => i / 10 - 6);
-  const cables = cutouts(
-    stops.map((x) => strip(x, cableAt(x), x + 0.1, cableAt(x + 0.1), 0, 0.011)),
-    isNight ? LAMPLIGHT : color,
-    { ink: "none" },
-  );
-  const hangers = cutouts(
-    stops.map((x) => strip(x, 0.24, x, cableAt(x), 0.003, 0)),
-    color,
-    { ink: "none" },
-  );
-  const portal = (foot, top) => [
-    [-0.07, foot],
-    [0.07, foot],
-    [0.07, top - 0.07],
-    [0.04, top - 0.02],
-    [0, top],
-    [-0.04, top - 0.02],
-    [-0.07, top - 0.07],
-  ];
-  const tower = (x) => [
-    slab(
-      [
-        [-0.14, 0],
-        [0.14, 0],
-        [0.11, 0.96],
-        [0.13, 0.97],
-        [0.13, 1.01],
-        [-0.13, 1.01],
-        [-0.13, 0.97],
-        [-0.11, 0.96],
-      ],
-      0.06,
-      floodlit(color, isNight),
-      { holes: [portal(0.28, 0.62), portal(0.68, 0.9)], at: [x, 0, 0.1], turn: 20 },
-    ),
-    box([0.38, 0.14, 0.25], 0xd8ccbc, { at: [x, 0.03, 0.1] }),
-  ];
-  const truss = (x, y) =>
-    Math.abs(y) < 0.02 && Math.abs(Math.abs(fract(x * 10) - 0.5) * 0.08 - 0.02 - y) > 0.008
-      ? darken(color, 0.3)
-      : color;
-  return group(
-    [cables, hangers, [-3, 0, 3].map(tower), box([14, 0.06, 0.16], truss, { at: [0, 0.22, 0] })],
-    options,
   );
 }

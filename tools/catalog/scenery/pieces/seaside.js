@@ -1,8 +1,8 @@
-import { darken, lighten, region } from "../../draw/color.js";
-import { box, group, ring, rod, slab } from "../../mesh/shapes.js";
+import { darken, GLOW, lighten, region } from "../../draw/color.js";
+import { ball, box, group, ring, rod, slab } from "../../mesh/shapes.js";
 import { fract, times } from "./chance.js";
 import { cutouts } from "./cutouts.js";
-import { CREAM, IRON } from "./facades.js";
+import { CREAM, IRON } from "./tones.js";
 
 export function surfboard(at, color, tilt = 0) {
   const outline = times(24, (i) => {
@@ -105,4 +105,23 @@ export function gulls([x, y, z], span) {
     ),
   );
   return cutouts(wings, 0xffffff);
+}
+
+export function ferrisWheel(at, height, colors, isNight) {
+  const steel = isNight ? 0xffd8b0 | GLOW : colors[0];
+  const spokes = times(14, (i) => {
+    const end = [Math.sin(i * 0.449) * 0.44, 0.55 + Math.cos(i * 0.449) * 0.44, 0];
+    return [
+      rod([0, 0.55, 0], end, 0.005, steel, { sides: 3 }),
+      ball(0.036, colors[i % colors.length] | (isNight ? GLOW : 0), {
+        at: [end[0], end[1] - 0.03, 0.03],
+        sides: 8,
+      }),
+    ];
+  });
+  const legs = [-0.2, 0.2].map((x) => rod([x, 0, 0.03], [0, 0.55, 0.03], 0.012, CREAM, { sides: 5 }));
+  return group(
+    [spokes, legs, [0.44, 0.3].map((radius) => ring(radius, 0.006, steel, { at: [0, 0.55, 0] }))],
+    { at, scale: height },
+  );
 }

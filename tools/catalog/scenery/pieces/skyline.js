@@ -1,7 +1,7 @@
 import { darken, GLOW, lighten, mix } from "../../draw/color.js";
 import { box, cylinder, group, rod } from "../../mesh/shapes.js";
 import { dice, fract, hash, pick, times } from "./chance.js";
-import { LAMPLIGHT } from "./facades.js";
+import { LAMPLIGHT } from "./tones.js";
 
 export const CITY_COLORS = [
   [0xa8c0d8, 0xe8d4bc, 0x88a8c8, 0xd8a890, 0xc4d4dc],
@@ -21,7 +21,7 @@ const GLAZINGS = [
 /** Paints a block of [width, height] in storeys of `unit`. */
 function glazed(color, [width, height], { unit, glazing: [wide, tall], isNight }) {
   const bay = width / Math.max(3, Math.round(width / (unit * 0.75)));
-  const pane = mix(darken(color, 0.1), 0x5080b0, 0.42);
+  const pane = mix(darken(color, 0.1), 0x5888b8, 0.32);
   return (x, y, z) => {
     const isFlank = Math.abs(x) > width / 2 - 0.001;
     const along = isFlank ? z : x;
@@ -29,16 +29,16 @@ function glazed(color, [width, height], { unit, glazing: [wide, tall], isNight }
     const [u, v] = [(along + width / 2) / bay, (height / 2 - y) / unit + 0.4];
     if (Math.abs(fract(u) - 0.5) > wide / 2 || Math.abs(fract(v) - 0.5) > tall / 2) return color;
     const luck = hash(Math.floor(u) + color, Math.floor(v));
-    if (isNight) return luck < 0.36 ? mix(LAMPLIGHT, 0xc87868, luck * 2) : darken(pane, 0.3);
+    if (isNight) return luck < 0.3 ? mix(LAMPLIGHT, 0xc87868, luck * 2) : darken(pane, 0.3);
     return fract((along + y * 0.7) / (width * 2.2)) < 0.22 || luck < 0.08 ? lighten(pane, 0.28) : pane;
   };
 }
 
 /** A tower that steps back as it rises, under a spire, a pyramid or a plant room. */
-export function skyscraper(at, [width, height], color, { unit = width / 6, isNight, turn = 24 } = {}) {
+export function skyscraper(at, [width, height], color, { unit = width / 5, isNight, turn = 24 } = {}) {
   const roll = dice(at[0] + at[2] * 3);
   const style = { unit, glazing: pick(GLAZINGS, roll()), isNight };
-  const tiers = pick([[1], [0.84, 1], [0.7, 0.88, 1]], roll());
+  const tiers = pick([[1], [1], [1], [0.9, 1], [0.84, 1], [0.7, 0.88, 1]], roll());
   const blocks = tiers.map((top, i) => {
     const [foot, side] = [(tiers[i - 1] ?? 0) * height, width * (1 - i * 0.24)];
     const tall = top * height - foot;
@@ -67,8 +67,8 @@ export function skyline(distance, rise, colors, { isNight, foot = 0 } = {}) {
     times(41, (i) => {
       const bearing = ((i - 20 + (rank - 1) * 0.8) * 4.3 * Math.PI) / 180;
       const away = distance * rank * roll(0.93, 1.07);
-      const share = (rank > 1 ? roll(0.55, 1) : roll(0.22, 0.72)) * (Math.abs(bearing) < 0.07 ? 0.5 : 1);
-      const size = [away * roll(0.042, 0.06), (away * rise * share * Math.PI) / 180 - foot];
+      const share = ((rank > 1 ? 0.32 : 0.16) + 0.66 * roll() ** 2) * (Math.abs(bearing) < 0.07 ? 0.5 : 1);
+      const size = [away * roll(0.036, 0.056), (away * rise * share * Math.PI) / 180 - foot];
       const color = mix(pick(colors, roll()), 0xc0d4e4, (rank - 1) * 0.6);
       return skyscraper([Math.sin(bearing) * away, foot, -Math.cos(bearing) * away], size, color, {
         isNight,

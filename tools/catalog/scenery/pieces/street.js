@@ -2,7 +2,7 @@ import { GLOW } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, ring, rod, tube } from "../../mesh/shapes.js";
 import { times } from "./chance.js";
 import { cutouts } from "./cutouts.js";
-import { CREAM, IRON, LAMPLIGHT } from "./facades.js";
+import { CREAM, IRON, LAMPLIGHT } from "./tones.js";
 
 export function lantern(at, isNight, color = IRON) {
   const parts = [

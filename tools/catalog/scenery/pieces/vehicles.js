@@ -1,7 +1,7 @@
 import { darken, GLOW, lighten, region } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, rod, slab } from "../../mesh/shapes.js";
 import { fract } from "./chance.js";
-import { CREAM, IRON, LAMPLIGHT } from "./facades.js";
+import { CREAM, IRON, LAMPLIGHT } from "./tones.js";
 
 const GLASS = 0x94b4c8;
 
@@ -30,7 +30,7 @@ export function car(at, color, { turn = 0, isTaxi, isNight } = {}) {
       { turn: -90 },
     ),
     box([1.72, 0.11, 4.24], 0xe4e4e4, { at: [0, 0.36, 0], round: 0.05 }),
-    box([0.8, 0.17, 0.04], (x) => (fract(x * 12) < 0.4 ? 0xd8d8dc : IRON), { at: [0, 0.6, 2.05] }),
+    box([0.8, 0.13, 0.04], (x, y) => (fract(y * 24) < 0.3 ? 0xd8d8dc : IRON), { at: [0, 0.6, 2.05] }),
     isTaxi && box([0.5, 0.15, 0.2], isNight ? LAMPLIGHT : CREAM, { at: [0, 1.5, 0], round: 0.04 }),
     [-1, 1].map((side) => [
       ball(0.11, isNight ? 0xfff4d0 | GLOW : CREAM, { at: [side * 0.6, 0.64, 2], sides: 10 }),

@@ -2,12 +2,12 @@ import { lighten } from "../../draw/color.js";
 import { group } from "../../mesh/shapes.js";
 import { times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM } from "../pieces/facades.js";
 import { LEAF, tufts } from "../pieces/foliage.js";
 import { ground, masonry, sand } from "../pieces/grounds.js";
 import { headland } from "../pieces/horizon.js";
 import { gulls, hut, lifeRing, surfboard } from "../pieces/seaside.js";
 import { bunting, parasol } from "../pieces/street.js";
+import { CREAM } from "../pieces/tones.js";
 import { surf } from "../pieces/water.js";
 
 const SCHEMES = [
@@ -42,9 +42,9 @@ export default {
     const meshes = arranged(
       variant,
       ground(surf(sand(0xf6e2b8), () => -15, 0x74d4cc, 0x2088b8)),
-      group(row, { turn: 12 }),
+      group(row, { at: [0, 0, 1], turn: 12 }),
       headland(300, [-80, -30], 4, 0x68a078),
-      parasol([5.4, 0, -4.4], colors[0], { tilt: 8 }),
+      parasol([5.6, 0, -3.2], colors[0], { tilt: 8 }),
       gulls([4, 7.4, -26], 0.4),
     );
     return {

@@ -1,10 +1,11 @@
 import { box, group, rod } from "../../mesh/shapes.js";
-import { backdrop } from "../pieces/cutouts.js";
-import { house, IRON, terrace } from "../pieces/facades.js";
+import { arranged } from "../pieces/cutouts.js";
+import { house, terrace } from "../pieces/facades.js";
 import { creeper, LEAF } from "../pieces/foliage.js";
 import { cobbles, ground, masonry, paving } from "../pieces/grounds.js";
 import { pottedPlant } from "../pieces/pots.js";
 import { bicycle, lantern, stringLights } from "../pieces/street.js";
+import { IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { brick: 0xd4866a, other: 0xe8c8a0, door: 0x3c7c78, leaves: LEAF.fresh },
@@ -21,7 +22,6 @@ export default {
   isIndoors: false,
   build({ variant, isNight }) {
     const { brick, other, door, leaves, bloom } = SCHEMES[variant];
-    const side = variant % 2 ? -1 : 1;
     const [wall, setts, kerb] = [masonry(brick), cobbles(0xd4c8c0), paving(0xe4d8c8)];
     const neighbours = [
       { wall: masonry(other), shop: door, canopy: door },
@@ -29,13 +29,14 @@ export default {
       { wall: masonry(other), door, bays: 3 },
     ];
     const common = { isNight, isArched: true, bloom: 0xf08078 };
-    const meshes = backdrop(
+    const meshes = arranged(
+      variant,
       ground((x, y, z, pixel) => (z < -4.2 ? kerb : setts)(x, y, z, pixel)),
-      house({ ...common, wall, door, bays: 3, bay: 1.9, doorBay: 1 + side, blankBay: 1, at: [0, 0, -6] }),
+      house({ ...common, wall, door, bays: 3, bay: 1.9, doorBay: 2, blankBay: 1, at: [0, 0, -6] }),
       terrace(neighbours, { ...common, at: [2.85, 0, -6.1], turn: -14 }),
       terrace(neighbours.toReversed(), { ...common, at: [-18.4, 0, -2.2], turn: 14 }),
       box([60, 0.07, 0.18], 0xc8bcb4, { at: [0, 0.035, -4.2] }),
-      rod([side * -2.75, 0, -5.9], [side * -2.75, 8, -5.9], 0.045, IRON),
+      rod([-2.75, 0, -5.9], [-2.75, 8, -5.9], 0.045, IRON),
       creeper(
         [
           [2.7, 0.5],
@@ -46,17 +47,17 @@ export default {
           [1.5, 2.9],
           [0.9, 3.1],
           [2.8, 3.1],
-        ].map(([x, y]) => [x * side, y]),
+        ],
         -6,
         leaves,
         bloom,
       ),
       group([lantern([0, 0, 0.25], isNight), rod([0, -0.25, 0], [0, 0, 0.25], 0.015, IRON)], {
-        at: [side * -0.95, 2.15, -6],
+        at: [-0.95, 2.15, -6],
       }),
-      bicycle([side * -1.75, 0, -5.6], door),
-      pottedPlant([side * 1.05, 0, -5.6], 1.15, { kind: "tree", color: LEAF.fresh }),
-      pottedPlant([side * 2.9, 0, -5.3], 1, { kind: "shrub", bloom: 0xf08078 }),
+      bicycle([-1.75, 0, -5.6], door),
+      pottedPlant([1.05, 0, -5.6], 1.15, { kind: "tree", color: LEAF.fresh }),
+      pottedPlant([2.9, 0, -5.3], 1, { kind: "shrub", bloom: 0xf08078 }),
       stringLights([-7, 3.7, -4.8], [0, 3.7, -5.6], isNight),
       stringLights([0, 3.7, -5.6], [7, 3.7, -4.8], isNight),
     );

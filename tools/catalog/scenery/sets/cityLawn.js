@@ -1,12 +1,12 @@
 import { lighten, mix } from "../../draw/color.js";
 import { fract } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, IRON } from "../pieces/facades.js";
 import { bush, LEAF, strew, tree, tufts } from "../pieces/foliage.js";
 import { dappled, grass, ground, masonry } from "../pieces/grounds.js";
 import { treeline } from "../pieces/horizon.js";
 import { CITY_COLORS, skyline } from "../pieces/skyline.js";
 import { bicycle, lampPost } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { lawn: 0xa4cc74, crowns: [LEAF.fresh, LEAF.deep, LEAF.lime] },
@@ -52,11 +52,11 @@ export default {
       TREES.map(([x, z], i) => tree([x, 0, z], 4.6 + (i % 3) * 0.4, crowns[i % 3])),
       [-3.2, 8.6].map((x) => lampPost([x, 0, -13.4], false)),
       [
-        [3, -14],
-        [4.4, -13.6],
+        [5.8, -14],
+        [7, -13.6],
         [-6, -13],
       ].map(([x, z]) => bush([x, 0, z], 0.9, LEAF.deep, 0xfff0e0)),
-      bicycle([2.1, 0, -6.5], 0xe07058, -18),
+      bicycle([2, 0, -9], 0xe07058, -18),
       tufts(strew(50, [-7, 7], [-5, -1.9]), 0.14, lawn),
     );
     return {

@@ -2,7 +2,7 @@ import { darken, lighten } from "../../draw/color.js";
 import { box, group, ring, rod, tube } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM } from "../pieces/facades.js";
+import { CREAM } from "../pieces/tones.js";
 import { chainLink } from "../pieces/fences.js";
 import { tree } from "../pieces/foliage.js";
 import { ground, masonry } from "../pieces/grounds.js";

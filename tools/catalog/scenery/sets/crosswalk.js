@@ -2,11 +2,12 @@ import { GLOW } from "../../draw/color.js";
 import { ball, box, group, tube } from "../../mesh/shapes.js";
 import { fract, swell, times } from "../pieces/chance.js";
 import { arranged, mirrored } from "../pieces/cutouts.js";
-import { CREAM, house, IRON, terrace } from "../pieces/facades.js";
+import { house, terrace } from "../pieces/facades.js";
 import { LEAF, tree } from "../pieces/foliage.js";
 import { ground, masonry, paving } from "../pieces/grounds.js";
 import { CITY_COLORS, skyline } from "../pieces/skyline.js";
 import { lampPost } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 import { car } from "../pieces/vehicles.js";
 
 const SCHEMES = [
@@ -18,11 +19,8 @@ const SCHEMES = [
 const KERB = 5.6;
 const ASPHALT = 0xa09cac;
 
-function road(x, y, z, pixel) {
-  if (z > -1.9 && z < 1.7) {
-    const worn = pixel < 0.006 && swell(x * 22, z * 9) > 0.9;
-    if (Math.abs(fract(x / 1.05 + 0.5) - 0.5) < 0.27 && !worn) return 0xf8f4ec;
-  }
+function road(x, y, z) {
+  if (z > -1.9 && z < 2 && Math.abs(fract(x / 0.9 + 0.5) - 0.5) < 0.26) return 0xf8f4ec;
   if (z < -3 && z > -3.35) return 0xf0ece4;
   if (z < -4 && Math.abs(Math.abs(x) - 0.11) < 0.05) return 0xf4cc60;
   return swell(x * 0.9, z * 0.25) > 0.62 ? 0xa8a4b2 : ASPHALT;
@@ -87,8 +85,8 @@ export default {
       block(0),
       mirrored(block(2)),
       skyline(120, 19, CITY_COLORS[variant], { isNight }),
-      car([-2.7, 0, -11], taxi, { isTaxi: true, isNight }),
-      car([3.3, 0, -19], 0xe8e4dc, { turn: 180, isNight }),
+      car([-2.7, 0, -14], taxi, { isTaxi: true, isNight }),
+      car([3.3, 0, -24], 0xe8e4dc, { turn: 180, isNight }),
       signal([5.9, 0, -10]),
     );
     return {

@@ -2,7 +2,7 @@ import { lighten, mix } from "../../draw/color.js";
 import { group } from "../../mesh/shapes.js";
 import { fract, swell, times } from "../pieces/chance.js";
 import { arranged, cutouts, leaf } from "../pieces/cutouts.js";
-import { CREAM, IRON } from "../pieces/facades.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 import { leafTones, strew, tufts } from "../pieces/foliage.js";
 import { ground, sand } from "../pieces/grounds.js";
 import { hills } from "../pieces/horizon.js";

@@ -2,13 +2,13 @@ import { mix } from "../../draw/color.js";
 import { lathe } from "../../mesh/shapes.js";
 import { dice, fract, swell, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM } from "../pieces/facades.js";
 import { pickets } from "../pieces/fences.js";
 import { tufts } from "../pieces/foliage.js";
 import { ground, masonry, sand } from "../pieces/grounds.js";
 import { headland } from "../pieces/horizon.js";
 import { lighthouse } from "../pieces/monuments.js";
 import { gulls } from "../pieces/seaside.js";
+import { CREAM } from "../pieces/tones.js";
 import { surf } from "../pieces/water.js";
 
 const SCHEMES = [
@@ -33,14 +33,14 @@ const riseAt = (reach) => 0.5 + 0.5 * Math.cos(Math.PI * reach);
 function dune([x, z, radius, height], beach, marram) {
   const roll = dice(x);
   const profile = times(13, (i) => [radius * (1 - i / 12), height * riseAt(1 - i / 12) - 0.02]);
-  const lee = mix(beach, 0xb88478, 0.26);
+  const lee = mix(beach, 0xa87880, 0.36);
   const paint = (u, y, v) =>
-    u + Math.sin(v * 1.2) * 0.4 < -0.1 * radius
+    u + Math.sin(v * 1.2) * 0.4 < 0.22 * radius * Math.sign(-x)
       ? lee
       : fract(y * 9 + swell(u, v) * 1.5) < 0.12
         ? mix(beach, lee, 0.5)
         : beach;
-  const places = times(15, () => {
+  const places = times(20, () => {
     const [angle, reach] = [roll(-2, 2), roll(0.05, 0.78)];
     return [
       x + Math.sin(angle) * reach * radius,
@@ -77,7 +77,7 @@ export default {
         36,
       ),
       headland(125, [-60, -4], 2.3, marram),
-      lighthouse([-21, 2.6, -121], 16, beacon),
+      lighthouse([-21, 2.6, -121], 19, beacon),
       gulls([4.4, 6.6, -28], 0.4),
     );
     return {

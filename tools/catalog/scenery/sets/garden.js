@@ -1,11 +1,12 @@
 import { tube } from "../../mesh/shapes.js";
 import { swell, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, house } from "../pieces/facades.js";
+import { house } from "../pieces/facades.js";
 import { pickets } from "../pieces/fences.js";
 import { bush, creeper, flowers, LEAF, strew, tree, tufts } from "../pieces/foliage.js";
 import { grass, ground, masonry, paving } from "../pieces/grounds.js";
 import { treeline } from "../pieces/horizon.js";
+import { CREAM } from "../pieces/tones.js";
 
 const SCHEMES = [
   { rose: 0xf0849c, blooms: [0xb498e0, 0xf4a0b8], cottage: 0xf8e4c4, trim: 0x78a8a0, orchard: LEAF.fresh },
@@ -33,7 +34,7 @@ export default {
     const { rose, blooms, cottage, trim, orchard } = SCHEMES[variant];
     const [turf, flags] = [grass(0xa8cc7c), paving(0xecdcc4, [0.62, 0.46], { round: 0.1, gap: 0.012 })];
     const border = (from, to) => [
-      flowers(strew(44, [from, to], [-5.2, -4.3]), 0.95, blooms, { spikes: true }),
+      flowers(strew(32, [from, to], [-5.2, -4.3]), 0.95, blooms, { spikes: true }),
       flowers(strew(50, [from, to], [-4.2, -3]), 0.46, [rose, ...blooms]),
       tufts(strew(30, [from, to], [-4, -2.8]), 0.3, LEAF.fresh),
     ];
@@ -57,11 +58,14 @@ export default {
         ),
       ),
       creeper(
-        ARCH.filter((_, i) => i > 0 && i < 11),
+        ARCH.slice(1, -1).flatMap(([x, y], i) => [
+          [x, y],
+          [(x + ARCH[i][0]) / 2, (y + ARCH[i][1]) / 2],
+        ]),
         -5.8,
         LEAF.deep,
         rose,
-        0.3,
+        0.26,
       ),
       [-8.5, 8.5].map((x) => pickets(14, 0xfffaf0, { at: [x, 0, -6], height: 1.05 })),
       border(-6, -1),
@@ -71,9 +75,7 @@ export default {
         [3.4, -7, 1.5],
         [-5.8, -4.4, 1.1],
         [6, -4, 1.2],
-        [-8, -2.5, 1.3],
         [1.9, -15, 1.3],
-        [-2.2, -15, 1.2],
       ].map(([x, z, height]) => bush([x, 0, z], height, LEAF.deep, rose)),
       house({
         wall: cottage,
@@ -88,7 +90,7 @@ export default {
         turn: -22,
       }),
       tree([-5, 0, -13], 5.6, orchard),
-      tree([-10.5, 0, -9], 5.2),
+      tree([-10.5, 0, -7], 5.2),
       tree([11, 0, -5], 5, orchard),
     );
     return {

@@ -1,11 +1,12 @@
 import { lighten, mix } from "../../draw/color.js";
 import { swell } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, house, IRON } from "../pieces/facades.js";
+import { house } from "../pieces/facades.js";
 import { flowers, LEAF, pine, strew, tufts } from "../pieces/foliage.js";
-import { ground, masonry, sand } from "../pieces/grounds.js";
+import { grass, ground, masonry, shingle } from "../pieces/grounds.js";
 import { firs, mountains } from "../pieces/horizon.js";
 import { boulder } from "../pieces/rocks.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 import { canoe } from "../pieces/vehicles.js";
 import { water } from "../pieces/water.js";
 
@@ -49,13 +50,12 @@ export default {
   build({ variant }) {
     const { rock, snowline, forest, shallow, deep, boat } = SCHEMES[variant];
     const ridges = [firs(90, 2.4, forest), mountains(380, PEAKS, rock, { snowline })];
-    const [surface, beach] = [
-      reflecting(water(shallow, deep, -3), ridges),
-      sand(0xe4d8c0, { shells: false }),
-    ];
+    const [surface, beach] = [reflecting(water(shallow, deep, -3), ridges), shingle(0xd8ccb8)];
+    const turf = grass(mix(forest, 0xc4d888, 0.75));
     const paint = (x, y, z, pixel) => {
       const out = -3 - z - Math.min(9, x * x * 0.09) + 0.6 * swell(x * 0.8);
       if (out > 0) return out < 0.07 ? 0xf8fcf4 : surface(x, y, z);
+      if (out < -2 - 0.12 * swell(x * 7)) return turf(x, y, z, pixel);
       return mix(beach(x, y, z, pixel), 0x988878, out > -0.35 ? 0.22 : 0);
     };
     const meshes = arranged(
@@ -70,14 +70,14 @@ export default {
         door: CREAM,
         storeys: 1,
         bays: 3,
-        at: [13, 0, -76],
+        at: [14, 0, -86],
         scale: 0.8,
       }),
       [
-        [-5.6, -5, 6],
-        [-7.6, -6.5, 7.5],
+        [-6.4, -4, 5],
+        [-8.6, -5.5, 7],
         [-10, -4, 6],
-        [7, -6, 6.6],
+        [7.6, -5, 5.6],
         [9.5, -8, 8],
         [11, -3, 6],
       ].map(([x, z, height]) => pine([x, 0, z], height, mix(forest, LEAF.deep, 0.5))),

@@ -1,19 +1,19 @@
-import { cylinder, group, lathe, tube } from "../../mesh/shapes.js";
+import { box, cylinder, group, lathe, tube } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { backdrop, mirrored } from "../pieces/cutouts.js";
-import { CREAM, IRON, terrace } from "../pieces/facades.js";
-import { cypress, LEAF, tree } from "../pieces/foliage.js";
+import { terrace } from "../pieces/facades.js";
+import { bush, cypress, LEAF, tree } from "../pieces/foliage.js";
 import { ground, masonry, paving } from "../pieces/grounds.js";
 import { treeline } from "../pieces/horizon.js";
 import { monument } from "../pieces/monuments.js";
-import { pottedPlant } from "../pieces/pots.js";
 import { lampPost } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
-  { design: "basilica", stone: 0xf4dcb8, roof: 0x58ac9c, leaves: LEAF.fresh },
+  { design: "basilica", stone: 0xf0c890, roof: 0x3ca090, leaves: LEAF.fresh },
   { design: "belfry", stone: 0xe09c7c, roof: 0x4c8c94, leaves: LEAF.lime },
-  { design: "palace", stone: 0xf8e4d8, roof: 0x48a0c4, leaves: LEAF.blossom },
-  { design: "rotunda", stone: 0xf0c8a4, roof: 0xe8ac40, leaves: LEAF.olive },
+  { design: "palace", stone: 0xf4c4b0, roof: 0x48a0c4, leaves: LEAF.blossom },
+  { design: "rotunda", stone: 0xe8ac80, roof: 0xe8ac40, leaves: LEAF.olive },
 ];
 const WALLS = [0xf4dcb4, 0xecbca4, 0xf8ecd8, 0xe8c890];
 
@@ -44,7 +44,7 @@ function fountain(at) {
       { turn: i * 45, sides: 4, ink: "none" },
     ),
   );
-  return group([lathe(profile, 0xe8dccc), cylinder(1.36, 0.02, 0x8cd0dc, { at: [0, 0.34, 0] }), jets], {
+  return group([lathe(profile, 0xd8c0a8), cylinder(1.36, 0.02, 0x8cd0dc, { at: [0, 0.34, 0] }), jets], {
     at,
   });
 }
@@ -71,15 +71,15 @@ export default {
       ),
       treeline(95, 3.6, 0x80ac90),
       // Left of the axis and under 13° high, so that it is whole beside a standing figure and above a selfie.
-      monument(design, [-9, 0, -60], 15, { stone, roof, isNight }),
+      monument(design, [-6, 0, -40], design === "belfry" ? 11.4 : 10.4, { stone, roof, isNight }),
       wing,
       mirrored(wing),
-      fountain([3.9, 0, -17]),
+      fountain([2.9, 0, -12]),
       [
-        [-17.5, -56],
-        [-1.8, -62],
-        [1, -62],
-        [8, -50],
+        [-12.6, -38],
+        [-14, -37],
+        [5.4, -44],
+        [7, -43],
       ].map(([x, z]) => cypress([x, 0, z], 5.5)),
       [
         [9, -26],
@@ -90,13 +90,12 @@ export default {
       [
         [-5.4, -10],
         [5.8, -9],
-        [2.9, -30],
+        [-10.5, -30],
       ].map(([x, z]) => lampPost([x, 0, z], isNight)),
-      [
-        [-3.1, -9],
-        [-6.6, -7],
-        [4, -6.5],
-      ].map(([x, z]) => pottedPlant([x, 0, z], 1.2, { kind: "shrub", pot: 0xe4d4c0, bloom: 0xf07878 })),
+      [-3.9, 6.2].map((x) => [
+        box([5, 0.2, 1.4], 0xe8d8c0, { at: [x, 0.1, -6] }),
+        times(7, (i) => bush([x - 2.1 + i * 0.7, 0.15, -5.8], 0.45, LEAF.deep, i % 2 ? 0xf07878 : 0xfff0e0)),
+      ]),
     );
     return {
       meshes,

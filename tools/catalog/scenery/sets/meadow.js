@@ -1,11 +1,11 @@
 import { lighten, mix } from "../../draw/color.js";
 import { dice, fract, swell, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, IRON } from "../pieces/facades.js";
 import { cypress, flowers, LEAF, leafMass, leafTones, strew, tree, tufts } from "../pieces/foliage.js";
 import { grass, ground, masonry } from "../pieces/grounds.js";
 import { hills } from "../pieces/horizon.js";
 import { windmill } from "../pieces/monuments.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { crops: [0xa488d8, 0xb89ce4], spikes: true, land: 0xc4cc80, roof: 0xc8785c },
@@ -29,23 +29,23 @@ export default {
       if (z > -2.6 || z < -60) return turf(x, y, z, pixel);
       const across = Math.abs(fract(x / ROW) - 0.5) + 0.1 * swell(z * 2, x);
       if (across > 0.4) return mix(land, LEAF.deep, 0.3);
-      return z > -9 && Math.abs(x) < 9
+      return z > -9 && Math.abs(x) < 7.5
         ? LEAF.deep
         : leafTones(cropOf(Math.floor(x / ROW)))[across > 0.3 ? 0 : swell(x * 5, z * 1.5) > 0.6 ? 2 : 1];
     };
-    const rows = times(12, (i) => {
-      const [x, color] = [(i - 5.5) * ROW, cropOf(i - 6)];
-      const mounds = times(16, (k) => [
+    const rows = times(10, (i) => {
+      const [x, color] = [(i - 4.5) * ROW, cropOf(i - 5)];
+      const mounds = times(13, (k) => [
         x + 0.1 * Math.sin(k * 5 + i),
-        0.14,
-        -3.4 - k * (0.5 + k * 0.04),
-        0.52,
+        0.12,
+        -3.4 - k * (0.55 + k * 0.07),
+        0.43,
       ]);
       return [
         leafMass(mounds, color, { roll: dice(i), leafSize: 0.11, leaves: 3 }),
         flowers(
-          strew(Math.abs(x) < 4 ? 60 : 20, [x - 0.55, x + 0.55], [-5.5, -2.3]),
-          0.62,
+          strew(Math.abs(x) < 4 ? 50 : 16, [x - 0.42, x + 0.42], [-4.6, Math.abs(x) > 2.5 ? -0.6 : -1.9]),
+          0.58,
           leafTones(color).slice(1),
           { spikes },
         ),
@@ -70,8 +70,8 @@ export default {
         [-29, -54, 6],
         [34, -48, 7],
       ].map(([x, z, height]) => cypress([x, 0, z], height)),
-      tree([17, 0, -30], 6, LEAF.olive),
-      tree([-21, 0, -25], 6),
+      tree([27, 0, -30], 6, LEAF.olive),
+      tree([-24, 0, -25], 6),
     );
     return {
       meshes,

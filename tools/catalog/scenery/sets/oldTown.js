@@ -2,12 +2,13 @@ import { darken } from "../../draw/color.js";
 import { group } from "../../mesh/shapes.js";
 import { times } from "../pieces/chance.js";
 import { arranged, mirrored } from "../pieces/cutouts.js";
-import { CREAM, IRON, terrace } from "../pieces/facades.js";
+import { terrace } from "../pieces/facades.js";
 import { creeper, LEAF } from "../pieces/foliage.js";
 import { cobbles, ground } from "../pieces/grounds.js";
 import { monument } from "../pieces/monuments.js";
 import { pottedPlant } from "../pieces/pots.js";
 import { bunting, lampPost, stringLights } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { walls: [0xf4c878, 0xeca088, 0xf8e4c4, 0xe8b0a4], shutter: 0x5c9c88, bloom: 0xe85c64, roof: 0xd07c58 },
@@ -40,12 +41,12 @@ export default {
       variant,
       ground(cobbles(0xe4d4c0)),
       side(0),
-      mirrored(side(2)),
+      group(mirrored(side(2)), { at: [2.4, 0, -1] }),
       terrace(
-        times(4, (i) => ({ wall: walls[(i + 1) % 4], storeys: 2 })),
+        times(6, (i) => ({ wall: walls[(i + 1) % 4], storeys: 2 })),
         { shutter, door, roof, isNight, at: [-8, 0, -42] },
       ),
-      monument("belfry", [0, 0, -60], 17, { stone: walls[2], roof, isNight }),
+      monument("belfry", [5.6, 0, -60], 17, { stone: walls[2], roof, isNight }),
       group(
         creeper(
           [
@@ -66,16 +67,16 @@ export default {
       ),
       [
         [-2.9, -11.5, "tree"],
-        [3.1, -10, "palm"],
-        [4.4, -7, "shrub"],
+        [5.1, -11, "palm"],
+        [6.6, -8, "shrub"],
         [-4.9, -6.6, "shrub"],
-        [2.2, -13.5, "shrub"],
+        [4, -14.5, "shrub"],
         [-6, -4, "tree"],
       ].map(([x, z, kind]) => pottedPlant([x, 0, z], 1.3, { kind, bloom })),
-      lampPost([2.4, 0, -8.5], isNight),
+      lampPost([3, 0, -9], isNight),
       isNight
-        ? stringLights([-4.4, 4.7, -10], [4.4, 4.7, -10], isNight)
-        : bunting([-4.4, 4.9, -10], [4.4, 4.9, -10], [bloom, CREAM, shutter, 0xf4c858]),
+        ? stringLights([-4.4, 4.7, -10], [7, 4.7, -10], isNight)
+        : bunting([-4.4, 4.9, -10], [7, 4.9, -10], [bloom, CREAM, shutter, 0xf4c858]),
     );
     return {
       meshes,

@@ -1,5 +1,5 @@
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM } from "../pieces/facades.js";
+import { CREAM } from "../pieces/tones.js";
 import { bush } from "../pieces/foliage.js";
 import { dappled, ground, masonry, sand } from "../pieces/grounds.js";
 import { headland } from "../pieces/horizon.js";

@@ -1,4 +1,4 @@
-import { backdrop } from "../pieces/cutouts.js";
+import { arranged } from "../pieces/cutouts.js";
 import { bush, flowers, LEAF, strew, tree, tufts } from "../pieces/foliage.js";
 import { dappled, grass, ground, masonry } from "../pieces/grounds.js";
 import { treeline } from "../pieces/horizon.js";
@@ -20,7 +20,6 @@ export default {
   isIndoors: false,
   build({ variant, isNight }) {
     const { lawn, near, far, bloom, wood } = SCHEMES[variant];
-    const side = variant % 2 ? -1 : 1;
     const trees = [
       [-2.9, -8, 5.4, near],
       [4.9, -15, 6, far],
@@ -34,28 +33,29 @@ export default {
     ];
     const [turf, pond] = [grass(lawn), water(0xa8dcd8, 0x68b0c8, -15)];
     const paint = (x, y, z, pixel) => {
-      const bank = ((x * side - 1) / 11) ** 2 + ((z + 25) / 7.5) ** 2;
+      const bank = ((x - 1) / 11) ** 2 + ((z + 25) / 7.5) ** 2;
       if (bank < 1.1) return bank < 1 ? pond(x, y, z) : 0xe8dcb8;
-      const offPath = Math.abs(z + 5.6 + side * 2.4 * Math.sin(x * 0.24));
+      const offPath = Math.abs(z + 5.6 + 2.4 * Math.sin(x * 0.24));
       return offPath < 0.85 ? (offPath > 0.76 ? 0xd8c098 : 0xf2e0bc) : turf(x, y, z, pixel);
     };
-    const meshes = backdrop(
+    const meshes = arranged(
+      variant,
       ground(
         dappled(
           paint,
-          trees.map(([x, z]) => [x * side, z, 2.6]),
+          trees.map(([x, z]) => [x, z, 2.6]),
         ),
       ),
       treeline(48, 7, wood),
-      trees.map(([x, z, height, color]) => tree([x * side, 0, z], height, color)),
+      trees.map(([x, z, height, color]) => tree([x, 0, z], height, color)),
       [
         [-3.9, -8.6, 1],
         [3.3, -11, 0.9],
         [5.6, -10, 1.2],
         [-6.6, -7, 1.1],
         [-3.4, -17, 1.1],
-      ].map(([x, z, height]) => bush([x * side, 0, z], height, LEAF.deep, bloom)),
-      lampPost([side * 2.5, 0, -9], isNight),
+      ].map(([x, z, height]) => bush([x, 0, z], height, LEAF.deep, bloom)),
+      lampPost([2.5, 0, -9], isNight),
       flowers([...strew(26, [-3.4, -1], [-3, -2.2]), ...strew(22, [1.1, 3.6], [-3, -2.2])], 0.3, [
         bloom,
         0xfffaf0,

@@ -2,13 +2,12 @@ import { darken } from "../../draw/color.js";
 import { box, group, rod, sheet } from "../../mesh/shapes.js";
 import { times } from "../pieces/chance.js";
 import { arranged, mirrored } from "../pieces/cutouts.js";
-import { CREAM } from "../pieces/facades.js";
 import { postAndRail } from "../pieces/fences.js";
 import { decking, masonry } from "../pieces/grounds.js";
 import { headland } from "../pieces/horizon.js";
-import { ferrisWheel } from "../pieces/monuments.js";
-import { gulls, hut, lifeRing } from "../pieces/seaside.js";
+import { ferrisWheel, gulls, hut, lifeRing } from "../pieces/seaside.js";
 import { bunting, lampPost, stringLights } from "../pieces/street.js";
+import { CREAM } from "../pieces/tones.js";
 import { sailboat, water } from "../pieces/water.js";
 
 const SCHEMES = [
@@ -18,7 +17,7 @@ const SCHEMES = [
   { boards: 0xe8d4b8, rail: 0xfffaf0, accent: 0x58a898, deep: 0x3c80bc },
 ];
 const HALF = 2.7;
-const END = -19;
+const END = -7;
 
 export default {
   situation: "beach",
@@ -29,14 +28,14 @@ export default {
   build({ variant, isNight }) {
     const { boards, rail, accent, deep } = SCHEMES[variant];
     const planks = decking(boards);
+    const swag = [
+      [0.1 - HALF, 2.6, -1],
+      [0.1 - HALF, 2.6, END],
+    ];
     const side = [
       postAndRail(32, rail, { at: [-HALF + 0.1, 0, END + 16], turn: 90, rails: [0.32, 0.64, 0.96], span: 2 }),
-      [-7, -13, END].map((z) => lampPost([-HALF + 0.1, 0, z], isNight, darken(accent, 0.3))),
-      [-7, -13].map((z) =>
-        isNight
-          ? stringLights([-HALF, 2.6, z], [-HALF, 2.6, z - 6], isNight)
-          : bunting([-HALF, 2.6, z], [-HALF, 2.6, z - 6], [accent, CREAM]),
-      ),
+      [-1, END].map((z) => lampPost([-HALF + 0.1, 0, z], isNight, darken(accent, 0.3))),
+      isNight ? stringLights(...swag, isNight) : bunting(...swag, [accent, CREAM]),
     ];
     const funfair = [
       box([44, 0.5, 5], boards, { at: [0, 0.4, 0] }),
@@ -51,8 +50,8 @@ export default {
       side,
       mirrored(side),
       postAndRail(HALF * 2, rail, { at: [0, 0, END], rails: [0.32, 0.64, 0.96] }),
-      group(lifeRing([0, 0, 0]), { at: [-HALF + 0.22, 0.66, -6], turn: 70 }),
-      group(funfair, { at: [31, 0, -76] }),
+      lifeRing([-1.6, 0.66, END + 0.12]),
+      group(funfair, { at: [30, 0, -76] }),
       headland(400, [-70, -9], 3, 0x70a090),
       sailboat([-34, -1.6, -70], 5, accent),
       !isNight && gulls([-5, 7, -30], 0.45),

@@ -1,11 +1,11 @@
 import { darken, mix } from "../../draw/color.js";
-import { box, cylinder, group, slab, tube } from "../../mesh/shapes.js";
+import { ball, box, cylinder, group, ring, slab } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, LAMPLIGHT } from "../pieces/facades.js";
 import { LEAF, tree } from "../pieces/foliage.js";
 import { ground, masonry, paving } from "../pieces/grounds.js";
 import { CITY_COLORS, skyline } from "../pieces/skyline.js";
+import { CREAM, LAMPLIGHT } from "../pieces/tones.js";
 import { water } from "../pieces/water.js";
 
 const SCHEMES = [
@@ -50,14 +50,6 @@ export default {
       if (z < -8 && z > -15 && Math.abs(x) < 13) return pool(x, y, z);
       return (fract(Math.hypot(x - 3, z + 9) / 2.7) < 0.13 ? band : pale)(x, y, z, pixel);
     };
-    const ribbon = times(15, (i) => {
-      const angle = (i / 15) * Math.PI * 2;
-      return [
-        (Math.sin(angle) + 2 * Math.sin(2 * angle)) * 0.27,
-        1.2 + (Math.cos(angle) - 2 * Math.cos(2 * angle)) * 0.3,
-        Math.sin(3 * angle) * 0.3,
-      ];
-    });
     const meshes = arranged(
       variant,
       ground(paint),
@@ -72,10 +64,11 @@ export default {
         [24, -14, 4, 6.4],
       ].map(([x, z, ...size]) => vault([x, 0, z], size, shell, isNight)),
       box([26, 0.2, 0.4], CREAM, { at: [0, 0.1, -8] }),
-      tube(ribbon, 0.1, art, { closed: true, at: [2.2, 0, -7] }),
+      ring(0.72, 0.11, art, { at: [2.2, 1.12, -7], turn: -30 }),
+      ball(0.27, 0xf0cc78, { at: [2.2, 0.78, -7] }),
       cylinder(0.75, 0.3, CREAM, { at: [2.2, 0.15, -7] }),
       [
-        [-4.6, -6.6],
+        [-6.2, -6.6],
         [-9, -5],
         [7.6, -6],
       ].map(([x, z]) => [

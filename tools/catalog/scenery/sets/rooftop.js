@@ -1,11 +1,12 @@
 import { box, cylinder, group, rod, sheet } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, house, IRON } from "../pieces/facades.js";
+import { house } from "../pieces/facades.js";
 import { decking, masonry, paving } from "../pieces/grounds.js";
 import { pottedPlant } from "../pieces/pots.js";
 import { CITY_COLORS, skyline } from "../pieces/skyline.js";
 import { stringLights } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { floor: decking(0xd8b48c), parapet: 0xd08c74, accent: 0x4c8c88 },
@@ -62,19 +63,19 @@ export default {
       [-9, 9].map((x) => group(edge, { at: [x, 0, 5.4], turn: 90 })),
       neighbours,
       waterTower([-6.6, -1.4, -30]),
-      skyline(110, 12.5, colors, { isNight, foot: -30 }),
+      skyline(110, 11, colors, { isNight, foot: -30 }),
       [-3.2, 3.2].map((x) => [
         rod([x, 0, -3.3], [x, 3.1, -3.3], 0.028, IRON),
         stringLights([x, 3.05, -3.3], [x * 2.8, 3.05, -2], isNight),
       ]),
       stringLights([-3.2, 3.05, -3.3], [3.2, 3.05, -3.3], isNight, 0.4),
       [
-        [1.6, 1.2, "palm"],
-        [2.3, 0.8, "shrub"],
+        [1.9, 1, "palm"],
+        [1.25, 0.7, "shrub"],
         [-2.6, 1.5, "tree"],
         [-4.4, 1.1, "spiky"],
-        [5, 1.5, "broad"],
-      ].map(([x, height, kind]) => pottedPlant([x, 0, -3], height, { kind, pot: x > 2 ? accent : CREAM })),
+        [5, , 1.5, "broad"],
+      ].map(([x, height, kind]) => pottedPlant([x, 0, -3], height, { kind, pot: x > 1.5 ? CREAM : accent })),
     );
     return { meshes, palette: { wall, stone: 0xdcd4cc, wood: 0xb48458, metal: IRON, fabric: CREAM, accent } };
   },

@@ -1,6 +1,7 @@
-import { backdrop } from "../pieces/cutouts.js";
+import { arranged } from "../pieces/cutouts.js";
 import { ground, masonry, sand } from "../pieces/grounds.js";
 import { headland } from "../pieces/horizon.js";
+import { gulls } from "../pieces/seaside.js";
 import { parasol } from "../pieces/street.js";
 import { sailboat, surf } from "../pieces/water.js";
 
@@ -19,17 +20,19 @@ export default {
   isIndoors: false,
   build({ variant }) {
     const { beach, shallow, deep, accent } = SCHEMES[variant];
-    const side = variant % 2 ? -1 : 1;
-    const shoreline = (x) => -3.3 + side * 2.2 * Math.tanh(x / 9);
-    const span = (from, to) => (side > 0 ? [-to, -from] : [from, to]);
-    const meshes = backdrop(
+
+    const shoreline = (x) => -3.3 + 2.2 * Math.tanh(x / 9);
+
+    const meshes = arranged(
+      variant,
       ground(surf(sand(beach), shoreline, shallow, deep)),
-      headland(170, span(8, 75), 4.6, 0x5c9c68),
-      headland(420, span(2, 40), 2.6, 0x6c9ca0),
-      headland(500, span(-46, -24), 2, 0x6c9ca0),
-      sailboat([side * 15, 0, -85], 4.6, accent),
-      sailboat([side * 62, 0, -130], 5),
-      parasol([side * -4.4, 0, -2.6], accent, { tilt: side * -9 }),
+      headland(170, [-75, -8], 4.6, 0x5c9c68),
+      headland(420, [-40, -2], 2.6, 0x6c9ca0),
+      headland(500, [24, 46], 2, 0x6c9ca0),
+      sailboat([15, 0, -85], 4.6, accent),
+      sailboat([62, 0, -130], 5),
+      parasol([-4.4, 0, -2.6], accent, { tilt: -9 }),
+      gulls([4.6, 6.4, -28], 0.4),
     );
     return {
       meshes,

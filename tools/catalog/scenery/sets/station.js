@@ -1,13 +1,13 @@
-import { darken } from "../../draw/color.js";
+import { darken, GLOW } from "../../draw/color.js";
 import { box, group, lathe, ring, rod, tube } from "../../mesh/shapes.js";
-import { times } from "../pieces/chance.js";
+import { fract, times } from "../pieces/chance.js";
 import { arranged, cutouts } from "../pieces/cutouts.js";
-import { CREAM, IRON } from "../pieces/facades.js";
 import { ground, masonry, paving } from "../pieces/grounds.js";
 import { hills, treeline } from "../pieces/horizon.js";
 import { clockFace } from "../pieces/monuments.js";
 import { pottedPlant } from "../pieces/pots.js";
 import { lantern } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 import { carriage } from "../pieces/vehicles.js";
 
 const SCHEMES = [
@@ -78,10 +78,16 @@ export default {
       times(5, (i) => carriage([i * 12.5 - 8.2, 0, EDGE - 1.4], livery, isNight)),
       times(8, (i) => column(i * 5.4 - 10.3, ironwork)),
       valance,
+      box(
+        [44.2, 0.08, 7],
+        (x) =>
+          fract(x / 0.9) < 0.12 ? ironwork : fract(x / 5.4) < 0.34 ? 0xe0f0f4 | (isNight ? 0 : GLOW) : CREAM,
+        { at: [8.1, 4.3, EDGE + 4.3] },
+      ),
       box([44.2, 0.16, 0.3], ironwork, { at: [8.1, 4.2, EDGE + 0.8] }),
       rod([4.6, 3.6, EDGE + 0.9], [4.6, 3, EDGE + 0.9], 0.02, IRON),
       clockFace([4.6, 2.85, EDGE + 1], 0.32, isNight),
-      times(6, (i) => lantern([i * 5.4 - 7.6, 2.95, EDGE + 0.9], isNight)),
+      times(6, (i) => lantern([i * 5.4 - 7.9, 2.95, EDGE + 0.9], isNight)),
       [
         [0.8, 0.26, 0xb07848],
         [0.64, 0.22, ironwork],

@@ -2,10 +2,10 @@ import { darken, lighten } from "../../draw/color.js";
 import { box, group, rod, slab } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { CREAM, IRON } from "../pieces/facades.js";
 import { grass, ground, masonry, sprinkle } from "../pieces/grounds.js";
 import { treeline } from "../pieces/horizon.js";
 import { floodlight } from "../pieces/street.js";
+import { CREAM, IRON } from "../pieces/tones.js";
 
 const SCHEMES = [
   { lanes: 0xdc8468, seats: 0x5890bc },
@@ -34,11 +34,12 @@ function stand(seats) {
       CREAM,
       { at: [i * 6 - 12, 5.8, -2.5] },
     ),
-    rod([i * 6 - 12, 0, -5], [i * 6 - 12, 5.8, -4], 0.09, CREAM),
+    rod([i * 6 - 12, 0, -4], [i * 6 - 12, 5.8, -1], 0.12, 0x98a4b0),
   ]);
   return [
     times(8, (i) => box([24, 0.42, 0.7], row, { at: [0, 0.9 + i * 0.42, -0.5 - i * 0.6] })),
     box([24, 0.8, 0.2], (x) => (fract(x / 3) < 0.5 ? CREAM : seats), { at: [0, 0.4, 0] }),
+    box([24, 6, 0.2], darken(seats, 0.05), { at: [0, 2, -5.2] }),
     canopy,
   ];
 }

@@ -2,12 +2,12 @@ import { lighten, mix, smoothstep } from "../../draw/color.js";
 import { sheet } from "../../mesh/shapes.js";
 import { fract, hash, pick, swell } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
-import { IRON } from "../pieces/facades.js";
 import { postAndRail } from "../pieces/fences.js";
 import { flowers, LEAF, pine, strew, tufts } from "../pieces/foliage.js";
 import { grass, masonry, paving } from "../pieces/grounds.js";
 import { hills, mountains, ridge } from "../pieces/horizon.js";
 import { boulder } from "../pieces/rocks.js";
+import { IRON } from "../pieces/tones.js";
 import { balloon } from "../pieces/vehicles.js";
 
 const SCHEMES = [
@@ -49,13 +49,13 @@ export default {
   isIndoors: false,
   build({ variant }) {
     const { rock, snowline, fields, forest, accent } = SCHEMES[variant];
-    const [flags, turf] = [paving(0xe0d4c4, [0.85, 0.6], { round: 0.12, gap: 0.012 }), grass(fields)];
+    const [flags, turf] = [paving(0xe0d4c4, [0.62, 0.44], { round: 0.09, gap: 0.008 }), grass(fields)];
     const slope = (distance, lowest, tilt, color) =>
       ridge(
         distance,
         (bearing) =>
           lowest +
-          9 * Math.tanh(Math.max(0, bearing * tilt - 1) / 30) +
+          7 * Math.tanh(Math.max(0, bearing * tilt - 1) / 30) +
           swell(bearing / 4) +
           Math.abs(fract(bearing / 0.8) - 0.5) * (0.5 + swell(bearing)) * 1.3 -
           12 * smoothstep(5, -14, bearing * tilt),
@@ -70,15 +70,16 @@ export default {
       sheet([3000, 3000], valley(fields), { at: [0, -DROP, 0], ink: "none" }),
       mountains(620, PEAKS, rock, { snowline, foot: -3 }),
       hills(480, 4.4, mix(forest, rock, 0.65), { foot: -3.3 }),
-      slope(260, -3.6, 1, mix(forest, rock, 0.3)),
-      slope(130, -6, -1, forest),
+      slope(260, -4.6, 1, mix(forest, rock, 0.3)),
+      slope(130, -8.5, -1, forest),
       postAndRail(39.6, 0xb08c68, { at: [1.1, 0, -3.1], rails: [0.3, 0.62] }),
       [
-        [-3.9, -9, 6.4],
-        [-5.6, -8, 8],
-        [-9, -7, 7],
-        [5.4, -11, 5.6],
-        [8.6, -8, 7.5],
+        [-3.5, -10, 5.6],
+        [-4.2, -14, 4.4],
+        [-9.6, -6, 7.5],
+        [-12, -7, 8],
+        [4.6, -13, 4.6],
+        [9.6, -6, 7],
         [12, -6, 8],
       ].map(([x, z, height]) => pine([x, -3, z], height, mix(forest, LEAF.deep, 0.6))),
       [
