@@ -11,9 +11,9 @@ const CUTS = {
   wideTrousers: { ...TAILORED, length: 0.985, knee: 1.48, cuff: 1.5, isPressed: true, hemBand: 0 },
   joggers: { ...SPORTY, length: 0.955, knee: 1.26, cuff: 0.95, gather: 0.6, hemBand: 0.042, piped: false },
   leggings: { length: 0.9, waist: "plain", hemBand: 0 },
-  shorts: { ...TAILORED, length: 0.33, knee: 1.36, cuff: 1.4, waist: "button" },
-  swimShorts: { ...SPORTY, length: 0.27, knee: 1.5, cuff: 1.4 },
-  runningShorts: { ...SPORTY, length: 0.24, knee: 1.5, cuff: 1.4 },
+  shorts: { ...TAILORED, length: 0.33, knee: 1.22, cuff: 1.2, waist: "button" },
+  swimShorts: { ...SPORTY, length: 0.27, knee: 1.3, cuff: 1.2 },
+  runningShorts: { ...SPORTY, length: 0.24, knee: 1.3, cuff: 1.2 },
 };
 
 /** Women's waistbands sit at the waist, and men's just above the hips. */

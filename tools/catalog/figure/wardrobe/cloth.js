@@ -38,12 +38,16 @@ function letOut({ mesh, close, hung, normals }, piece) {
 
 /** The form let out to the piece. Its `rest` holds the point on the skin straight beneath each vertex. */
 function fitted(form, piece) {
-  const { mesh } = form;
+  const { mesh, size } = form;
   const positions = letOut(form, piece);
   // Eased normals give the broad, clean shadow shapes of a drawing.
   const normals = relax(mesh, vertexNormals({ positions, indices: mesh.indices }), 5);
   const rest = new Float32Array(positions.length);
   for (let i = 0; i < rest.length; i += 3) {
+    // The fork of the legs is lit as if flat, since a pool of shadow there would draw the eye.
+    const flat = smoothstep(0.11, 0.04, Math.hypot(positions[i], positions[i + 1] - size.crotch - 0.03));
+    normals[i + 1] *= 1 - flat;
+    normals[i + 2] += flat * (positions[i + 2] - size.hip.z) * 8;
     axis.fromArray(normals, i).normalize().toArray(normals, i);
     const gap = point.fromArray(positions, i).dot(axis) - point.fromArray(mesh.positions, i).dot(axis);
     point

@@ -9,7 +9,7 @@ function turnedDown(flaps, color) {
   const face = lighten(color, 0.12);
   const shadow = darken(color, 0.26);
   return ({ x, y, depth, isFront }) => {
-    if (!isFront) return depth < 0.022 ? region(face, 2) : depth < 0.028 ? shadow : 0;
+    if (!isFront) return depth < 0.026 ? region(face, 2) : depth < 0.032 ? shadow : 0;
     if (x > 0.14) return 0;
     for (let i = 0; i < shapes.length; i++) if (shapes[i](x, y) > 0) return region(face, 2 + i);
     for (let i = 0; i < shapes.length; i++) if (shapes[i](x, y + 0.008) > 0) return shadow;

@@ -9,9 +9,10 @@ const onHead = influence(/^head/);
 
 /** Lays the trunk's vertices on a girth, easing off toward the arms, the neck and the legs. */
 function wrap(mesh, size, radiusAt) {
-  const { crotch, waist, shoulder, throat, armpit } = size;
+  const { crotch, hip, waist, shoulder, throat, armpit } = size;
   const share = (x, y) =>
     smoothstep(crotch - 0.005, crotch + 0.06, y) *
+    (1 - smoothstep(0.04, 0.1, Math.abs(x)) * smoothstep(hip.y + 0.05, hip.y - 0.02, y)) *
     smoothstep(throat, shoulder.y - 0.03, y) *
     smoothstep(0, -0.02 - 0.05 * smoothstep(armpit.y - 0.08, armpit.y, y), size.pastArmhole(Math.abs(x), y));
   const skin = mesh.positions;

@@ -81,7 +81,7 @@ export function measure(body) {
     arm: limb(armL, forearmL, handL),
     leg: limb(setBack(thighL, -0.015), setBack(shinL, 0.014), footL),
     /** How far past the armhole a point lies: positive on a sleeve. */
-    pastArmhole: (x, y) => x - armpit.x - (y < armpit.y ? (armpit.y - y) * 0.35 : (y - armpit.y) * 0.04),
+    pastArmhole: (x, y) => x - armpit.x - (armpit.y - y) * (y < armpit.y ? 0.35 : 0.14),
     behindNeck: (z) => smoothstep(neck.z, neck.z - 0.06, z),
     /** How far below the base of the neck a point lies. */
     belowNeck: (x, y, z) =>

@@ -3,25 +3,26 @@ import { channels } from "../../draw/color.js";
 import { LOOKS } from "./looks.js";
 import { COLORS } from "./palette.js";
 
+const BLUES = ["cobalt", "sky", "navy"];
 // Each person in a picture wears a different family of colour, and neighbours in this ring are far apart.
 const FAMILIES = [
   ["terracotta", "cherry", "coral"],
   ["cream", "chalk"],
   ["forest", "teal", "sage"],
   ["mustard", "butter"],
-  ["cobalt", "sky", "navy"],
+  BLUES,
   ["plum", "rose", "lilac"],
 ];
 const BOTTOM_COLORS = {
   jeans: ["denim", "indigo", "paleDenim"],
   chinos: ["sand", "navy", "olive", "camel", "charcoal", "cream"],
-  wideTrousers: ["cream", "navy", "camel", "forest", "cocoa", "terracotta"],
+  wideTrousers: ["cream", "navy", "camel", "charcoal", "cocoa", "sand"],
   joggers: ["charcoal", "navy", "olive", "sand"],
-  leggings: ["navy", "charcoal", "plum", "forest"],
+  leggings: ["navy", "charcoal", "plum", "indigo"],
   shorts: ["denim", "cream", "olive", "navy", "paleDenim"],
   swimShorts: ["coral", "navy", "teal", "mustard"],
-  runningShorts: ["navy", "charcoal", "forest"],
-  midiSkirt: ["terracotta", "forest", "mustard", "navy", "cream"],
+  runningShorts: ["navy", "charcoal", "indigo"],
+  midiSkirt: ["camel", "denim", "mustard", "navy", "cream"],
 };
 const SHOE_COLORS = {
   sneakers: ["chalk", "chalk", "navy", "cherry"],
@@ -43,7 +44,7 @@ const isLight = (color) => distance(color, COLORS.chalk) < 175;
 function hash(text) {
   let value = 2166136261;
   for (const letter of text) value = Math.imul(value ^ letter.charCodeAt(0), 16777619);
-  return value >>> 8;
+  return Math.imul(value ^ (value >>> 15), 0x85ebca6b) >>> 12;
 }
 
 /** The first of the named colours that stands out from all the others, or else the one that comes nearest to it. */
@@ -56,11 +57,10 @@ function standingOut(names, others) {
 const rotated = (list, start) => list.map((_, i) => list[(start + i) % list.length]);
 
 /** Families go to the slots in turn, and those that would be lost against the background go last. */
-function topColor(person, seed, slot, avoid) {
+function familiesBySlot(seed, avoid) {
   const ring = rotated(FAMILIES, hash(`family ${seed}`));
   const isClear = (family) => family.some((name) => contrast(COLORS[name], avoid) === CONTRAST);
-  const family = [...ring.filter(isClear), ...ring.filter((one) => !isClear(one))][slot % ring.length];
-  return standingOut(rotated(family, hash(`shade ${seed} ${slot}`)), [person.skin, ...avoid]);
+  return [...ring.filter(isClear), ...ring.filter((family) => !isClear(family))];
 }
 
 function chooseLook({ person, style, seed, slot, allowsSkirt, needsPockets, needsLongSleeves }) {
@@ -74,6 +74,7 @@ function chooseLook({ person, style, seed, slot, allowsSkirt, needsPockets, need
   const candidates = rotated(looks, hash(`look ${seed}`) + slot);
   const look = candidates.find((one) => hasSleeves(one) && hasPockets(one)) ?? candidates[0];
   if (!hasSleeves(look)) look[0] = style === "sport" || style === "yoga" ? "hoodie" : "shirt";
+  if (look[1] === "none" && look[0] !== "swimsuit") look[1] = "shorts";
   if (!hasPockets(look)) look[1] = look[1] === "leggings" ? "joggers" : "shorts";
   return look;
 }
@@ -86,12 +87,16 @@ export function chooseOutfit({ style = "casual", seed = 0, slot = 0, avoid = [],
     standingOut(rotated(names, hash(`${names} ${seed} ${person.name}`)), others);
   const jacket = more.find((word) => JACKETS.includes(word));
   const print = more.find((word) => word !== jacket && word !== "tucked");
-  const color = topColor(person, seed, slot, avoid);
+  const families = familiesBySlot(seed, avoid);
+  const family = families[slot % families.length];
+  const color = standingOut(rotated(family, hash(`shade ${seed} ${slot}`)), [person.skin, ...avoid]);
   const accent = isLight(color) ? pick(["navy", "terracotta", "forest"], [color]) : COLORS.cream;
   const main = { color, accent, print };
   const outfit = { top: { kind: topKind, ...main }, isTucked: Boolean(jacket) || more.includes("tucked") };
   if (jacket) {
-    const isBlue = jacket === "denimJacket" && slot === 0 && bottomKind !== "jeans";
+    // The lead may wear true denim as long as nobody near them is in blue.
+    const mayWearBlue = family === BLUES || (slot === 0 && families.indexOf(BLUES) > 2);
+    const isBlue = jacket === "denimJacket" && mayWearBlue && bottomKind !== "jeans";
     outfit.jacket = { kind: jacket, color: isBlue ? standingOut(["denim", "indigo"], avoid) : color };
     outfit.top.color = pick(isLight(outfit.jacket.color) ? ["navy", "charcoal"] : ["chalk"], [person.skin]);
   }

@@ -38,7 +38,7 @@ const LASTS = {
     taper: 0,
     rings: [
       [0.03, -0.02, 1.035, 1],
-      [0.03, 0.3, 0.7, 0.02],
+      [0.03, 0.3, 0.7, 0],
     ],
   },
 };
@@ -81,7 +81,7 @@ function shoe(foot, last, side) {
   const { sole, taper = 0.06, spread = 1 } = last;
   const underfoot = -sole / foot.height;
   const rings = [
-    [underfoot, 0.3, 0.7, 0.02],
+    [underfoot, 0.3, 0.7, 0],
     [underfoot, -0.01, 1.025, 0.98],
     [underfoot + 0.04, -0.025, 1.04, 1.04],
     [0, -0.025, 1.04, 1.04],

@@ -31,13 +31,16 @@ function nearestWeights({ mesh, close }, [x, y, z]) {
 function legBalls({ at }, { leg, knee, hip }, hemY) {
   const balls = [];
   for (const side of SIDES)
-    for (let along = 0.19; along < hip.y - hemY + 0.03; along += 0.03) {
+    for (let along = 0.04; along < hip.y - hemY + 0.03; along += 0.03) {
       const [from, to, share] =
         along < leg.bend
           ? ["thigh", "shin", along / leg.bend]
           : ["shin", "foot", (along - leg.bend) / (leg.length - leg.bend)];
       const centre = at[BONE[from + side]].clone().lerp(at[BONE[to + side]], share);
-      balls.push({ centre, radius: knee.radius * (1.45 + 0.6 * smoothstep(leg.bend, 0.15, along)) });
+      balls.push({
+        centre,
+        radius: knee.radius * (1.45 + 0.45 * smoothstep(leg.bend, 0.2, along) * smoothstep(0, 0.25, along)),
+      });
     }
   return balls;
 }

@@ -81,7 +81,8 @@ function sleevePaint({ arm }, choice, cut, print) {
         ? region(lighten(choice.color, 0.25), end - along + over * 0.15 < 0.014 ? 2 : 1)
         : region(choice.color, 1);
     }
-    const color = choice.print === "band" ? choice.color : print(across, -along, pixel);
+    // A region of its own inks the armhole, and parts the sleeve from the body wherever they touch.
+    const color = region(choice.print === "band" ? choice.color : print(across, -along, pixel), 6);
     if (!cut.band && onLine(end - along - 0.016, pixel)) return darken(color, 0.2);
     return ahead > 0 && end > arm.bend && creases(over, along - arm.bend, pixel) ? seamed(color) : color;
   };
@@ -136,16 +137,16 @@ export function paintTop(size, choice, cut) {
   };
   return (side, y, z, pixel) => {
     const x = Math.abs(side);
-    const past = size.pastArmhole(x, y);
-    if (cut.sleeve && past > 0)
-      return past < pixel * 1.1 ? darken(choice.color, 0.26) : sleeve(x, y, z, pixel);
+    if (cut.sleeve && size.pastArmhole(x, y) > 0) return sleeve(x, y, z, pixel);
     at.x = x;
     at.y = y - throat;
     at.z = z;
     at.side = side;
     at.pixel = pixel;
     at.depth = size.belowNeck(x, y, z);
-    at.edge = cut.sleeve ? edges.neckline(x, y, z) : Math.min(edges.neckline(x, y, z), edges.cuff(x, y, z));
+    at.edge = cut.sleeve
+      ? edges.neckline(x, y, z)
+      : Math.min(edges.neckline(x, y, z), edges.cuff(x, y, z), edges.hem(x, y));
     at.behind = size.behindNeck(z);
     at.aboveHem = y - hemY;
     at.fromOpening = edges.front(x, y, z);

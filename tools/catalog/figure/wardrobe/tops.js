@@ -11,8 +11,8 @@ const TOP = { ease: 0.008, hang: 0.8, hem: 0.005, neck: 0.002, stand: 0, band: 0
 const LONG = { sleeve: 0.985, cuff: 0.034 };
 const SHIRT = { neck: -0.019, stand: 0.007, vee: 0.06, collar: "pointed", front: "shirt" };
 const KNIT = { ...LONG, gather: 0.031, band: 0.05, isRibbed: true };
-const FITTED = { ease: 0.004, hang: 0 };
-const JACKET = { ...LONG, ease: 0.015, neck: -0.019, stand: 0.007, cuff: 0.04 };
+const FITTED = { ease: 0.005, hang: 0 };
+const JACKET = { ...LONG, ease: 0.015, neck: -0.019, stand: 0.004, cuff: 0.038 };
 const CUTS = {
   tee: { sleeve: 0.28, cuff: 0.052 },
   breton: { sleeve: 0.74, cuff: 0.039, neck: 0.014 },
@@ -67,13 +67,15 @@ function edgesOf(size, cut, hemY) {
       return Math.min(-past, (Math.hypot(across, down) - 1) * 0.08);
     },
     hem(x, y) {
-      if (cut.hasLegs) return y - (crotch - 0.03 + x * 0.58);
+      if (cut.hasLegs) return y - (crotch - 0.065 + x * 0.22);
       return size.pastArmhole(x, y) > 0 && y > crotch ? 1 : y - hemY;
     },
     front(x, y, z) {
       if (!cut.gap) return 1;
       const flare =
-        0.022 * smoothstep(waist.y + 0.05, throat - 0.04, y) + Math.max(0, waist.y - 0.05 - y) ** 2 * 2.5;
+        0.022 * smoothstep(waist.y + 0.05, throat - 0.04, y) +
+        0.016 * smoothstep(throat - 0.02, throat + 0.04, y) +
+        Math.max(0, waist.y - 0.05 - y) ** 2 * 2.5;
       return x - cut.gap - flare * (0.035 / cut.gap) + behind(z);
     },
   };
@@ -102,7 +104,7 @@ export function top(size, choice, tuckedAt) {
   const { neckline, cuff, hem, front } = edges;
   const free = (y) => (tuckedAt ? smoothstep(tuckedAt - 0.005, tuckedAt + 0.06, y) : 1);
   const drawnIn = (y) => (cut.gather ? smoothstep(hemY + 0.03, hemY + 0.1, y) : 1);
-  const overShoulder = cut.gap ? 0.009 : 0.004;
+  const overShoulder = cut.gap ? 0.008 : cut.sleeve ? 0.004 : 0.0025;
   return {
     garment: "top",
     color: choice.color,
