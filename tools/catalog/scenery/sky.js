@@ -5,9 +5,9 @@ import { dice, hash, times } from "./pieces/chance.js";
 /** Clouds by bearing and height (the sine of elevation), each a row of puffs. Lower ones are smaller, as if farther. */
 function cloudBank(seed, flatness) {
   const roll = dice(seed);
-  const start = Math.floor(roll(0, 6));
-  return times(34, (i) => {
-    const base = [0.045, 0.17, 0.09, 0.26, 0.13, 0.36][(i + start) % 6] * roll(0.88, 1.12);
+  const start = Math.floor(roll(0, 7));
+  return times(42, (i) => {
+    const base = [0.045, 0.17, 0.09, 0.26, 0.13, 0.36, 0.5][(i + start) % 7] * roll(0.88, 1.12);
     const half = (0.07 + base * 0.26) * roll(0.75, 1.2) * Math.sqrt(flatness);
     const summit = roll(-0.35, 0.35);
     const puffs = times(13, (k) => {
@@ -17,7 +17,7 @@ function cloudBank(seed, flatness) {
       return { offset: along * half, radius, lift: radius * (mass * roll(0.4, 1.3) - 0.1) };
     });
     return {
-      bearing: (i / 34 - 0.5) * 6 + roll(-0.05, 0.05),
+      bearing: (i / 42 - 0.5) * 6 + roll(-0.05, 0.05),
       base,
       half: half * 1.2,
       top: base + (half * 0.8) / flatness,

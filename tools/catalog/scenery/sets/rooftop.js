@@ -74,7 +74,7 @@ export default {
         [1.25, 0.7, "shrub"],
         [-2.6, 1.5, "tree"],
         [-4.4, 1.1, "spiky"],
-        [5, , 1.5, "broad"],
+        [5, 1.5, "broad"],
       ].map(([x, height, kind]) => pottedPlant([x, 0, -3], height, { kind, pot: x > 1.5 ? CREAM : accent })),
     );
     return { meshes, palette: { wall, stone: 0xdcd4cc, wood: 0xb48458, metal: IRON, fabric: CREAM, accent } };
