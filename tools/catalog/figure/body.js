@@ -12,7 +12,8 @@ const spread = (value, name) => [
 ];
 
 function shapeTargets({ sex, origin, age = 0, muscle = 0, weight = 0, shape = {} }) {
-  const targets = { ...shape };
+  // Slightly small hands read as graceful in a drawing, where true ones look heavy.
+  const targets = { "armslegs/l-hand-scale-decr": 0.3, "armslegs/r-hand-scale-decr": 0.3, ...shape };
   for (const [stage, share] of Object.entries({ young: 1 - age, old: age })) {
     for (const [name, amount] of Object.entries(origin))
       targets[`macrodetails/${name}-${sex}-${stage}`] = amount * share;

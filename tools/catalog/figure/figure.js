@@ -21,14 +21,17 @@ export function dressFigure(who, outfit, extras = []) {
 }
 
 /**
- * The figure's meshes in a skeleton's pose, skin first. A mesh with a `drape(posedMesh, skeleton, surroundings)`
- * function gets to move its own positions afterwards, so that hair and skirts can hang and lie on things.
+ * A worn mesh in a skeleton's pose. One with a `drape(posedMesh, skeleton, surroundings)` function gets to move
+ * its own positions afterwards, so that hair and skirts can hang and lie on things.
  */
+export function poseMesh(mesh, skeleton, surroundings) {
+  const posed = { ink: "figure", ...skin(mesh, skeleton) };
+  mesh.drape?.(posed, skeleton, surroundings);
+  return { ...posed, normals: posed.normals ?? vertexNormals(posed) };
+}
+
+/** The figure's posed meshes, skin first. `look` is { expression, gaze }. */
 export function poseFigure({ body, bare, clothes, hair }, skeleton, look, surroundings) {
   const painted = { ...bare, paint: paintSkin(body, look), isSkin: true };
-  return [painted, ...clothes, ...hair].map((mesh) => {
-    const posed = { ink: "figure", ...skin(mesh, skeleton) };
-    mesh.drape?.(posed, skeleton, surroundings);
-    return { ...posed, normals: posed.normals ?? vertexNormals(posed) };
-  });
+  return [painted, ...clothes, ...hair].map((mesh) => poseMesh(mesh, skeleton, surroundings));
 }

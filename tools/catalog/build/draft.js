@@ -1,0 +1,84 @@
+// Quick pictures for authors: node build/draft.js <file prefix or plan id>... [--changed] [--side] [--large]
+import { mkdirSync, writeFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { parseArgs } from "node:util";
+import { Vector3 } from "three";
+import { libraryFaults } from "../checks/library.js";
+import { drawPicture, QUALITY } from "../draw/picture.js";
+import { cameraAt } from "../shoot/camera.js";
+import { stepsOf } from "../words/recipe.js";
+import { fingerprint, sceneFingerprint } from "./fingerprint.js";
+import { loadFile, planFiles } from "./plans.js";
+import { readJson, readRecords } from "./records.js";
+import { contactSheet } from "./sheet.js";
+import { shootPlan } from "./shootPlan.js";
+
+const flag = { type: "boolean" };
+const { positionals: names, values: options } = parseArgs({
+  allowPositionals: true,
+  options: { changed: flag, side: flag, large: flag },
+});
+const cached = (name) => fileURLToPath(new URL(`../.cache/${name}`, import.meta.url));
+const isNamed = ({ file, id }) => names.some((name) => file.startsWith(name) || id === name);
+
+/** The same scene from above and to one side, which shows what is really touching what. */
+function sideView(scene) {
+  const { centre } = scene.subject;
+  const meshes = scene.meshes.filter(({ actor, thing }) => actor || thing);
+  return { ...scene, meshes, camera: cameraAt(centre.clone().add(new Vector3(-2.2, 1.3, 0.7)), centre, 1) };
+}
+
+async function draft(plan) {
+  const { scene, facts, faults } = await shootPlan(plan);
+  const save = async (view, name) =>
+    (await drawPicture(view, options.large ? QUALITY.final : QUALITY.draft)).image
+      .jpeg({ quality: 92 })
+      .toFile(cached(name));
+  if (scene) await save(scene, `${plan.id}.jpg`);
+  if (scene && options.side) await save(sideView(scene), `${plan.id}.side.jpg`);
+  const record = { fingerprint: fingerprint(plan), scene: sceneFingerprint(plan), facts, faults };
+  writeFileSync(cached(`${plan.id}.json`), JSON.stringify(record));
+  return record;
+}
+
+async function writeSheets(entries) {
+  const tiles = entries.flatMap(({ plan, facts }) => {
+    const { composition, body } = stepsOf(plan, facts);
+    const tile = { image: cached(`${plan.id}.jpg`), title: plan.title, text: `${body}\n${composition}` };
+    return options.side ? [tile, { image: cached(`${plan.id}.side.jpg`), title: "From the side" }] : tile;
+  });
+  const layout = options.large
+    ? { columns: 1, width: 900 }
+    : { columns: options.side ? 2 : 3, width: 480, captionHeight: 150 };
+  for (let first = 0; first < tiles.length; first += layout.columns) {
+    const file = cached(`sheets/${names[0].replace(/\W+/g, "-")}-${first / layout.columns + 1}.png`);
+    await (
+      await contactSheet(tiles.slice(first, first + layout.columns), layout)
+    )
+      .png({ compressionLevel: 1 })
+      .toFile(file);
+    console.log(file);
+  }
+}
+
+mkdirSync(cached("sheets"), { recursive: true });
+// Someone else's half-written file must not stop this draft.
+const loaded = await Promise.all(
+  planFiles().map((file) =>
+    loadFile(file).catch((error) =>
+      isNamed({ file }) ? Promise.reject(new Error(`${file}: ${error}`)) : [],
+    ),
+  ),
+);
+const drawn = readRecords();
+const entries = loaded
+  .flat()
+  .map((plan) => ({ plan, ...readJson(cached(`${plan.id}.json`), drawn[plan.id]) }));
+const chosen = entries.filter(({ plan }) => isNamed(plan));
+const shown = options.changed ? chosen.filter(({ plan, scene }) => scene !== sceneFingerprint(plan)) : chosen;
+for (const entry of shown)
+  if (options.side || options.large || !entry.scene || entry.fingerprint !== fingerprint(entry.plan))
+    Object.assign(entry, await draft(entry.plan));
+await writeSheets(shown.filter(({ facts }) => facts));
+const faults = libraryFaults(entries, chosen);
+console.log([...faults, `${chosen.length} plans, ${faults.length} faults`].join("\n"));

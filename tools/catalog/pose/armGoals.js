@@ -1,0 +1,164 @@
+// Turns an arm's instruction into goals. Goals tagged `arm` are first solved with the rest of the body still.
+import { Vector3 } from "three";
+import { BONE, SIGN } from "../figure/bones.js";
+import { SIDE_WORD } from "./actor.js";
+import { partOnSurface } from "./bodyGoals.js";
+import { facingGoal, meetingGoal, opposite, restingGoal, scalarGoal, vectorGoal } from "./goals.js";
+import { gripOf, handOf } from "./hands.js";
+import { LANDMARKS } from "./landmarks.js";
+import { ANGLE } from "./skeleton.js";
+import { bodyName, directionOf, pointOf, surfaceOf } from "./targets.js";
+
+/** Returns a function for the unit vector from one joint to another. */
+function along({ skeleton }, from, to) {
+  const result = new Vector3();
+  return () => result.subVectors(skeleton.at[BONE[to]], skeleton.at[BONE[from]]).normalize();
+}
+
+function propDirection(prop, direction) {
+  const result = new Vector3();
+  return () => result.copy(direction).applyQuaternion(prop.rotation);
+}
+
+function onSurface({ stage, actor, side, arm, name }) {
+  const surface = surfaceOf(stage, actor, arm.on, side);
+  // One's own hand has a natural way to lie on each landmark; the plan's words come first.
+  const natural = surface.owner === actor && surface.side === side ? LANDMARKS[surface.base].hand : undefined;
+  for (const [key, value] of Object.entries(natural ?? {})) arm[key] ??= value;
+  arm.shape ??= surface.half && Math.min(...surface.half) < 0.04 ? "grip" : "rest";
+  arm.surface = surface;
+  const hand = handOf(actor, side, arm.with);
+  const [across, up, forward] = arm.shift ?? [0, 0, 0];
+  const shift = new Vector3(across * SIGN[side], up, forward)
+    .multiplyScalar(0.01)
+    .applyQuaternion(actor.skeleton.base);
+  const shifted = new Vector3();
+  const point = () => shifted.subVectors(hand.point(), shift);
+  return [
+    restingGoal(actor, point, 0, surface, `${name} does not reach ${arm.on}`, 0.7),
+    facingGoal([actor, ...surface.actors], arm.with === "knuckles" ? 5 : 13, hand.normal, opposite(surface)),
+  ];
+}
+
+function onProp({ actor, side, arm, name }, prop) {
+  const grip = gripOf(prop, side, arm.grip);
+  const hand = handOf(actor, side);
+  const actors = prop.holder ? [actor, prop.holder] : [actor];
+  const point = new Vector3();
+  arm.shape ??= grip.shape;
+  return [
+    meetingGoal(
+      actors,
+      2,
+      hand.point,
+      () => prop.toWorld(grip.at, point),
+      `${name} does not reach the ${prop.name}`,
+      2.5,
+    ),
+    facingGoal(actors, 14, hand.palm, propDirection(prop, grip.palm)),
+    facingGoal(actors, 5, hand.fingers, propDirection(prop, grip.fingers)),
+  ];
+}
+
+/** Two palms meet, with the fingers crossed so that each hand can close round the other. */
+function joined({ stage, actor, side, arm, name }) {
+  const { owner, side: theirSide } = bodyName(
+    stage,
+    actor,
+    arm.join.includes(".") ? arm.join : `${arm.join}.hand`,
+    side,
+  );
+  const [mine, theirs] = [handOf(actor, side), handOf(owner, theirSide)];
+  const theirArm = owner.arms[theirSide];
+  if (theirArm.angles) delete theirArm.angles;
+  theirArm.shape = arm.shape ??= "clasp";
+  [arm.partner, theirArm.partner] = [
+    { actor: owner, side: theirSide },
+    { actor, side },
+  ];
+  const actors = [actor, owner];
+  const crossing = arm.shape === "clasp" ? 0.35 : 0.9;
+  return [
+    meetingGoal(actors, 2, mine.point, theirs.point, `${name} does not reach ${owner.name}'s hand`, 2.5),
+    vectorGoal(actors, 11, (result) => result.addVectors(mine.palm(), theirs.palm())),
+    scalarGoal(actors, 0.035, () => mine.fingers().dot(theirs.fingers()) - crossing),
+  ];
+}
+
+function placed({ stage, actor, side, arm, name }, prop) {
+  const [across, up, forward] = arm.at;
+  // Lying down, "up" runs along the body, but a hand on the floor is still placed across the floor.
+  const frame = arm.on === "floor" ? actor.heading : actor.skeleton.base;
+  const offset = new Vector3(across * SIGN[side], up, forward).multiplyScalar(0.01).applyQuaternion(frame);
+  const anchor = pointOf(stage, actor, arm.near ?? "chest", side);
+  const own = prop ? () => prop.position : handOf(actor, side).point;
+  const wanted = new Vector3();
+  const target = () => {
+    wanted.addVectors(anchor.at(), offset);
+    return arm.surface
+      ? wanted.addScaledVector(arm.surface.normal, own().clone().sub(wanted).dot(arm.surface.normal))
+      : wanted;
+  };
+  const miss = arm.surface ? undefined : `${name} does not get to its place`;
+  return meetingGoal(
+    [actor, ...anchor.actors],
+    arm.isExact ? 2 : arm.surface ? 0.2 : 0.6,
+    own,
+    target,
+    miss,
+    9,
+  );
+}
+
+function directions({ stage, actor, side, arm }, prop) {
+  const hand = handOf(actor, side);
+  const { at } = actor.skeleton;
+  const [shoulder, elbow, wrist] = ["arm", "forearm", "hand"].map((bone) => at[BONE[bone + side]]);
+  const bend = new Vector3();
+  const elbowPoints = () =>
+    bend
+      .lerpVectors(shoulder, wrist, 0.5)
+      .sub(elbow)
+      .negate()
+      .divideScalar(bend.length() + 0.04);
+  const isFree = !arm.on && !arm.at && !arm.join;
+  const wishes = [
+    [arm.upper, isFree ? 12 : 6, along(actor, `arm${side}`, `forearm${side}`)],
+    [arm.fore, isFree ? 12 : 6, along(actor, `forearm${side}`, `hand${side}`)],
+    [arm.palm, arm.isExact ? 14 : 5, hand.palm],
+    [arm.fingers, arm.isExact ? 10 : 4.5, hand.fingers],
+    [arm.elbow, 3, elbowPoints],
+    [prop && (arm.top ?? prop.grip.top), 13, prop && propDirection(prop, new Vector3(0, 1, 0))],
+    [prop && (arm.front ?? prop.grip.front), 8, prop && propDirection(prop, new Vector3(0, 0, 1))],
+  ];
+  const goals = wishes
+    .filter(([words]) => words)
+    .map(([words, weight, own]) => facingGoal([actor], weight, own, directionOf(stage, actor, words, side)));
+  // Left to itself, an elbow hangs.
+  if (!arm.angles && !arm.upper && !arm.elbow)
+    goals.push(scalarGoal([actor], 0.045, () => elbow.y - shoulder.y + 0.36));
+  return goals;
+}
+
+export function armGoals(stage, actor, side) {
+  const arm = actor.arms[side];
+  const context = { stage, actor, side, arm, name: `${actor.name}'s ${SIDE_WORD[side]} hand` };
+  const held = actor.held.find((prop) => prop.side === side);
+  const touched = arm.on && (stage.props[arm.on] ?? stage.things[arm.on]);
+  const goals = [];
+  if (arm.on) goals.push(...(touched ? onProp(context, touched) : onSurface(context)));
+  if (arm.join) goals.push(...joined(context));
+  if (arm.at) goals.push(placed(context, held));
+  if (held) arm.shape ??= held.grip.shape;
+  if (arm.isStraight)
+    goals.push(scalarGoal([actor], 0.0008, () => actor.skeleton.angles[ANGLE[`elbow${side}`]] - 8));
+  if (arm.toward) {
+    const target = pointOf(stage, actor, arm.toward, side);
+    const wanted = new Vector3();
+    const toward = () => wanted.subVectors(target.at(), actor.skeleton.at[BONE[`arm${side}`]]).normalize();
+    goals.push(facingGoal([actor], 10, along(actor, `forearm${side}`, `hand${side}`), toward));
+  }
+  for (const [key, part] of Object.entries({ rest: "forearm", elbowOn: "elbow", wristOn: "wrist" }))
+    if (arm[key]) goals.push(partOnSurface(actor, part + side, surfaceOf(stage, actor, arm[key], side)));
+  return [...goals, ...directions(context, held)].map((goal) => ({ ...goal, arm: side }));
+}

@@ -1,0 +1,97 @@
+// From settled skeletons to finished meshes: fingers close on the real surfaces, and toes bend on the ground.
+import { MathUtils, Quaternion, Vector3 } from "three";
+import { BONE, BONES, influence, SIDES } from "../figure/bones.js";
+import { poseFigure, poseMesh } from "../figure/figure.js";
+import { clip } from "../mesh/mesh.js";
+import { footSurface } from "./bodyGoals.js";
+import { handShapeOf, shapeHand } from "./fingers.js";
+import { eyeDirection } from "./gaze.js";
+import { AREA_OF, mainBones } from "./surface.js";
+
+const HAND_REACH = 0.17;
+const TOE_BEND = MathUtils.degToRad(62);
+
+function bendToes(stage, actor, side) {
+  if (!["toes", "tip"].includes(actor.legs[side].foot)) return;
+  const { from, to } = actor.hull[`foot${side}`];
+  const { spin } = actor.skeleton;
+  const dip = Math.asin(
+    from
+      .clone()
+      .sub(to)
+      .normalize()
+      .dot(footSurface(stage, actor, side).normal),
+  );
+  const bend = new Quaternion().setFromAxisAngle(new Vector3(1, 0, 0), -MathUtils.clamp(dip, 0, TOE_BEND));
+  spin[BONE[`toes${side}`]].multiplyQuaternions(spin[BONE[`foot${side}`]], bend);
+}
+
+/** The signed distance to the nearest skin or cloth around a hand, leaving out that arm and everyone's fingers. */
+function feltSurface(surfaces, actor, side) {
+  const centre = actor.skeleton.at[BONE[`middle1${side}`]];
+  const point = new Vector3();
+  const samples = [];
+  for (const { owner, bones, positions, normals } of surfaces)
+    bones.forEach((bone, vertex) => {
+      if (point.fromArray(positions, vertex * 3).distanceToSquared(centre) > HAND_REACH ** 2) return;
+      const { name } = BONES[bone];
+      const isOwnArm = owner === actor && name.endsWith(side) && ["hand", "forearm"].includes(AREA_OF[bone]);
+      if (!isOwnArm && !/\d[LR]$/.test(name))
+        samples.push([point.clone(), new Vector3().fromArray(normals, vertex * 3)]);
+    });
+  return (probe) => {
+    let nearest = null;
+    let least = 0.04 ** 2;
+    for (const sample of samples) {
+      const squared = sample[0].distanceToSquared(probe);
+      if (squared < least) [nearest, least] = [sample, squared];
+    }
+    return nearest ? point.subVectors(probe, nearest[0]).dot(nearest[1]) : 1;
+  };
+}
+
+/** Leaves out fingers that are inside a pocket, and the hand that holds the camera. */
+function visibleSkin(actor) {
+  const hidden = SIDES.flatMap((side) => {
+    if (actor.arms[side].holdsCamera) return `(hand|thumb.|index.|middle.|ring.|little.)${side}`;
+    return handShapeOf(actor.arms[side]).isTucked ? `(index|middle|ring|little).${side}` : [];
+  });
+  const { bare } = actor.figure;
+  if (hidden.length === 0) return bare;
+  const share = influence(new RegExp(`^(${hidden.join("|")})$`));
+  return clip(bare, (_x, _y, _z, vertex) => 0.8 - share(bare, vertex));
+}
+
+/** Everyone's posed meshes. Each carries its `actor`, and `bones`: the main bone of each vertex. */
+export function fleshOut(stage) {
+  const solidDistance = (solids) => (point) =>
+    solids.reduce((least, solid) => Math.min(least, solid.distance(point)), point.y);
+  const surroundings = { distance: solidDistance(Object.values(stage.things)) };
+  const toSolids = solidDistance([...Object.values(stage.things), ...Object.values(stage.props)]);
+  const surfaces = stage.actors.flatMap((owner) => {
+    owner.skeleton.restFingers();
+    SIDES.forEach((side) => bendToes(stage, owner, side));
+    const { bare, clothes, hair } = owner.figure;
+    return [bare, ...clothes, ...hair].map((mesh) => ({
+      ...poseMesh(mesh, owner.skeleton, surroundings),
+      owner,
+      bones: mainBones(mesh),
+    }));
+  });
+  return stage.actors.flatMap((actor) => {
+    for (const side of SIDES) {
+      const toBodies = feltSurface(surfaces, actor, side);
+      shapeHand(actor, side, (point) => Math.min(toBodies(point), toSolids(point)));
+    }
+    const bare = visibleSkin(actor);
+    const look = { expression: actor.person.face ?? "smile", gaze: eyeDirection(stage, actor).gaze };
+    const [skin] = poseFigure(
+      { ...actor.figure, bare, clothes: [], hair: [] },
+      actor.skeleton,
+      look,
+      surroundings,
+    );
+    const worn = surfaces.filter(({ owner }) => owner === actor).slice(1);
+    return [{ ...skin, bones: mainBones(bare) }, ...worn].map((mesh) => ({ ...mesh, actor }));
+  });
+}

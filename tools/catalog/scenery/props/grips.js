@@ -1,0 +1,55 @@
+// A grip says where the right palm lies on a prop, and which way the palm and fingers point, in the prop's own
+// coordinates: +y is its top, +z its front, and -x the holder's right. `top` and `front` are how it is held.
+
+export const upright = (radius, height) => [
+  { from: [0, Math.min(radius, height / 2), 0], to: [0, Math.max(height - radius, height / 2), 0], radius },
+];
+
+export const onPalm = {
+  at: [0, -0.002, 0],
+  palm: [0, 1, 0],
+  fingers: [0.8, 0, 0.6],
+  shape: "flat",
+  top: "sky",
+};
+
+/** For cups, bottles and stems that stand on y = 0. */
+export const aroundGrips = (radius, y) => ({
+  around: {
+    at: [-radius - 0.002, y, -0.018],
+    palm: [1, 0, 0.2],
+    fingers: [-0.2, 0.12, 1],
+    shape: "grip",
+    top: "sky",
+  },
+  palm: onPalm,
+});
+
+/** For things held by the side, in one hand or both. */
+export const sideGrip = (halfWidth, y, more) => ({
+  at: [-halfWidth, y, -0.01],
+  palm: [1, 0, 0],
+  fingers: [0, 0.35, 1],
+  shape: "rest",
+  top: "sky",
+  ...more,
+});
+
+/** For a handle that runs along z at a height, with the load hanging below. */
+export const handleGrip = (y, radius) => ({
+  at: [-radius - 0.002, y + 0.024, 0],
+  palm: [1, 0, 0],
+  fingers: [0, -1, 0],
+  shape: "grip",
+  top: "sky",
+});
+
+/** For flat things pinched at a lower corner, so that the face stays clear. */
+export const cornerGrip = (x, y, more) => ({
+  at: [-x - 0.012, y, -0.03],
+  palm: [0.6, 0, 0.8],
+  fingers: [0.6, 0.66, -0.45],
+  shape: "edges",
+  top: "sky",
+  ...more,
+});
