@@ -95,7 +95,7 @@ export function chooseOutfit({ style = "casual", seed = 0, slot = 0, avoid = [],
   const outfit = { top: { kind: topKind, ...main }, isTucked: Boolean(jacket) || more.includes("tucked") };
   if (jacket) {
     // The lead may wear true denim as long as nobody near them is in blue.
-    const mayWearBlue = family === BLUES || (slot === 0 && families.indexOf(BLUES) > 2);
+    const mayWearBlue = families.indexOf(BLUES) > 2 ? slot === 0 : family === BLUES;
     const isBlue = jacket === "denimJacket" && mayWearBlue && bottomKind !== "jeans";
     outfit.jacket = { kind: jacket, color: isBlue ? standingOut(["denim", "indigo"], avoid) : color };
     outfit.top.color = pick(isLight(outfit.jacket.color) ? ["navy", "charcoal"] : ["chalk"], [person.skin]);
