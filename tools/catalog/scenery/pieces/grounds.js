@@ -18,7 +18,7 @@ export const sprinkle = (cell, share, mark) => (x, z) => {
   );
 };
 
-export function grass(color, petal = 0xfffaf0) {
+export function grass(color, petal = 0xfffaf0, bloomShare = 0.16) {
   const [dark, light] = [mix(color, 0x2c7058, 0.09), mix(color, 0xf4f0a0, 0.17)];
   const tuft = sprinkle(0.26, 0.6, (u, v, luck) => {
     const along = (0.06 - v) / 0.125;
@@ -26,7 +26,7 @@ export function grass(color, petal = 0xfffaf0) {
     const off = Math.min(Math.abs(u), Math.abs(Math.abs(u) - 0.012 - along * along * 0.04));
     return off < 0.007 * (1 - along) ? mix(color, luck < 0.7 ? 0x2c7058 : 0xf4f0a0, 0.42) : 0;
   });
-  const daisy = sprinkle(0.37, 0.3, (u, v) => {
+  const daisy = sprinkle(0.26, bloomShare, (u, v) => {
     const reach = Math.sqrt(u * u + v * v);
     if (reach > 0.03) return 0;
     return reach < 0.008
@@ -45,13 +45,13 @@ export function grass(color, petal = 0xfffaf0) {
 
 export function sand(color, { shells = true } = {}) {
   const [trough, pale, grit] = [mix(color, 0xc08060, 0.17), lighten(color, 0.25), mix(color, 0x986048, 0.35)];
-  const shell = sprinkle(0.62, 0.3, (u, v, luck) => {
+  const shell = sprinkle(0.5, 0.5, (u, v, luck) => {
     const reach = Math.sqrt(u * u + v * v);
     if (reach > 0.06) return 0;
     const angle = Math.atan2(u, v) + luck * 4;
     if (!shells) return reach < 0.018 + 0.014 * luck + 0.004 * Math.sin(angle * 2) ? grit : 0;
     if (luck < 0.15) return reach < 0.058 - 0.038 * Math.abs(Math.sin(angle * 2.5)) ** 0.7 ? 0xec9270 : 0;
-    return reach < 0.042 && Math.abs(angle - 1.5) < 0.85 ? (fract(angle * 3) < 0.3 ? 0xe8b8a4 : 0xfff8ee) : 0;
+    return reach < 0.042 && Math.abs(angle - 1.5) < 0.85 ? (fract(angle * 3) < 0.3 ? 0xd89c88 : 0xfff4ec) : 0;
   });
   const grain = sprinkle(0.13, 0.14, (u, v) => (u * u + v * v < 0.00002 ? grit : 0));
   return (x, y, z, pixel) => {

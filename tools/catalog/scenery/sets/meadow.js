@@ -23,7 +23,7 @@ export default {
   isIndoors: false,
   build({ variant }) {
     const { crops, spikes, land, roof } = SCHEMES[variant];
-    const turf = grass(land, crops[0]);
+    const turf = grass(land, crops[0], 0.7);
     const cropOf = (row) => crops[(row + 600) % crops.length];
     const paint = (x, y, z, pixel) => {
       if (z > -2.6 || z < -60) return turf(x, y, z, pixel);
@@ -44,7 +44,7 @@ export default {
       return [
         leafMass(mounds, color, { roll: dice(i), leafSize: 0.11, leaves: 3 }),
         flowers(
-          strew(Math.abs(x) < 4 ? 50 : 16, [x - 0.42, x + 0.42], [-4.6, Math.abs(x) > 2.5 ? -0.6 : -1.9]),
+          strew(Math.abs(x) < 4 ? 48 : 16, [x - 0.42, x + 0.42], [-4.6, Math.abs(x) > 2.5 ? -0.6 : -1.9]),
           0.58,
           leafTones(color).slice(1),
           { spikes },

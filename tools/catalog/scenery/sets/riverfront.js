@@ -1,15 +1,15 @@
 import { lighten, mix } from "../../draw/color.js";
 import { box, group, sheet } from "../../mesh/shapes.js";
+import { bridge } from "../pieces/bridge.js";
 import { swell } from "../pieces/chance.js";
 import { arranged } from "../pieces/cutouts.js";
 import { railing } from "../pieces/facades.js";
-import { CREAM, LAMPLIGHT } from "../pieces/tones.js";
 import { masonry, paving } from "../pieces/grounds.js";
 import { ridge, treeline } from "../pieces/horizon.js";
-import { bridge } from "../pieces/monuments.js";
 import { pottedPlant } from "../pieces/pots.js";
 import { CITY_COLORS, skyline } from "../pieces/skyline.js";
 import { lampPost } from "../pieces/street.js";
+import { CREAM, LAMPLIGHT } from "../pieces/tones.js";
 import { isGlint, sailboat, water } from "../pieces/water.js";
 
 const SCHEMES = [

@@ -2,6 +2,7 @@ import { darken, GLOW } from "../../draw/color.js";
 import { box, group, lathe, ring, rod, tube } from "../../mesh/shapes.js";
 import { fract, times } from "../pieces/chance.js";
 import { arranged, cutouts } from "../pieces/cutouts.js";
+import { house } from "../pieces/facades.js";
 import { ground, masonry, paving } from "../pieces/grounds.js";
 import { hills, treeline } from "../pieces/horizon.js";
 import { clockFace } from "../pieces/monuments.js";
@@ -75,6 +76,17 @@ export default {
     );
     const alongTrack = [
       ground(platform),
+      house({
+        wall: masonry(0xd89878),
+        door: livery,
+        doorBay: 2,
+        isArched: true,
+        bays: 12,
+        storeys: 2,
+        isNight,
+        at: [19, 0, 8.5],
+        turn: -90,
+      }),
       times(5, (i) => carriage([i * 12.5 - 8.2, 0, EDGE - 1.4], livery, isNight)),
       times(8, (i) => column(i * 5.4 - 10.3, ironwork)),
       valance,
