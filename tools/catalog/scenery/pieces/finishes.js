@@ -1,5 +1,5 @@
 // Paints for a room's floors (by x and z) and walls (by x and y).
-import { darken, GLOW, lighten, mix, region } from "../../draw/color.js";
+import { darken, GLOW, lighten, mix, region, smoothstep } from "../../draw/color.js";
 import rug from "../things/rug.js";
 import { fract, hash } from "./chance.js";
 import { sprinkle } from "./grounds.js";
@@ -35,11 +35,22 @@ export const flowerTiles =
   };
 
 export function terrazzo(ground, colors, slabSize = 1.2) {
-  const chips = colors.map((color) => mix(color, ground, 0.45));
-  const chip = sprinkle(0.17, 0.6, (u, v, luck) => {
-    const skew = u + v * (luck - 0.5) * 2;
-    const isInside = Math.abs(skew) + Math.abs(v) * 0.8 < 0.014 + fract(luck * 13) * 0.026 && u - v < 0.02;
-    return isInside ? chips[Math.floor(luck * chips.length)] : 0;
+  const chips = [
+    ...colors.map((color) => mix(color, ground, 0.66)),
+    lighten(ground, 0.6),
+    darken(ground, 0.06),
+  ];
+  const chip = sprinkle(0.13, 0.92, (u, v, luck) => {
+    const skew = fract(luck * 29) * 1.6 - 0.8;
+    const across = u + v * skew;
+    const down = v - u * skew;
+    const reach = Math.max(
+      across + down * 0.5,
+      down * 0.9 - across * 0.5,
+      -across - down * 0.3,
+      across * 0.4 - down,
+    );
+    return reach < 0.009 + fract(luck * 13) * 0.022 ? chips[Math.floor(luck * chips.length)] : 0;
   });
   return (x, y, z, pixel) => {
     if (offCentre(x / slabSize + 0.5) > 0.496 || offCentre(z / slabSize) > 0.496) return darken(ground, 0.14);
@@ -55,11 +66,18 @@ export const withRug =
       ? region(rug(x, y, z - middle, pixel), 9)
       : floor(x, y, z, pixel);
 
-export const withRoundRug = (floor, radius, color, band) => (x, y, z, pixel) => {
+/** A flowered rug with a scalloped border, in the middle of the stage. */
+export const withRoundRug = (floor, radius, color, border) => (x, y, z, pixel) => {
   const inset = radius - Math.sqrt(x * x + z * z);
   if (inset < 0) return floor(x, y, z, pixel);
-  const coil = Math.floor(inset / 0.06);
-  return region(coil === 2 || coil % 9 === 4 ? band : darken(color, (coil & 1) * 0.05), 9);
+  if (inset > 0.26) {
+    const [u, v] = [offCentre((x + z) / 0.5), offCentre((x - z) / 0.5)];
+    const isDaisy = Math.min((u - 0.06) ** 2 + v * v, u * u + (v - 0.06) ** 2) < 0.0018;
+    return region(isDaisy && inset > 0.32 ? mix(color, border, 0.7) : color, 9);
+  }
+  const scallop = 0.11 * (1 - Math.abs(Math.sin(Math.atan2(x, z) * 18)));
+  if (inset < scallop) return floor(x, y, z, pixel);
+  return region(inset > 0.19 && inset < 0.23 ? color : border, 9);
 };
 
 /** One finish below a rail and another above it. */
@@ -107,13 +125,11 @@ export const sprigs = (ground, color) => (x, y) => {
 export const pegboard = (color) => (x, y) =>
   offCentre(x / 0.08) ** 2 + offCentre(y / 0.08) ** 2 < 0.012 ? darken(color, 0.3) : color;
 
-/** Warms a wall in two rings around each lamp at [x, y, radius]. */
+/** Dims a wall toward dusk, except in a warm pool around each lamp at [x, y, radius]. */
 export const lamplit = (paint, lamps) => (x, y, z, pixel) => {
   const color = paintAt(paint, x, y, z, pixel);
-  let nearest = 1;
+  let warmth = 0;
   for (let i = 0; i < lamps.length; i++)
-    nearest = Math.min(nearest, ((x - lamps[i][0]) ** 2 + (y - lamps[i][1]) ** 2) / lamps[i][2] ** 2);
-  return nearest < 1
-    ? mix(mix(color, 0x60486c, nearest < 0.4 ? 0.2 : 0.52), 0xffb870, nearest < 0.4 ? 0.36 : 0.2) | GLOW
-    : color;
+    warmth += smoothstep(lamps[i][2] * 2, 0, Math.sqrt((x - lamps[i][0]) ** 2 + (y - lamps[i][1]) ** 2));
+  return mix(mix(color, 0x70444c, 0.5), mix(color, 0xffc070, 0.5), warmth * 0.9) | GLOW;
 };

@@ -1,10 +1,9 @@
-import { lighten, region } from "../../draw/color.js";
+import { lighten, mix, region } from "../../draw/color.js";
 import { ball, box, ring, rod, slab, tube } from "../../mesh/shapes.js";
 import { cabinet } from "./cabinets.js";
 import { backdrop } from "./cutouts.js";
 import { along, bothSides, corners } from "./joinery.js";
 import { CEILING } from "./room.js";
-import { IVORY } from "./schemes.js";
 import { dumbbell, IRON, kettlebell, plate } from "./weights.js";
 
 /** Two tiers of dumbbells, heavier toward the right. */
@@ -39,16 +38,21 @@ export const dumbbellRack = (x, width, colors) => [
 
 export const plateColumn = (x, colors) => [
   box([0.06, 1.75, 0.04], IRON, { at: [x, 1.05, 0.02] }),
-  colors.map((color, i) => [
+  colors.map((color, i) =>
     plate(0.225 - i * 0.025, 0.09, color, { at: [x, 0.42 + i * 0.48 - i * i * 0.02, 0.1] }),
-  ]),
+  ),
 ];
 
 export const kettlebellRow = (x, [y, z], colors) =>
   colors.map((color, i) => kettlebell(color, { at: [x + i * 0.27, y, z], scale: 1.15 - i * 0.09 }));
 
 export const medicineBall = (color, at) =>
-  ball(0.16, (x, y) => (Math.abs(x + y * 0.3) < 0.055 ? region(IVORY, 1) : color), { at, sides: 16 });
+  ball(
+    0.16,
+    (x, y) =>
+      x * x + y * y < 0.004 ? region(color, 1) : region(mix(IRON, color, 0.3), Math.abs(x) < 0.09 ? 2 : 3),
+    { at, sides: 16 },
+  );
 
 /** Shelves of medicine balls over kettlebells. */
 export const ballRack = (x, { accent, deep, fabric }) => [

@@ -1,5 +1,5 @@
 // Holes in a room's walls. Each is { outline, meshes }, with the wall's face at z = 0.
-import { lighten } from "../../draw/color.js";
+import { GLOW, lighten } from "../../draw/color.js";
 import { box, cylinder, rod, slab } from "../../mesh/shapes.js";
 import { fract, times } from "./chance.js";
 import { along, bothSides } from "./joinery.js";
@@ -71,10 +71,11 @@ export const curtainsAround = (x, width, top, color) => [
 ];
 
 /** A looking glass, drawn as pale glass with slanting gleams. */
-export function mirrorAt([x, y], [width, height], { isArched = true, frame = BRASS, tint = 0xdceaea } = {}) {
+export function mirrorAt([x, y], [width, height], { isArched = true, frame = BRASS, isNight } = {}) {
+  const tint = isNight ? 0x77709c : 0xcfe0e2;
   const glass = (across, up) => {
     const slant = fract((up - (across - x) * 1.1) / 1.3);
-    return slant < 0.13 || (slant > 0.18 && slant < 0.21) ? lighten(tint, 0.55) : tint;
+    return (slant < 0.13 || (slant > 0.18 && slant < 0.21) ? lighten(tint, 0.3) : tint) | GLOW;
   };
   return [
     slab(portalOutline([x, y], [width, height], isArched), 0.04, frame, { at: [0, 0, 0.02] }),

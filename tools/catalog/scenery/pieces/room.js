@@ -1,9 +1,8 @@
 import { GLOW, mix } from "../../draw/color.js";
 import { box, group, sheet, slab } from "../../mesh/shapes.js";
-import { times } from "./chance.js";
 import { backdrop } from "./cutouts.js";
 import { lamplit } from "./finishes.js";
-import { bothSides } from "./joinery.js";
+import { along, bothSides } from "./joinery.js";
 import { portalOutline, WALL_DEPTH } from "./openings.js";
 import { outlook } from "./outlooks.js";
 import { IVORY } from "./schemes.js";
@@ -62,8 +61,11 @@ export function room({ variant, isNight }, scheme, plan) {
     ground(floor, 0),
     // Lit from within: facing down, it would always take the light's shadow colour.
     ground(isNight ? scheme.pale : mix(scheme.pale, 0xe0d0c4, 0.45) | GLOW, CEILING),
-    times(7, (i) =>
-      box([2 * OUTER, 0.16, 0.13], beams, { at: [0, CEILING - 0.08, 0.75 - depth + i * 1.1], casts: false }),
+    along(-4.5, 4.5, 10, (x) =>
+      box([0.12, 0.15, OUTER + depth], beams, {
+        at: [x, CEILING - 0.075, (OUTER - depth) / 2],
+        casts: false,
+      }),
     ),
     outlook(view, isNight),
     group(furnishedWall(2 * HALF_WIDTH + 0.4, finish, back), { at: [0, 0, -depth] }),

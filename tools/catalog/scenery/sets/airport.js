@@ -87,8 +87,8 @@ export default {
   build(take) {
     const scheme = LOOKS[take.variant];
     const { pale, deep, accent, fabric, wood } = scheme;
-    const glazing = { frame: 0xb4bcc8, panes: [2, 1], isArched: take.variant > 1 };
-    const glass = (x) => windowAt([x, 0.25], [2.3, 3.1], { ...glazing, panes: [1, 1] });
+    const glazing = { frame: 0xb4bcc8, panes: [1, 1], isArched: take.variant > 1 };
+    const glass = (x) => windowAt([x, 0.25], [2.3, 3.1], glazing);
     return room(take, scheme, {
       wall: take.variant > 1 ? slats(lighten(wood, 0.3)) : glazedTiles(pale, [1.2, 0.6]),
       floor: terrazzo(mix(0xece6dc, pale, 0.4), [deep, accent, 0xb0a8a8]),
@@ -99,15 +99,16 @@ export default {
       back: {
         openings: [-2.45, 0, 2.45].map(glass),
         decor: [
-          airliner(darken(deep, 0.05), { at: [-1.1, 1.15, -8.5], scale: 7.2, turn: 192 }),
+          airliner(darken(deep, 0.05), { at: [-0.5, 1.15, -8.5], scale: 6.4, turn: 192 }),
           airliner(accent, { at: [-2.3, 4.1, -11], scale: 1.5, turn: [0, 0, 14] }),
-          airliner(accent, { at: [7.5, 1.1, -8.5], scale: 5, turn: -25 }),
+          airliner(accent, { at: [6.6, 1.1, -7.5], scale: 5.5, turn: -25 }),
+          airliner(fabric, { at: [-7.6, 1.1, -7], scale: 5, turn: 215 }),
           waitingSeats(-1.55, 0.9, 4, deep),
           waitingSeats(2.95, 0.9, 3, deep),
           placed(suitcase({}, scheme), 0.85, 1.3, -15),
           placed(suitcase({ color: fabric }, scheme), -3, 1.2, 20),
-          departureBoard([1.6, 1.85, 0.5]),
-          hangingSign([-1.1, 2.6, 1.3], ["plane", "arrow"], 0xf2c45c, CHARCOAL),
+          departureBoard([3.3, 1.85, 0.4]),
+          hangingSign([0.98, 2.3, 1.3], ["plane", "arrow"], 0xf2c45c, CHARCOAL),
           housePlant(-3.6, 0.5, 1.7, "palm"),
         ],
       },

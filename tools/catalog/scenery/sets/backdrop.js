@@ -19,10 +19,10 @@ import clothesRail from "../things/clothesRail.js";
 import plinth from "../things/plinth.js";
 
 const LOOKS = [
-  [0xf2b8a4, 0xe27c5c, 0xf8dcb4, 0x5f9c94],
+  [0xf2b8a4, 0xe27c5c, 0xfcf0dc, 0x5f9c94],
   [0xf4d284, 0xe89c54, 0xfbefd4, 0x6c90b8],
-  [0xa8cfc4, 0x5c9c98, 0xf6e6cc, 0xec9078],
-  [0xc8bce0, 0x9484c4, 0xf8d8c8, 0xf0bc5c],
+  [0xa8cfc4, 0x5c9c98, 0xfaf2e0, 0xec9078],
+  [0xc8bce0, 0x9484c4, 0xfbeee4, 0xf0bc5c],
 ];
 const PAPER_WIDTH = 6.6;
 
@@ -65,7 +65,7 @@ export default {
     const arches = () => [
       archFlat(0.1, 0.85, [1.6, 2.75], soft),
       archFlat(-1.05, 1, [0.95, 1.9], boarding(bold, 0.08)),
-      archFlat(1.75, 0.85, [0.9, 1.5], pop),
+      archFlat(1.75, 0.7, [0.9, 1.5], pop),
     ];
     const sunAndSteps = () => [
       rod([0, 1.75, 0.5], [0, 1.75, 0.54], 1.05, soft, { sides: 64 }),
@@ -87,8 +87,8 @@ export default {
           fern([1.05, 1.08, 1.15], 0.45, LEAF.olive),
           placed(plinth({ height: 0.42, radius: 0.22, color: bold }), 1.45, 1.2),
           ball(0.2, take.variant < 2 ? pop : IVORY, { at: [-2, 0.2, 1.15], sides: 24 }),
-          softbox(1.9, { at: [-2.55, 0, 1.45], turn: 50, casts: false }),
-          softbox(1.6, { at: [2.75, 0, 1.5], turn: -50, casts: false }),
+          softbox(1.9, { at: [-2.3, 0, 1.2], turn: 50, casts: false }),
+          softbox(1.6, { at: [2.5, 0, 1.25], turn: -50, casts: false }),
         ],
       },
       left: windowWall(LOFT_WINDOW),

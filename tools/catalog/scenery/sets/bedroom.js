@@ -70,10 +70,10 @@ export default {
           bothSides((side) =>
             framedArt(take.variant + side + 1, [0.52, 0.68], inks, { at: [1.3 + side * 0.32, 1.9, 0] }),
           ),
-          pendant([1, 2.7, 1.2], "basket", 0xe4c494),
-          housePlant(-0.95, 0.8, 1.3, "palm", accent),
+          pendant([1.3, 2.6, 0.9], "basket", 0xe4c494),
+          housePlant(-1.05, 0.8, 1.05, "palm", accent),
           placed(armchair({ color: fabric }, scheme), -1.85, 1, 28),
-          mirrorAt([-2.85, 0.12], [0.72, 1.85], { frame: wood }),
+          mirrorAt([-2.85, 0.12], [0.72, 1.85], { frame: wood, isNight: take.isNight }),
           housePlant(-3.55, 0.6, 1.8, "tree"),
           cabinet(3.15, [1.3, 2.1, 0.55], lighten(deep, 0.3), { legs: 0.12, top: wood }),
           stillLife("ivy folded hat", 1.2, [3.15, 2.1, 0.42], scheme),

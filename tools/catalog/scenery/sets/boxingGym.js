@@ -55,6 +55,12 @@ const hungGloves = (x, y, color) =>
     ),
   );
 
+const sparringCircle = (floor, color, isMatted) => (x, y, z, pixel) => {
+  const inset = 1.45 - Math.sqrt(x * x + z * z);
+  if (inset > 0 && inset < 0.14) return inset < 0.07 ? lighten(RED, 0.2) : IVORY;
+  return inset > 0 && isMatted ? color : floor(x, y, z, pixel);
+};
+
 export default {
   situation: "gym",
   keywords: ["boxing", "boxing gym", "ring", "punch bag", "kickboxing"],
@@ -74,9 +80,11 @@ export default {
         1.2,
         IVORY,
       ),
-      floor: isOldSchool
-        ? decking(lighten(wood, 0.3))
-        : paving(mix(0xc8c4c4, deep, 0.25), [1, 1], { stagger: 0 }),
+      floor: sparringCircle(
+        isOldSchool ? decking(lighten(wood, 0.3)) : paving(mix(0xdcd4cc, deep, 0.2), [1, 1], { stagger: 0 }),
+        lighten(deep, 0.3),
+        !isOldSchool,
+      ),
       depth: 4.9,
       view: "skyline",
       trim: darken(deep, 0.2),
@@ -93,7 +101,7 @@ export default {
           placed(gymBench({ length: 1.6, color: wood }, scheme), -1.4, 0.4),
           medicineBall(0xa87450, [-0.75, 0.16, 1.8]),
           wallClock(-1.3, 2.75, 0.22, RED),
-          bunting([0.8, 3.3, 3], [3.9, 3.2, 2.6], [RED, IVORY, BLUE], 0.4),
+          bunting([0.5, 3.5, 3], [4, 3.2, 2.6], [RED, IVORY, BLUE], 0.4),
           [-2.4, -1.1, 2.2].map((x) => pendant([x, 2.8, 1.6], "dome", darken(deep, 0.3))),
         ],
       },

@@ -124,7 +124,7 @@ export default {
           tableForTwo(-3.05, 0.9, scheme),
         ],
       },
-      left: windowWall(style),
+      left: windowWall(style, tableForTwo(-0.6, 1.1, scheme)),
       right: galleryWall(scheme, "bottles bags blooms"),
     });
   },

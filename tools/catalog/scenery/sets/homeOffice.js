@@ -70,7 +70,7 @@ export default {
     ];
     return room(take, scheme, {
       wall: dado(lighten(deep, 0.35), pale, isLibrary ? 2.55 : 1.2, IVORY),
-      floor: withRug(parquet(wood), [3.2, 2.6], 0, checked(0xf6ecda, lighten(fabric, 0.3), 0.32)),
+      floor: withRug(parquet(wood), [3.2, 2.6], 0, checked(0xf6ecda, lighten(fabric, 0.4), 0.2)),
       view: "skyline",
       back: {
         openings: [windowAt([isLibrary ? -2.5 : -1.3, 0.8], [1.3, 2], { panes: [3, 3] })],

@@ -1,10 +1,12 @@
-import { lighten } from "../../draw/color.js";
+import { GLOW, lighten } from "../../draw/color.js";
 import { box, rod, slab } from "../../mesh/shapes.js";
 import { framedArt } from "../pieces/artworks.js";
 import { bookcase, displayNiche, galleryWall, housePlant, windowWall } from "../pieces/cabinets.js";
 import { times } from "../pieces/chance.js";
+import { cutouts, leaf } from "../pieces/cutouts.js";
 import { panelling, parquet, withRug } from "../pieces/finishes.js";
 import { masonry } from "../pieces/grounds.js";
+import { along } from "../pieces/joinery.js";
 import { floorLamp, pendant, sconce } from "../pieces/lamps.js";
 import { curtainsAround, mirrorAt, portalOutline, windowAt } from "../pieces/openings.js";
 import { stillLife } from "../pieces/ornaments.js";
@@ -16,6 +18,17 @@ import sofa from "../things/sofa.js";
 
 const LOOKS = [SCHEMES.clay, SCHEMES.sage, SCHEMES.sky, SCHEMES.plum];
 const RUG = [3.6, 3];
+
+const flames = (x) =>
+  [0xf08c48, 0xfcd070].map((color, layer) =>
+    cutouts(
+      along(-0.14, 0.14, 3, (u) =>
+        leaf([x + u * (1 - layer * 0.3), 0.2, 0.1 + layer * 0.02], 0.46 - layer * 0.14 - Math.abs(u), u),
+      ),
+      color | GLOW,
+      { halo: 0.8, ink: "none" },
+    ),
+  );
 
 const fireplace = (x, scheme) => [
   slab(portalOutline([x, 0], [1.3, 1.1]), 0.26, IVORY, {
@@ -56,8 +69,9 @@ export default {
     ];
     const hearth = () => [
       fireplace(1.2, scheme),
-      mirrorAt([1.3, 1.25], [0.8, 1.1]),
-      sconce(1.98, 1.95),
+      take.isNight && flames(1.2),
+      mirrorAt([1.3, 1.25], [0.8, 1.1], { isNight: take.isNight }),
+      [0.68, 1.92].map((x) => sconce(x, 1.8)),
       placed(armchair({}, scheme), 2.3, 0.95, -30),
     ];
     return room(take, scheme, {
@@ -98,7 +112,7 @@ export default {
             ],
             scheme,
           ),
-          pendant([-0.9, 2.65, 1.2], "basket", 0xdcb47c),
+          pendant([-0.9, 2.65, 0.9], "basket", 0xdcb47c),
         ],
       },
       left: windowWall({}),

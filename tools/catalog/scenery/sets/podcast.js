@@ -27,7 +27,7 @@ const acousticTiles = (x, y, colors) =>
 const boomMic = (x, z, side) => [
   rod([x, 0.74, z], [x + side * 0.04, 1.32, z], 0.011, GEAR_BLACK),
   rod([x + side * 0.04, 1.32, z], [x + side * 0.3, 1.42, z], 0.011, GEAR_BLACK),
-  microphone({ at: [x + side * 0.34, 1.33, z], turn: [0, 0, side * 205], scale: 1.45 }),
+  microphone({ at: [x + side * 0.34, 1.33, z], turn: [0, 0, side * 205], scale: 1.8 }),
 ];
 
 const headphones = (x, y, color) => [

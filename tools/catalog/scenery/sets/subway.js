@@ -109,9 +109,9 @@ export default {
         decor: [
           train(scheme),
           [-2.55, 2.55].map(pillar),
-          hangingSign([1.05, 2.62, 1.9], ["arrow"], darken(deep, 0.45), IVORY),
-          group(wallClock(0, 0, 0.19, CHARCOAL), { at: [-1.1, 2.6, 1.8], casts: false }),
-          rod([-1.1, 2.78, 1.82], [-1.1, CEILING, 1.82], 0.012, CHARCOAL, { casts: false }),
+          hangingSign([1.05, 2.45, 1.9], ["arrow"], darken(deep, 0.45), IVORY),
+          group(wallClock(0, 0, 0.19, CHARCOAL), { at: [-1.1, 2.42, 1.8], casts: false }),
+          rod([-1.1, 2.6, 1.82], [-1.1, CEILING, 1.82], 0.012, CHARCOAL, { casts: false }),
           along(-3, 3, 4, (x) => stripLight([x, 3.1, 1.4], 1.7)),
         ],
       },

@@ -18,9 +18,7 @@ import ringLight from "../things/ringLight.js";
 const LOOKS = [SCHEMES.blush, SCHEMES.lilac, SCHEMES.mint, SCHEMES.plum];
 
 function dressingTable(x, scheme, isArched) {
-  const edge = [
-    ...bothSides((side) => along(1, isArched ? 1.6 : 1.84, 4, (y) => [x + side * 0.45, y])).flat(),
-  ];
+  const edge = bothSides((side) => along(1, isArched ? 1.6 : 1.84, 4, (y) => [x + side * 0.45, y])).flat();
   const crown = along(0.63, 2.51, 4, (angle) => [
     x + Math.cos(angle) * (isArched ? 0.45 : 0.3),
     isArched ? 1.62 + Math.sin(angle) * 0.45 : 2.06,
@@ -77,12 +75,12 @@ export default {
         ],
         decor: [
           dressingTable(1.15, scheme, isDeco),
-          neon(heart(2.2, 2.05), 0xf47c94, { closed: true }),
+          neon(heart(1.15, 2.48), 0xf47c94, { closed: true }),
           curtainsAround(-2.7, 1.15, 3, lighten(deep, 0.35)),
           placed(ringLight({}), -1.75, 1.05, 25),
           placed(clothesRail({}, scheme), 3.05, 0.5),
           shelves(["handbag hat ivy"], 1, [3.15, 2], scheme),
-          housePlant(2.15, 0.6, 1.1, "palm"),
+          housePlant(2.12, 0.5, 0.95, "broad"),
           placed(armchair({ color: fabric }, scheme), -2.9, 0.85, 25),
         ],
       },
