@@ -5,8 +5,7 @@ import { Body, Small, TabTitle } from "../components/common/Text";
 import Toggle from "../components/common/Toggle";
 import About from "../components/settings/About";
 import useStorageUsed from "../hooks/useStorageUsed";
-import { useActions, useDevices, useSettings, useShots } from "../hooks/useStores";
-import { countOf } from "../utils/format";
+import { useActions, useDevices, useSettings } from "../hooks/useStores";
 import { COUNTDOWNS, GUIDES, labelOf } from "../utils/tags";
 import { ChoiceCard, Rows, SectionTitle, ValueCard } from "./Settings.styles";
 
@@ -24,12 +23,11 @@ function Choice(props) {
 
 function StorageUsed() {
   const used = useStorageUsed();
-  const { shots } = useShots();
   return (
     <ValueCard accessible>
       <Words>
         <Body>Storage used</Body>
-        <Small>{countOf(shots.length, "shot")}, plus any custom poses</Small>
+        <Small>Shots and custom poses</Small>
       </Words>
       <Body testID="storage-used">{used}</Body>
     </ValueCard>
@@ -66,7 +64,7 @@ export default function Settings() {
             />
             <Toggle
               label="Add location"
-              caption="Only for photos taken from now on. It is never shared with the picture."
+              caption="Only on photos taken from now on, and never in a file that you share."
               {...control("locationEnabled", setLocationEnabled)}
             />
 

@@ -123,7 +123,7 @@ export default function Shots({ navigation }) {
         <EmptyState
           icon="images-outline"
           title="No shots yet — open Camera."
-          message="Every photo you take is kept here, sorted by its pose."
+          message="Every photo you take is kept here."
           actionLabel="Open Camera"
           onAction={() => navigation.navigate("Camera")}
         />

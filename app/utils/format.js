@@ -13,6 +13,12 @@ export function formatCoordinates({ lat, lon }) {
   return `${degrees(lat, "N", "S")}, ${degrees(lon, "E", "W")}`;
 }
 
-const moments = new Intl.DateTimeFormat(undefined, { dateStyle: "medium", timeStyle: "short" });
+const moments = new Intl.DateTimeFormat(undefined, {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+});
 
 export const formatMoment = (isoTime) => moments.format(new Date(isoTime));

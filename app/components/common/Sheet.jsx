@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -34,12 +35,14 @@ export default function Sheet({ title, onClose, action, footer, tall, children, 
       <Backdrop onPress={() => onClose()} accessible={false} tabIndex={-1} />
       <Panel $tall={tall} $bottom={insets.bottom} style={slide}>
         <GestureDetector gesture={drag}>
-          <Header collapsable={false}>
+          <View collapsable={false}>
             <Grabber />
-            <SheetTitle numberOfLines={2}>{title}</SheetTitle>
-            {action}
-            <IconButton icon="close" label="Close" onPress={() => onClose()} />
-          </Header>
+            <Header>
+              <SheetTitle numberOfLines={2}>{title}</SheetTitle>
+              {action}
+              <IconButton icon="close" label="Close" onPress={() => onClose()} />
+            </Header>
+          </View>
         </GestureDetector>
         <Content $tall={tall}>{children}</Content>
         {footer && <Footer>{footer}</Footer>}

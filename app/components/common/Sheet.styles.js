@@ -32,18 +32,16 @@ export const Panel = styled(Animated.View)`
 `;
 
 export const Header = styled.View`
-  padding: ${space.lg}px ${space.sm}px ${space.xs}px ${space.lg}px;
+  padding: ${space.xs}px ${space.sm}px ${space.xs}px ${space.lg}px;
   flex-direction: row;
   align-items: center;
 `;
 
 export const Grabber = styled.View`
-  position: absolute;
-  top: ${space.sm}px;
-  left: 50%;
+  align-self: center;
   width: ${space.xxl}px;
   height: ${space.xs}px;
-  margin-left: -${space.xs}px;
+  margin-top: ${space.sm}px;
   border-radius: ${radii.control}px;
   background-color: ${colors.tickMinor};
 `;

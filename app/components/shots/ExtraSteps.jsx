@@ -50,7 +50,7 @@ export default function ExtraSteps() {
 
   return (
     <>
-      <SectionIntro title="Extra steps" hint="Your own directions. Camera shows them after the five." />
+      <SectionIntro title="Extra steps" hint="Camera shows these after the five." />
       {fields.map(({ id }, index) => (
         <TextField
           key={id}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { showToast } from "../../context/toast";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import Button from "../common/Button";
 import confirm from "../common/confirm";
@@ -15,6 +16,11 @@ const DISCARD = {
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
 };
+
+const firstMessage = (errors) => errors.message ?? firstMessage(Object.values(errors).find(Boolean));
+
+// The message under the field may be behind the keyboard.
+const explainRefusal = (errors) => showToast({ type: "info", title: `Not saved. ${firstMessage(errors)}` });
 
 /**
  * A form that fills the screen, with Save at the top where the keyboard can't cover it. `onSave` resolves to null
@@ -45,7 +51,7 @@ export default function FormScreen({ title, defaultValues, onSave, onSaved, chil
         <Header>
           <IconButton icon="close" label="Cancel" onPress={() => navigation.goBack()} />
           <FormTitle numberOfLines={1}>{title}</FormTitle>
-          <Button label="Save" onPress={() => form.handleSubmit(save)()} />
+          <Button label="Save" onPress={() => form.handleSubmit(save, explainRefusal)()} />
         </Header>
         <Scroller>
           <FormProvider {...form}>

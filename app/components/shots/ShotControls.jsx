@@ -5,12 +5,12 @@ import { formatCoordinates, formatMoment } from "../../utils/format";
 import confirm from "../common/confirm";
 import Icon from "../common/Icon";
 import ViewerAction from "../gallery/ViewerAction";
-import { ActionRow, FactRow, Facts, FactText } from "./ShotControls.styles";
+import { ActionRow, ChipPair, FactRow, Facts, FactText, WideChip } from "./ShotControls.styles";
 
 function Fact({ icon, text, testID }) {
   return (
     <FactRow>
-      <Icon name={icon} size={sizes.smallIcon} color={colors.accent} />
+      <Icon name={icon} size={sizes.smallIcon} color={colors.textSecondary} />
       <FactText numberOfLines={1} testID={testID}>
         {text}
       </FactText>
@@ -52,30 +52,29 @@ export default function ShotControls({ shot }) {
           <Fact icon="location-outline" text={formatCoordinates(shot.location)} testID="shot-location" />
         )}
       </Facts>
+      <ChipPair>
+        <WideChip
+          label={shot.photosAssetId ? "In Photos" : "Save to Photos"}
+          icon={shot.photosAssetId ? "checkmark" : undefined}
+          onPress={() => exportShot(shotId)}
+        />
+        <WideChip
+          label="Make custom pose"
+          onPress={() => navigation.navigate("CustomPoseEditor", { shotId })}
+        />
+      </ChipPair>
       <ActionRow>
+        <ViewerAction icon="share-outline" label="Share" onPress={() => shareShot(shotId)} />
         <ViewerAction
           icon={shot.isFavorite ? "heart" : "heart-outline"}
           label="Favorite"
           selected={shot.isFavorite}
           onPress={toggleFavorite}
         />
-        <ViewerAction icon="share-outline" label="Share" onPress={() => shareShot(shotId)} />
-        <ViewerAction
-          icon={shot.photosAssetId ? "checkmark-circle-outline" : "download-outline"}
-          label={shot.photosAssetId ? "In Photos" : "Save to Photos"}
-          onPress={() => exportShot(shotId)}
-        />
-      </ActionRow>
-      <ActionRow>
         <ViewerAction
           icon="create-outline"
           label="Edit"
           onPress={() => navigation.navigate("EditShot", { shotId })}
-        />
-        <ViewerAction
-          icon="body-outline"
-          label="Make custom pose"
-          onPress={() => navigation.navigate("CustomPoseEditor", { shotId })}
         />
         <ViewerAction icon="trash-outline" label="Delete" color={colors.destructive} onPress={askToDelete} />
       </ActionRow>

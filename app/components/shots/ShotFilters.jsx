@@ -1,32 +1,48 @@
 import { BODY_POSITIONS, labelOf, SHOT_TYPES } from "../../utils/tags";
+import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-
-const optionsOf = (values) => values.map((value) => ({ value, label: labelOf(value) }));
+import { ScrollingRow } from "../common/ChipRow.styles";
 
 const ROWS = [
-  { field: "bodyPosition", label: "Body position", options: optionsOf(BODY_POSITIONS) },
-  { field: "shotType", label: "Shot type", options: optionsOf(SHOT_TYPES) },
+  { field: "bodyPosition", label: "Body position", values: BODY_POSITIONS, nameOf: labelOf },
+  { field: "shotType", label: "Shot type", values: SHOT_TYPES, nameOf: labelOf },
   {
     field: "isSelfie",
     label: "Selfie",
-    options: [
-      { value: true, label: "Selfies" },
-      { value: false, label: "Not selfies" },
-    ],
+    values: [true, false],
+    nameOf: (is) => (is ? "Selfies" : "Not selfies"),
   },
 ];
 
-/** When folded away, a row that is filtering stays in view, so that no shot is hidden without a sign. */
+/** Folded away, it still shows the filters that are set, so that no shot is hidden without a sign. */
 export default function ShotFilters({ filters, onChange, expanded }) {
-  return ROWS.filter(({ field }) => expanded || filters[field] !== null).map(({ field, label, options }) => (
-    <ChipRow
-      key={field}
-      scroll
-      label={label}
-      options={expanded ? options : options.filter(({ value }) => value === filters[field])}
-      value={filters[field]}
-      onChange={(value) => onChange({ ...filters, [field]: value })}
-      testID={`shot-filter-${field}`}
-    />
-  ));
+  const set = (field, value) => onChange({ ...filters, [field]: value });
+
+  if (expanded) {
+    return ROWS.map(({ field, label, values, nameOf }) => (
+      <ChipRow
+        key={field}
+        scroll
+        label={label}
+        options={values.map((value) => ({ value, label: nameOf(value) }))}
+        value={filters[field]}
+        onChange={(value) => set(field, value)}
+        testID={`shot-filter-${field}`}
+      />
+    ));
+  }
+
+  return (
+    <ScrollingRow>
+      {ROWS.filter(({ field }) => filters[field] !== null).map(({ field, nameOf }) => (
+        <Chip
+          key={field}
+          selected
+          label={nameOf(filters[field])}
+          trailingIcon="close"
+          onPress={() => set(field, null)}
+        />
+      ))}
+    </ScrollingRow>
+  );
 }
