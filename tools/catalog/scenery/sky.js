@@ -13,7 +13,7 @@ function cloudBank(seed, flatness) {
     const puffs = times(13, (k) => {
       const along = (k - 6) / 6.2 + roll(-0.03, 0.03);
       const mass = Math.exp(-5 * (along - summit) ** 2);
-      const radius = half * (0.085 + mass * roll(0.09, 0.2));
+      const radius = half * (0.105 + mass * roll(0.09, 0.2));
       return { offset: along * half, radius, lift: radius * (mass * roll(0.4, 1.3) - 0.1) };
     });
     return {
@@ -33,15 +33,12 @@ function cloudAt(clouds, bearing, y, flatness) {
     const u = bearing - cloud.bearing;
     if (u > cloud.half || u < -cloud.half || y < cloud.base || y > cloud.top) continue;
     const v = (y - cloud.base) * flatness;
-    let part = 0;
+
     for (let k = 0; k < cloud.puffs.length; k++) {
       const { offset, radius, lift } = cloud.puffs[k];
       if ((u - offset) ** 2 + (v - lift) ** 2 > radius * radius) continue;
-      if ((u - offset - radius * 0.15) ** 2 + (v - lift - radius * 0.5) ** 2 < radius * radius * 0.9)
-        return 2;
-      part = 1;
+      return v < cloud.half * (0.035 + 0.05 * Math.abs(Math.sin((u / cloud.half) * 6))) ? 1 : 2;
     }
-    if (part) return part;
   }
   return 0;
 }

@@ -177,11 +177,11 @@ export function tufts(places, height, color, blades = 9) {
 /** Flowers on leafy stems at [x, y, z] places. `spikes` draws lavender or lupins in place of open heads. */
 export function flowers(places, height, colors, { spikes = false, stem = LEAF.deep } = {}) {
   const roll = dice(height + places.length);
-  const [greens, eyes, heads] = [[], [], colors.map(() => [])];
+  const [greens, eyes, heads] = [[[], [], []], [], colors.map(() => [])];
   places.forEach(([x, y, z], i) => {
     const [tall, lean, size] = [height * roll(0.6, 1.1), roll(-0.2, 0.2), height * roll(0.09, 0.12)];
     const top = [x + lean * tall, y + tall, z + 0.01];
-    greens.push(
+    greens[i % 3].push(
       blade([x, y, z], tall, lean, 0.007),
       leaf([x, y, z], tall * 0.6, roll(0.2, 0.6), 0.12),
       leaf([x, y, z], tall * 0.55, -roll(0.2, 0.6), 0.12),
@@ -196,7 +196,7 @@ export function flowers(places, height, colors, { spikes = false, stem = LEAF.de
     }
   });
   return [
-    cutouts(greens, stem, { ink: "none" }),
+    ...leafTones(stem).map((tone, i) => cutouts(greens[i], tone, { ink: "none" })),
     cutouts(eyes, darken(0xffc850, 0.1), { ink: "none" }),
     ...heads.map((outlines, i) => cutouts(outlines, colors[i], { ink: "none" })),
   ];

@@ -42,10 +42,17 @@ export function treeline(distance, height, color) {
     (0.45 +
       0.35 * swell(bearing / 7, seed) +
       0.22 * Math.abs(Math.sin(bearing * 0.62 + seed + swell(bearing / 4) * 2)) +
-      0.06 * Math.abs(Math.sin(bearing * 2.9)));
+      0.04 * Math.abs(Math.sin(bearing * 2.9)));
+  const leafy = (tone) => (bearing, elevation, top) => {
+    const clump =
+      swell(bearing * 0.7, elevation * 1.1) +
+      0.22 * swell(bearing * 3.4, elevation * 4) +
+      (0.3 * elevation) / top;
+    return clump > 0.95 ? mix(tone, 0xf4f0a0, 0.2) : clump < 0.52 ? mix(tone, 0x1c5460, 0.14) : tone;
+  };
   return [
-    ridge(distance * 1.25, crowns(distance, height), mix(color, 0xb8d8d0, 0.35)),
-    ridge(distance, crowns(distance + 2, height * 0.66), color),
+    ridge(distance * 1.25, crowns(distance, height), leafy(mix(color, 0xb8d8d0, 0.35))),
+    ridge(distance, crowns(distance + 2, height * 0.66), leafy(color)),
   ];
 }
 

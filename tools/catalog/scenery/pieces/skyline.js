@@ -29,13 +29,13 @@ function glazed(color, [width, height], { unit, glazing: [wide, tall], isNight }
     const [u, v] = [(along + width / 2) / bay, (height / 2 - y) / unit + 0.4];
     if (Math.abs(fract(u) - 0.5) > wide / 2 || Math.abs(fract(v) - 0.5) > tall / 2) return color;
     const luck = hash(Math.floor(u) + color, Math.floor(v));
-    if (isNight) return luck < 0.3 ? mix(LAMPLIGHT, 0xc87868, luck * 2) : darken(pane, 0.3);
+    if (isNight) return luck < 0.3 ? mix(LAMPLIGHT, 0xe08868, luck * 1.6) : darken(pane, 0.3);
     return fract((along + y * 0.7) / (width * 2.2)) < 0.22 || luck < 0.08 ? lighten(pane, 0.28) : pane;
   };
 }
 
 /** A tower that steps back as it rises, under a spire, a pyramid or a plant room. */
-export function skyscraper(at, [width, height], color, { unit = width / 5, isNight, turn = 24 } = {}) {
+function skyscraper(at, [width, height], color, { unit = width / 5, isNight, turn = 24 } = {}) {
   const roll = dice(at[0] + at[2] * 3);
   const style = { unit, glazing: pick(GLAZINGS, roll()), isNight };
   const tiers = pick([[1], [1], [1], [0.9, 1], [0.84, 1], [0.7, 0.88, 1]], roll());

@@ -64,9 +64,9 @@ export default {
         [24, -14, 4, 6.4],
       ].map(([x, z, ...size]) => vault([x, 0, z], size, shell, isNight)),
       box([26, 0.2, 0.4], CREAM, { at: [0, 0.1, -8] }),
-      ring(0.72, 0.11, art, { at: [2.2, 1.12, -7], turn: -30 }),
-      ball(0.27, 0xf0cc78, { at: [2.2, 0.78, -7] }),
-      cylinder(0.75, 0.3, CREAM, { at: [2.2, 0.15, -7] }),
+      ring(0.72, 0.11, art, { at: [1.8, 1.12, -7], turn: -30 }),
+      ball(0.27, 0xf0cc78, { at: [1.8, 0.78, -7] }),
+      cylinder(0.75, 0.3, CREAM, { at: [1.8, 0.15, -7] }),
       [
         [-6.2, -6.6],
         [-9, -5],
