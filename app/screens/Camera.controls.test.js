@@ -37,7 +37,7 @@ test("a tap focuses on that point of the view and shows the ring", async () => {
   const { camera } = await openCamera();
   const { width, height } = Dimensions.get("window");
   const viewHeight = height - sizes.tabBar;
-  await gesture("focus-tap", { x: width / 2, y: 200 });
+  await gesture("focus-tap", { x: width / 2, y: 200 }, { x: width / 2, y: 200 });
   expect(camera.focused).toEqual([{ x: expect.closeTo((viewHeight * 0.75) / 2), y: expect.closeTo(200) }]);
   expect(screen.getByTestId("focus-ring")).toHaveStyle({ left: width / 2, top: 200 });
 });

@@ -3,7 +3,6 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Blink from "../components/camera/Blink";
 import CameraProblem from "../components/camera/CameraProblem";
-import Countdown from "../components/camera/Countdown";
 import FlyingShot from "../components/camera/FlyingShot";
 import FrameOverlay from "../components/camera/FrameOverlay";
 import Guide from "../components/camera/Guide";
@@ -36,7 +35,7 @@ export default function Camera() {
   const controls = useCameraControls();
   const reference = useReference(pose);
   const shooting = useShooting({ controls, pose, attended, running: visible && access.granted === true });
-  const { camera, lastShot, secondsLeft } = shooting;
+  const { camera, lastShot } = shooting;
   const lowStorage = useLowStorage(visible, lastShot);
 
   if (access.granted === false) return <CameraProblem denied onRetry={access.ask} />;
@@ -85,7 +84,6 @@ export default function Camera() {
         shooting={shooting}
         lowStorage={lowStorage}
       />
-      {secondsLeft !== null && <Countdown seconds={secondsLeft} area={area} />}
     </Ground>
   );
 }

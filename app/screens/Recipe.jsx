@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useWindowDimensions } from "react-native";
 import Icon from "../components/common/Icon";
 import Sheet from "../components/common/Sheet";
 import { Body, Small } from "../components/common/Text";
@@ -10,8 +11,11 @@ import { colors } from "../theme";
 import { Scroll, Show, Thumbnail, Words } from "./Recipe.styles";
 
 const ORIGIN = "recipe";
+// Leaves the top of the live picture in view while the recipe is read out.
+const SHARE_OF_HEIGHT = 0.6;
 
 export default function Recipe({ navigation, route }) {
+  const { height } = useWindowDimensions();
   const pose = usePose(route.params.poseId);
   const source = usePoseImage(pose, "thumbnail");
   const origin = useViewerOrigin(ORIGIN);
@@ -21,7 +25,7 @@ export default function Recipe({ navigation, route }) {
 
   return (
     <Sheet title={pose.title} onClose={navigation.goBack} testID="recipe">
-      <Scroll>
+      <Scroll style={{ maxHeight: height * SHARE_OF_HEIGHT }}>
         <Show aria-label="Show the reference fullscreen" onPress={show}>
           <Thumbnail ref={origin} collapsable={false}>
             <Image source={source} contentFit="contain" style={{ flex: 1 }} accessibilityLabel="" />

@@ -21,7 +21,6 @@ export const colors = {
   focus: "#ffcc00",
   guide: "rgba(255, 255, 255, 0.55)",
   guideShade: "rgba(0, 0, 0, 0.42)",
-  guideEdge: "rgba(0, 0, 0, 0.2)",
   tickMinor: "rgba(255, 255, 255, 0.25)",
   tickMajor: "rgba(255, 255, 255, 0.6)",
 };

@@ -1,14 +1,11 @@
-import { rectStyle } from "./Overlay";
-import { Centre, Digits, Plate } from "./Countdown.styles";
+import { Digits, Plate } from "./Countdown.styles";
 
-export default function Countdown({ seconds, area }) {
+export default function Countdown({ seconds }) {
   return (
-    <Centre style={rectStyle(area)}>
-      <Plate>
-        <Digits aria-live="assertive" allowFontScaling={false} testID="countdown">
-          {seconds}
-        </Digits>
-      </Plate>
-    </Centre>
+    <Plate>
+      <Digits aria-live="assertive" allowFontScaling={false} testID="countdown">
+        {seconds}
+      </Digits>
+    </Plate>
   );
 }

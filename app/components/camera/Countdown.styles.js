@@ -1,14 +1,12 @@
 import styled from "styled-components/native";
 import { colors, radii, space, type } from "../../theme";
-import { Mark, plate } from "./Overlay";
+import { plate } from "./Overlay";
 
-export const Centre = styled(Mark)`
-  align-items: center;
-  justify-content: center;
-`;
-
+// Low on the screen, because someone posing alone is watching their own face.
 export const Plate = styled.View`
   ${plate}
+  pointer-events: none;
+  align-self: center;
   min-width: 180px;
   padding: 0 ${space.md}px;
   align-items: center;

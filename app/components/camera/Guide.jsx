@@ -22,12 +22,12 @@ export default function Guide({ guide, width, height }) {
   return LINES_AT[guide]?.flatMap((at) => [
     <Line
       key={`x${at}`}
-      style={rectStyle({ x: width * at - 0.5, y: 0, width: 1, height })}
+      style={rectStyle({ x: width * at - 1, y: 0, width: 2, height })}
       testID="guide-line"
     />,
     <Line
       key={`y${at}`}
-      style={rectStyle({ x: 0, y: height * at - 0.5, width, height: 1 })}
+      style={rectStyle({ x: 0, y: height * at - 1, width, height: 2 })}
       testID="guide-line"
     />,
   ]);

@@ -1,21 +1,17 @@
 import styled from "styled-components/native";
 import { colors } from "../../theme";
 
-// A dark edge keeps a white line visible against sky or snow.
-const edged = `
-  position: absolute;
-  outline-width: 0.5px;
-  outline-style: solid;
-  outline-color: ${colors.guideEdge};
-`;
-
+// Half light and half dark, so that it shows against both sky and shadow.
 export const Line = styled.View`
-  ${edged}
+  position: absolute;
+  border-right-width: 1px;
+  border-bottom-width: 1px;
+  border-color: ${colors.guideShade};
   background-color: ${colors.guide};
 `;
 
 export const CropWindow = styled.View`
-  ${edged}
+  position: absolute;
   border-width: 1px;
   border-color: ${colors.guide};
 `;

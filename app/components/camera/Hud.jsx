@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../theme";
 import Icon from "../common/Icon";
 import CornerReference from "./CornerReference";
+import Countdown from "./Countdown";
 import ExposureRuler from "./ExposureRuler";
 import { Layer, Stack, Stage, Warning, WarningText } from "./Hud.styles";
 import LensPills from "./LensPills";
@@ -21,6 +22,7 @@ export default function Hud({ pose, reference, controls, shooting, lowStorage })
   // The steps fold away from an enlarged reference, whose feet they would hide, and come back with the small one.
   const [stepsOpen, setStepsOpen] = useState({ small: true, enlarged: false });
   const mode = reference.enlarged ? "enlarged" : "small";
+  const counting = shooting.secondsLeft !== null;
   const showRuler = rulerOpen && Boolean(capabilities?.exposure);
 
   return (
@@ -40,19 +42,21 @@ export default function Hud({ pose, reference, controls, shooting, lowStorage })
             onEnlarge={reference.enlarge}
           />
         )}
-        {showRuler && (
+        {counting && <Countdown seconds={shooting.secondsLeft} />}
+        {showRuler && !counting && (
           <ExposureRuler
             value={controls.exposure}
             unit={capabilities.exposure.unit}
             onChange={controls.setExposure}
           />
         )}
-        {capabilities && !showRuler && (
+        {capabilities && !showRuler && !counting && (
           <LensPills capabilities={capabilities} zoom={controls.zoom} onZoom={controls.setZoom} />
         )}
         <ToolRail
           controls={controls}
           hasExposure={Boolean(capabilities?.exposure)}
+          room={stage?.height}
           rulerOpen={showRuler}
           onToggleRuler={() => setRulerOpen(!rulerOpen)}
         />
@@ -75,7 +79,7 @@ export default function Hud({ pose, reference, controls, shooting, lowStorage })
         )}
         <ShutterRow
           pose={pose}
-          counting={shooting.secondsLeft !== null}
+          counting={counting}
           onShutter={shooting.pressShutter}
           onFlip={controls.flip}
         />

@@ -1,6 +1,7 @@
 import Animated from "react-native-reanimated";
 import styled from "styled-components/native";
 import { colors, radii, sizes } from "../../theme";
+import IconButton from "../common/IconButton";
 import { Caption, Label } from "../common/Text";
 
 /** One touch target with a plate's border around it. */
@@ -14,6 +15,12 @@ export const plate = `
   border-width: 1px;
   border-color: ${colors.border};
   background-color: ${colors.scrim};
+`;
+
+export const PlateButton = styled(IconButton)`
+  ${plate}
+  width: ${PLATE_SIZE}px;
+  height: ${PLATE_SIZE}px;
 `;
 
 /** Drawn over the preview, and never in the way of a touch. */

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useActivePose } from "../../hooks/useStores";
 import IconButton from "../common/IconButton";
-import { PlateCaption, PlateLabel } from "./Overlay";
-import { Bar, Clear, Name, Pager } from "./PoseBar.styles";
+import { PlateButton, PlateCaption, PlateLabel } from "./Overlay";
+import { Bar, Name, Pager } from "./PoseBar.styles";
 
 /** The pose being shot, with the way to its neighbours in the set that it was picked from. */
 export default function PoseBar() {
@@ -23,7 +23,7 @@ export default function PoseBar() {
         </Name>
         {inSet && <IconButton icon="chevron-forward" label="Next pose" onPress={() => next()} />}
       </Pager>
-      <Clear icon="close" label="Clear pose" onPress={() => clear()} />
+      <PlateButton icon="close" label="Clear pose" onPress={() => clear()} />
     </Bar>
   );
 }

@@ -1,8 +1,7 @@
 import styled from "styled-components/native";
 import { sizes, space } from "../../theme";
-import IconButton from "../common/IconButton";
 import Tappable from "../common/Tappable";
-import { plate, PLATE_SIZE } from "./Overlay";
+import { plate } from "./Overlay";
 
 export const Bar = styled.View`
   flex-direction: row;
@@ -22,10 +21,4 @@ export const Name = styled(Tappable)`
   padding: 0 ${({ $alone }) => ($alone ? space.md : 0)}px;
   align-items: center;
   justify-content: center;
-`;
-
-export const Clear = styled(IconButton)`
-  ${plate}
-  width: ${PLATE_SIZE}px;
-  height: ${PLATE_SIZE}px;
 `;

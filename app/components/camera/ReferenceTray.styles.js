@@ -1,6 +1,10 @@
 import styled from "styled-components/native";
 import { space } from "../../theme";
-import { plate } from "./Overlay";
+import { plate, PlateLabel } from "./Overlay";
+
+export const Title = styled(PlateLabel)`
+  padding-left: ${space.sm}px;
+`;
 
 export const Tray = styled.View`
   ${plate}

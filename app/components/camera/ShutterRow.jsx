@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { glow } from "../../theme";
-import Chip from "../common/Chip";
-import { Core, Flip, Row, Shutter, Side } from "./ShutterRow.styles";
+import { colors, glow, sizes } from "../../theme";
+import Icon from "../common/Icon";
+import { PlateButton, PlateLabel } from "./Overlay";
+import { Core, Row, Shutter, Side, SideChip } from "./ShutterRow.styles";
 
 export default function ShutterRow({ pose, counting, onShutter, onFlip }) {
   const navigation = useNavigation();
@@ -9,14 +10,14 @@ export default function ShutterRow({ pose, counting, onShutter, onFlip }) {
     <Row>
       <Side>
         {pose ? (
-          <Chip
-            label="Recipe"
-            icon="reader-outline"
-            overPicture
-            onPress={() => navigation.navigate("Recipe", { poseId: pose.id })}
-          />
+          <SideChip aria-label="Recipe" onPress={() => navigation.navigate("Recipe", { poseId: pose.id })}>
+            <Icon name="reader-outline" size={sizes.smallIcon} />
+            <PlateLabel>Recipe</PlateLabel>
+          </SideChip>
         ) : (
-          <Chip label="Pick a pose" overPicture onPress={() => navigation.navigate("PosePicker")} />
+          <SideChip $inviting aria-label="Pick a pose" onPress={() => navigation.navigate("PosePicker")}>
+            <PlateLabel $color={colors.onAccent}>Pick a pose</PlateLabel>
+          </SideChip>
         )}
       </Side>
       <Shutter
@@ -28,7 +29,7 @@ export default function ShutterRow({ pose, counting, onShutter, onFlip }) {
         {counting && <Core />}
       </Shutter>
       <Side>
-        <Flip icon="camera-reverse-outline" label="Flip camera" onPress={onFlip} />
+        <PlateButton icon="camera-reverse-outline" label="Flip camera" onPress={onFlip} />
       </Side>
     </Row>
   );

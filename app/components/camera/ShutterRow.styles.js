@@ -1,8 +1,7 @@
 import styled from "styled-components/native";
 import { colors, radii, space } from "../../theme";
-import IconButton from "../common/IconButton";
 import Tappable from "../common/Tappable";
-import { plate } from "./Overlay";
+import { plate, PLATE_SIZE } from "./Overlay";
 
 const SHUTTER = 76;
 export const SHUTTER_ROW_HEIGHT = SHUTTER + space.lg;
@@ -36,8 +35,13 @@ export const Core = styled.View`
   background-color: ${colors.accent};
 `;
 
-export const Flip = styled(IconButton)`
+export const SideChip = styled(Tappable)`
   ${plate}
-  width: 52px;
-  height: 52px;
+  max-width: 100%;
+  height: ${PLATE_SIZE}px;
+  padding: 0 ${space.md}px;
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  background-color: ${({ $inviting }) => ($inviting ? colors.accent : colors.scrim)};
 `;

@@ -12,6 +12,17 @@ const LEAST_ZOOM = 1e-6;
 const nextEvent = (target, name) =>
   new Promise((resolve) => target.addEventListener(name, resolve, { once: true }));
 
+// Until a frame has played, the video claims to have enough data but draws as black.
+async function firstFrame(video) {
+  await nextEvent(video, "canplaythrough");
+  await video.play();
+  // The callback is prompt, but a browser may skip it for a video that is out of sight.
+  await Promise.race([
+    new Promise((resolve) => video.requestVideoFrameCallback(resolve)),
+    nextEvent(video, "timeupdate"),
+  ]);
+}
+
 async function enlargeStream(video) {
   const [track] = video.srcObject.getVideoTracks();
   await track.applyConstraints(PHOTO_SIZE);
@@ -55,7 +66,7 @@ function Preview({ ref, facing, mirrored, zoom, onReady, onError }) {
   // `onCameraReady` comes before the first frame, and even when there is no stream, so watch the video.
   useEffect(() => {
     const element = video();
-    nextEvent(element, "canplaythrough")
+    firstFrame(element)
       .then(() => enlargeStream(element))
       .then((track) => {
         track.addEventListener("ended", () => fail(new Error("The camera was disconnected")));
