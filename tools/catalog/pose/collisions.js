@@ -5,12 +5,13 @@ import { gap, radiusAt } from "./hull.js";
 const WEIGHT = 2.6;
 const WATCHED_GAP = 0.012;
 const TRUNK = ["seat", "hips", "belly", "ribs", "chest", "yoke"];
-const HEAD = ["neck", "head", "jaw"];
+const HEAD = ["neck", "head", "jaw", "nose"];
 const HAND = ["hand", "handEdge"];
 const LEG = ["thigh", "shin", "foot"];
 
 // Parts of one body that can meet, and how far flesh and cloth give between them, in metres.
 const OWN_PAIRS = [
+  [HAND, ["head"], 0.02],
   [HAND, [...TRUNK, ...HEAD, ...LEG], 0.002],
   [["forearm"], [...TRUNK, ...HEAD, ...LEG], 0.012],
   [["arm"], [...TRUNK, ...HEAD, ...LEG], 0.026],
@@ -31,7 +32,7 @@ function ownGive(one, other) {
 }
 
 const softness = ({ kind }) =>
-  ({ thigh: 0.028, hips: 0.022, belly: 0.018, ribs: 0.012, chest: 0.008 })[kind] ?? 0.003;
+  ({ head: 0.008, thigh: 0.028, hips: 0.022, belly: 0.018, ribs: 0.012, chest: 0.008 })[kind] ?? 0.003;
 
 function obstacle(actors, capsules, clearance, miss) {
   return {

@@ -1,7 +1,7 @@
 // Turns the head toward what a person looks at; the eyes make up the rest.
 import { Euler, MathUtils, Quaternion, Vector3 } from "three";
 import { BONE } from "../figure/bones.js";
-import { facingGoal, turning } from "./goals.js";
+import { facingGoal, scalarGoal, turning } from "./goals.js";
 import { directionOf, pointOf } from "./targets.js";
 
 const AHEAD = new Vector3(0, 0, 1);
@@ -16,6 +16,34 @@ export function sightLine(stage, actor) {
   const { at } = pointOf(stage, actor, look);
   const result = new Vector3();
   return () => result.subVectors(at(), actor.eyes).normalize();
+}
+
+const FACE_CONTACT = /^(forehead|lips|nose)/;
+const hasFaceContact = ({ actors }, actor) =>
+  actors.some(({ name, person }) =>
+    person.touch?.some(
+      (text) => FACE_CONTACT.test(text) && (name === actor.name || text.includes(actor.name)),
+    ),
+  );
+
+const FACE_GAP = 0.205;
+
+/** Nudges people apart until no face is behind another head, as seen from the lens. */
+export function clearViewGoals(stage) {
+  const seen = stage.actors.filter((actor) => !actor.person.isFaceless && !hasFaceContact(stage, actor));
+  const [sight, apart] = [new Vector3(), new Vector3()];
+  return seen.flatMap((one, index) =>
+    seen.slice(0, index).map((other) =>
+      scalarGoal([one, other], 0.8, () => {
+        sight.subVectors(one.eyes, stage.lens).normalize();
+        const depth = apart.subVectors(other.eyes, one.eyes).dot(sight);
+        // Heads side by side may touch; it is the one behind that has to move out.
+        const needed = FACE_GAP * Math.min(1, 0.7 + Math.abs(depth) * 2);
+        apart.addScaledVector(sight, -depth);
+        return Math.min(0, Math.hypot(apart.x, apart.y * 0.8, apart.z) - needed);
+      }),
+    ),
+  );
 }
 
 export function headGoals(stage, actor) {
@@ -47,14 +75,18 @@ export function headGoals(stage, actor) {
   };
   // People look up and down mostly with their eyes.
   const eased = new Vector3();
-  const aim = () =>
-    isFlatOnBack
-      ? sight()
-      : eased
-          .copy(sight())
-          .setY(sight().y * 0.68)
-          .normalize();
-  return [facingGoal([actor], isFlatOnBack ? 5 : 8, ahead, aim), levelled];
+  const toLens = new Vector3();
+  // Looking at a partner or a prop, a face stays partly open to the lens, as a photographer would ask.
+  const { look, isFaceless } = actor.person;
+  const opening = look && !IS_DIRECTION.test(look) && !isFaceless && !hasFaceContact(stage, actor) ? 0.45 : 0;
+  const aim = () => {
+    eased
+      .copy(sight())
+      .setY(sight().y * (isFlatOnBack || !look ? 1 : 0.62))
+      .normalize();
+    return eased.addScaledVector(toLens.subVectors(stage.lens, actor.eyes).normalize(), opening).normalize();
+  };
+  return [facingGoal([actor], 8, ahead, aim), levelled];
 }
 
 /** The eyes' direction in the head's rest space, and how many degrees short of their target they fall. */

@@ -47,13 +47,16 @@ function trunk(joints, probe) {
   ];
 }
 
-function head(body) {
+function head(body, probe) {
   const eyes = body.jointAt("eye.L____head").setX(0);
   const from = (y, z) => eyes.clone().add(v(0, y, z));
+  const crown = probe(from(0.025, -0.085), v(0.7, 0.7, 0).normalize(), ["head", "hair"]).distance;
+  const nose = probe(from(-0.036, -0.02), v(0, 0, 1), ["head"]).distance - 0.02;
   return [
     capsule("neck", "neck", body.joints.neck, body.joints.head, 0.05),
-    capsule("head", "head", from(0.025, -0.055), from(0.02, -0.08), 0.082),
-    capsule("jaw", "head", from(-0.02, -0.035), from(-0.075, -0.012), 0.058, 0.038),
+    capsule("head", "head", from(0.03, -0.06), from(0.025, -0.085), 0.088, Math.min(0.125, crown - 0.012)),
+    capsule("jaw", "head", from(-0.02, -0.038), from(-0.082, -0.016), 0.064, 0.042),
+    capsule("nose", "head", from(-0.005, 0.008), from(-0.036, nose - 0.013), 0.014),
   ];
 }
 
@@ -102,7 +105,7 @@ function limbs(joints, probe, sole, { side, fingers, palm }) {
 export function buildHull({ body, sole }, skeleton, probe) {
   const capsules = [
     ...trunk(body.joints, probe),
-    ...head(body),
+    ...head(body, probe),
     ...SIDES.flatMap((side) => limbs(body.joints, probe, sole, skeleton.limbs[side])),
   ];
   return Object.fromEntries(capsules.map((one) => [one.name, one]));
@@ -138,7 +141,7 @@ export const PARTS = {
   belly: ["belly", 0.5],
   chest: ["chest", 0.5],
   back: ["chest", 0.5],
-  head: ["head", 0.7],
+  head: ["head", 1],
   ...Object.fromEntries(
     SIDES.flatMap((side, end) =>
       Object.entries({

@@ -3,7 +3,7 @@ import { SIDES } from "../figure/bones.js";
 import { armGoals } from "./armGoals.js";
 import { bodyGoals } from "./bodyGoals.js";
 import { nearby, obstacles } from "./collisions.js";
-import { headGoals } from "./gaze.js";
+import { clearViewGoals, headGoals } from "./gaze.js";
 import { ANGLE } from "./skeleton.js";
 import { cost, minimize } from "./solver.js";
 
@@ -81,7 +81,7 @@ export function settle(stage, aim, extraGoals) {
   for (let drop = 0; drop < 2; drop++) minimize(() => withoutArms, everyone(["y"]), 8);
   aim();
 
-  const ofHeads = actors.flatMap((actor) => headGoals(stage, actor));
+  const ofHeads = [...actors.flatMap((actor) => headGoals(stage, actor)), ...clearViewGoals(stage)];
   const ofArms = actors.flatMap((actor) => SIDES.flatMap((side) => armGoals(stage, actor, side)));
   const goals = [...ofBodies, ...ofHeads, ...ofArms, ...extraGoals];
   const pairs = obstacles(stage);

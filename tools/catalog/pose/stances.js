@@ -4,7 +4,7 @@
 const leg = (lift, out, knee, foot = "flat", more = {}) => ({ lift, out, knee, foot, toeOut: 9, ...more });
 const both = (one) => ({ L: one, R: one });
 const SEAT = ["seatL", "seatR"];
-const BACK = { base: [-90, 0], rests: ["hips", "back", "head"], arms: "beside" };
+const BACK = { base: [-90, 0], rests: ["hips", "back", "head"], bend: 6, nod: 8, arms: "beside" };
 const FRONT = { base: [90, 0], arms: "onForearm" };
 const swing = (left, right) => ({ left, right });
 
@@ -33,8 +33,8 @@ const STANDING = {
     weight: 0.88,
   },
   anklesCrossed: {
-    L: leg(-3, -10, 2),
-    R: leg(21, -13, 30, "toes", { toeOut: 20, point: 30 }),
+    L: leg(-4, -11, 2),
+    R: leg(27, -19, 36, "toes", { toeOut: 22, point: 38 }),
     bank: -4,
     side: 8,
     weight: 0.85,
@@ -73,7 +73,7 @@ const STANDING = {
 };
 
 const LEANING = {
-  leanSide: { L: leg(0, -4, 2), R: leg(19, -15, 28, "toes", { toeOut: 20, point: 30 }), bank: 8, side: -4 },
+  leanSide: { L: leg(-2, -6, 2), R: leg(28, -22, 38, "toes", { toeOut: 22, point: 38 }), bank: 8, side: -4 },
   leanBack: { L: leg(8, 2, 3), R: leg(12, 5, 10, "flat", { toeOut: 18 }), pitch: -7, bend: 6 },
   leanFootUp: { L: leg(8, -1, 3), R: leg(42, 5, 100, "air", { point: 20 }), pitch: -7, bend: 7 },
   leanForward: { L: leg(24, 1, 3), R: leg(28, 2, 34, "toes", { point: 5 }), pitch: 28, bend: 16 },

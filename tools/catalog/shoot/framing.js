@@ -1,7 +1,7 @@
 // Finds where to stand and aim so that the stated crop, from the stated height and lens, fills the frame.
 import { MathUtils, Vector3 } from "three";
 import { cameraAt, project } from "./camera.js";
-import { cropContent, cuttableJoints } from "./crops.js";
+import { cropContent, cuttableJoints, isInFrame } from "./crops.js";
 
 /** Metres above the ground, as landmarks on a standing photographer. */
 export const HEIGHTS = { floor: 0.18, knee: 0.5, hip: 0.9, waist: 1.05, chest: 1.3, eye: 1.58, raised: 2.05 };
@@ -50,7 +50,7 @@ function fit(camera, { crop, kept, cuts }, { place = "centre", room = 1 }, drop)
   const [halfWidth, halfHeight] = [width / excess, height / excess];
   // A cut crop sits on the bottom edge unless that would leave the top half empty; whole figures sit a little low.
   const top = cuts.length
-    ? Math.max(2 * halfHeight - 1, Math.min(0.5, halfHeight + 0.2))
+    ? Math.max(2 * halfHeight - 1, Math.min(0.42, halfHeight + 0.1))
     : halfHeight - Math.min(0.2, (1 - halfHeight) * 0.3);
   const across = PLACES[place] * Math.min(0.33, Math.max(0, SIDE_ROOM - halfWidth));
   return { excess, x: (box.left + box.right) / 2 - across * excess, y: box.top - top * excess };
@@ -96,8 +96,17 @@ export function frame(stage, wishes) {
   const options = (content.cuts.length ? [0, 0.04, -0.04, 0.08, 0.12, 0.17] : [0]).map((drop) =>
     frameWith(stage, wishes, content, drop),
   );
-  return (
+  const best =
     options.find((camera) => clearance(camera) > 0.045) ??
-    options.sort((a, b) => clearance(b) - clearance(a))[0]
+    options.sort((a, b) => clearance(b) - clearance(a))[0];
+  // When the width of the pose pushes the edge down to the ankles, the feet may as well come in.
+  const nearsFeet = stage.actors.some(
+    ({ hull, stance }) =>
+      !stance.air &&
+      stance.kind !== "lying" &&
+      [hull.shinL, hull.shinR].some(({ to }) => isInFrame(best, to, -0.03)),
   );
+  return content.cuts.length && nearsFeet && !stage.actors.some(({ stance }) => stance.kind === "sitting")
+    ? frame(stage, { ...wishes, crop: "full" })
+    : best;
 }

@@ -64,6 +64,7 @@ export async function stageScene(plan) {
     .filter((point) => isInFrame(camera, point));
   const { center: centre, radius } = new Sphere().setFromPoints(seen.length ? seen : [stage.actors[0].eyes]);
   const isClose = centre.distanceTo(camera.eye) / camera.focal < CLOSE_UP;
+  const unmet = misses();
   const figures = fleshOut(stage);
   const things = [...Object.values(stage.things), ...Object.values(stage.props)].flatMap((thing) =>
     thingMeshes(thing, camera),
@@ -72,7 +73,7 @@ export async function stageScene(plan) {
     camera.softBeyond =
       stage.props[plan.camera.focus].position.clone().sub(camera.eye).dot(camera.forward) + 0.1;
   return {
-    ...{ stage, camera, misses: misses(), crop: measureCrop(stage, camera) },
+    ...{ stage, camera, misses: unmet, crop: measureCrop(stage, camera) },
     light: lightFor(stage, camera),
     subject: { centre, radius: radius + 0.55 },
     meshes: [

@@ -21,7 +21,10 @@ const STYLE_FOR = {
 };
 const BAREFOOT_SETS = ["shore", "palmCove", "dunes", "pool", "beachHuts", "yogaStudio"];
 
-export const sceneryFile = (folder, key) => new URL(`../scenery/${folder}/${key}.js`, import.meta.url);
+const LAWN_SETS = ["park", "garden", "meadow", "cityLawn", "lake"];
+const LAWN = [0x9cc468, 0x4c8858];
+
+const sceneryFile = (folder, key) => new URL(`../scenery/${folder}/${key}.js`, import.meta.url);
 
 export async function loadScenery(folder, key) {
   if (!existsSync(sceneryFile(folder, key))) throw new Error(`"${key}" is not in scenery/${folder}`);
@@ -74,7 +77,11 @@ function placeOf(person, things, support) {
   const { x, z } = wall
     ? wall.point.clone().addScaledVector(wall.normal, 0.26)
     : positionOn(support, person.at);
-  return { x, z, turn: person.turn ?? support.thing?.turn ?? 0 };
+  return {
+    x,
+    z,
+    turn: person.turn ?? (stanceOf(person).kind === "sitting" ? (support.thing?.turn ?? 0) : 0),
+  };
 }
 
 function dressFor(plan, person, slot, palette) {
@@ -101,6 +108,7 @@ function dressFor(plan, person, slot, palette) {
     avoid: [
       typeof palette.wall === "function" ? palette.wall(0.13, 1.33, 0, 0.002) : palette.wall,
       palette.fabric,
+      ...(LAWN_SETS.includes(plan.set) ? LAWN : []),
     ].map((color) => color & 0xffffff),
   });
   const isTied = plan.situation === "gym" || stance.rests?.includes("head");
