@@ -23,7 +23,8 @@ function propDirection(prop, direction) {
 function onSurface({ stage, actor, side, arm, name }) {
   const surface = surfaceOf(stage, actor, arm.on, side);
   // One's own hand has a natural way to lie on each landmark; the plan's words come first.
-  const natural = surface.owner === actor && surface.side === side ? LANDMARKS[surface.base].hand : undefined;
+  const natural =
+    surface.owner === actor ? LANDMARKS[surface.base][surface.side === side ? "hand" : "farHand"] : undefined;
   for (const [key, value] of Object.entries(natural ?? {})) arm[key] ??= value;
   arm.shape ??= surface.half && Math.min(...surface.half) < 0.04 ? "grip" : "rest";
   arm.surface = surface;
@@ -41,7 +42,12 @@ function onSurface({ stage, actor, side, arm, name }) {
 }
 
 function onProp({ actor, side, arm, name }, prop) {
-  const grip = gripOf(prop, side, arm.grip);
+  const grip = gripOf(prop, side, arm.grip ?? (prop.model.grips?.around && "around"));
+  // A round thing can be taken from any side, so its grip turns to face whoever reaches for it.
+  if (prop.model.grips.around && !prop.holder) {
+    const turn = prop.rotation.clone().invert().multiply(actor.heading);
+    for (const vector of [grip.at, grip.palm, grip.fingers]) vector.applyQuaternion(turn);
+  }
   const hand = handOf(actor, side);
   const actors = prop.holder ? [actor, prop.holder] : [actor];
   const point = new Vector3();
@@ -91,7 +97,9 @@ function placed({ stage, actor, side, arm, name }, prop) {
   const frame = arm.on === "floor" ? actor.heading : actor.skeleton.base;
   const offset = new Vector3(across * SIGN[side], up, forward).multiplyScalar(0.01).applyQuaternion(frame);
   const anchor = pointOf(stage, actor, arm.near ?? "chest", side);
-  const own = prop ? () => prop.position : handOf(actor, side).point;
+  const heldPoint = new Vector3();
+  const rim = new Vector3(0, arm.isSipping ? (prop?.model.rim ?? 0.12) : 0, 0);
+  const own = prop ? () => prop.toWorld(rim, heldPoint) : handOf(actor, side).point;
   const wanted = new Vector3();
   const target = () => {
     wanted.addVectors(anchor.at(), offset);
@@ -134,9 +142,14 @@ function directions({ stage, actor, side, arm }, prop) {
   const goals = wishes
     .filter(([words]) => words)
     .map(([words, weight, own]) => facingGoal([actor], weight, own, directionOf(stage, actor, words, side)));
-  // Left to itself, an elbow hangs.
-  if (!arm.angles && !arm.upper && !arm.elbow)
-    goals.push(scalarGoal([actor], 0.045, () => elbow.y - shoulder.y + 0.36));
+  // Left to itself, an elbow hangs, close to the ribs.
+  if (!arm.angles && !arm.upper && (arm.elbow ?? "down") === "down") {
+    const outward = directionOf(stage, actor, "out", side)();
+    goals.push(
+      scalarGoal([actor], 0.09, () => elbow.y - shoulder.y + 0.36),
+      scalarGoal([actor], 0.16, () => elbow.dot(outward) - shoulder.dot(outward) - 0.035),
+    );
+  }
   return goals;
 }
 

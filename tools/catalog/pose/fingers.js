@@ -1,13 +1,13 @@
 // Shapes the fingers once the body has settled, closing them onto whatever they hold or rest on.
-import { MathUtils, Quaternion, Vector3 } from "three";
+import { Line3, MathUtils, Quaternion, Vector3 } from "three";
 import { BONE, FINGERS, SIGN } from "../figure/bones.js";
 import { HAND_SHAPES } from "./handShapes.js";
 import { align } from "./skeleton.js";
 
 const { degToRad } = MathUtils;
 const FINGER_RADIUS = 0.0075;
-const OPEN = [-24, 6, 4];
-const STEP = 4;
+const OPEN = [-26, 8, 5];
+const CLOSING_STEPS = 24;
 
 /** One digit's bones, with functions to aim them and to ask how near they are to something. */
 function digit({ skeleton, figure }, side, index, distance) {
@@ -25,13 +25,33 @@ function digit({ skeleton, figure }, side, index, distance) {
         skeleton.follow(bone);
       });
     },
-    clearance: (from) =>
-      Math.min(...[0, 1, 2].slice(from).map((n) => distance(skeleton.carry(bones[n], rest[n + 1], point)))) -
-      FINGER_RADIUS,
+    clearances: () =>
+      bones.map((bone, n) => distance(skeleton.carry(bone, rest[n + 1], point)) - FINGER_RADIUS),
+    lines: () => bones.map((bone, n) => new Line3(skeleton.at[bone], skeleton.carry(bone, rest[n + 1]))),
   };
 }
 
-function curlFinger(finger, { fingers, palm, thumbSide }, fan, wanted, closes) {
+/** Curls every joint together. A bone that touches stops the joints behind it. Returns whether any touched. */
+function closeFinger(bend, wanted) {
+  let curls = OPEN;
+  let firstFree = 0;
+  let before = bend(curls);
+  for (let step = 0; step < CLOSING_STEPS && firstFree < 3;) {
+    const next = curls.map((curl, n) =>
+      n < firstFree ? curl : curl + (wanted[n] - OPEN[n]) / CLOSING_STEPS,
+    );
+    const after = bend(next);
+    const touching = after.findLastIndex((gap, n) => n >= firstFree && gap < 0 && gap < before[n]);
+    if (touching >= 0) firstFree = touching + 1;
+    else [curls, before, step] = [next, after, step + 1];
+  }
+  bend(curls);
+  return firstFree > 0;
+}
+
+function curlFinger(finger, { fingers, palm, thumbSide }, shape, index) {
+  const wanted = shape.fingers[index];
+  const fan = (1.2 - index) * shape.spread + (shape.fan?.[index] ?? 0);
   const ahead = fingers
     .clone()
     .multiplyScalar(Math.cos(degToRad(fan)))
@@ -49,30 +69,14 @@ function curlFinger(finger, { fingers, palm, thumbSide }, fan, wanted, closes) {
       ),
     );
     finger.aim(turns);
+    return finger.clearances();
   };
-  const curls = closes ? [...OPEN] : [...wanted];
-  bend(curls);
-  if (!closes) {
-    // A free hand still gives way: its fingers straighten rather than sink into a thigh or a table.
-    for (let share = 0.85; share > -0.4 && finger.clearance(0) < -0.002; share -= 0.15)
-      bend(wanted.map((curl) => curl * share));
-    if (finger.clearance(0) < -0.004) bend(wanted);
+  if (shape.closes) {
+    if (!closeFinger(bend, wanted) && shape.idle) bend(shape.idle[index]);
     return;
   }
-  for (let joint = 0; joint < 3; joint++) {
-    let before = finger.clearance(joint);
-    while (curls[joint] < wanted[joint]) {
-      curls[joint] += STEP;
-      bend(curls);
-      const after = finger.clearance(joint);
-      if (after < 0 && after < before) {
-        curls[joint] -= STEP;
-        break;
-      }
-      before = after;
-    }
-    bend(curls);
-  }
+  const isClear = (share) => Math.min(...bend(wanted.map((curl) => curl * share))) > -0.003;
+  if (!(shape.yields && [1, 0.8, 0.6, 0.4, 0.2, 0, -0.3].some(isClear))) bend(wanted);
 }
 
 function aimThumb(thumb, { fingers, palm, thumbSide }, { thumb: wanted, openThumb = wanted }) {
@@ -92,7 +96,7 @@ function aimThumb(thumb, { fingers, palm, thumbSide }, { thumb: wanted, openThum
         .clone();
     });
     thumb.aim(turns);
-    return thumb.clearance(1);
+    return Math.min(...thumb.clearances().slice(1));
   };
   let share = 0;
   for (let before = aim(0); share < 1; share += 0.125) {
@@ -109,15 +113,17 @@ export function handShapeOf({ shape = "relaxed" }) {
   return HAND_SHAPES[shape];
 }
 
-/** `distance(point)` is the signed distance to all that this hand could touch. */
+/** `distance(point)` is the signed distance to all that this hand could touch. Returns the same for its own fingers. */
 export function shapeHand(actor, side, distance) {
   const shape = handShapeOf(actor.arms[side]);
   const { fingers, palm } = actor.skeleton.limbs[side];
   const axes = { fingers, palm, thumbSide: palm.clone().cross(fingers).multiplyScalar(SIGN[side]) };
-  const felt = shape.isTucked ? () => 1 : distance;
-  aimThumb(digit(actor, side, 0, felt), axes, shape);
-  shape.fingers.forEach((curls, n) => {
-    const fan = (1.2 - n) * shape.spread + (shape.fan?.[n] ?? 0);
-    curlFinger(digit(actor, side, n + 1, felt), axes, fan, curls, shape.closes);
-  });
+  const [thumb, ...others] = FINGERS.map((_, index) => digit(actor, side, index, distance));
+  aimThumb(thumb, axes, shape);
+  others.forEach((finger, index) => curlFinger(finger, axes, shape, index));
+  const lines = [thumb, ...(shape.isTucked ? [] : others)].flatMap((one) => one.lines());
+  const nearest = new Vector3();
+  return (point) =>
+    Math.min(...lines.map((line) => line.closestPointToPoint(point, true, nearest).distanceTo(point))) -
+    FINGER_RADIUS;
 }

@@ -9,7 +9,17 @@ import { eyeDirection } from "./gaze.js";
 import { AREA_OF, mainBones } from "./surface.js";
 
 const HAND_REACH = 0.17;
+/** The forearm that holds the camera is drawn longer, standing in for the hand and phone on the way to the lens. */
+export const PHONE_ARM_STRETCH = 0.15;
 const TOE_BEND = MathUtils.degToRad(62);
+
+function stretchPhoneArm({ arms, skeleton: { at } }, side) {
+  if (!arms[side].holdsCamera) return;
+  const [elbow, middle, wrist] = ["forearm", "forearmTwist", "hand"].map((name) => at[BONE[name + side]]);
+  const extra = wrist.clone().sub(elbow).setLength(PHONE_ARM_STRETCH);
+  middle.addScaledVector(extra, 0.5);
+  wrist.add(extra);
+}
 
 function bendToes(stage, actor, side) {
   if (!["toes", "tip"].includes(actor.legs[side].foot)) return;
@@ -50,6 +60,17 @@ function feltSurface(surfaces, actor, side) {
   };
 }
 
+/** A hand that lies on another is shaped last, so that it closes on fingers that are already in place. */
+function shapeHands({ actors }, surfaces, toSolids) {
+  const isOnTop = ({ actor, side }) => actor.arms[side].surface?.base === "hand";
+  const hands = actors.flatMap((actor) => SIDES.map((side) => ({ actor, side })));
+  const felt = [toSolids];
+  for (const { actor, side } of hands.sort((one, other) => isOnTop(one) - isOnTop(other))) {
+    const around = [feltSurface(surfaces, actor, side), ...felt];
+    felt.push(shapeHand(actor, side, (point) => Math.min(...around.map((distance) => distance(point)))));
+  }
+}
+
 /** Leaves out fingers that are inside a pocket, and the hand that holds the camera. */
 function visibleSkin(actor) {
   const hidden = SIDES.flatMap((side) => {
@@ -59,7 +80,7 @@ function visibleSkin(actor) {
   const { bare } = actor.figure;
   if (hidden.length === 0) return bare;
   const share = influence(new RegExp(`^(${hidden.join("|")})$`));
-  return clip(bare, (_x, _y, _z, vertex) => 0.8 - share(bare, vertex));
+  return clip(bare, (_x, _y, _z, vertex) => 0.5 - share(bare, vertex));
 }
 
 /** Everyone's posed meshes. Each carries its `actor`, and `bones`: the main bone of each vertex. */
@@ -69,6 +90,7 @@ export function fleshOut(stage) {
   const surroundings = { distance: solidDistance(Object.values(stage.things)) };
   const toSolids = solidDistance([...Object.values(stage.things), ...Object.values(stage.props)]);
   const surfaces = stage.actors.flatMap((owner) => {
+    SIDES.forEach((side) => stretchPhoneArm(owner, side));
     owner.skeleton.restFingers();
     SIDES.forEach((side) => bendToes(stage, owner, side));
     const { bare, clothes, hair } = owner.figure;
@@ -78,11 +100,8 @@ export function fleshOut(stage) {
       bones: mainBones(mesh),
     }));
   });
+  shapeHands(stage, surfaces, toSolids);
   return stage.actors.flatMap((actor) => {
-    for (const side of SIDES) {
-      const toBodies = feltSurface(surfaces, actor, side);
-      shapeHand(actor, side, (point) => Math.min(toBodies(point), toSolids(point)));
-    }
     const bare = visibleSkin(actor);
     const look = { expression: actor.person.face ?? "smile", gaze: eyeDirection(stage, actor).gaze };
     const [skin] = poseFigure(

@@ -1,6 +1,7 @@
 // Each finger is [base, middle, tip] curl in degrees, index first; `spread` fans them, in degrees a finger.
 // The thumb's three bones each point along [fingers, out of the palm, thumb side].
-// A shape that `closes` starts open and curls only until it meets something.
+// A shape that `closes` starts open and curls only until it meets something; a finger that meets nothing
+// goes back to its `idle` curl. One that `yields` straightens rather than sink into a thigh or a table.
 const THUMBS = {
   easy: [
     [0.76, 0.4, 0.5],
@@ -48,11 +49,32 @@ const THUMBS = {
     [0.85, 0.52, 0],
   ],
   low: [
-    [0.3, 0.75, 0.55],
-    [0.1, 0.9, 0.35],
-    [0.05, 0.95, 0.25],
+    [0.45, 0.8, 0.35],
+    [-0.1, 0.95, 0.1],
+    [-0.35, 0.9, 0],
+  ],
+  crossing: [
+    [0.72, 0.58, 0.38],
+    [0.92, 0.38, 0],
+    [1, -0.05, -0.05],
+  ],
+  lifted: [
+    [0.76, -0.05, 0.62],
+    [0.85, -0.3, 0.45],
+    [0.9, -0.25, 0.35],
+  ],
+  close: [
+    [0.8, 0.22, 0.52],
+    [0.96, 0.12, 0.18],
+    [0.98, 0.05, 0.14],
   ],
 };
+const EASY = [
+  [10, 18, 9],
+  [16, 25, 12],
+  [21, 30, 14],
+  [25, 33, 16],
+];
 const STRAIGHT = [0, 3, 2];
 const SHUT = [82, 98, 58];
 const all = (curl) => [curl, curl, curl, curl];
@@ -60,28 +82,29 @@ const shape = (fingers, thumb, spread = 0, more = {}) => ({ fingers, thumb: THUM
 const closing = (openThumb) => ({ closes: true, openThumb: THUMBS[openThumb] });
 
 export const HAND_SHAPES = {
-  relaxed: shape(
-    [
-      [12, 20, 10],
-      [18, 28, 14],
-      [23, 34, 16],
-      [27, 38, 18],
-    ],
-    "easy",
-    -0.5,
-  ),
+  relaxed: shape(EASY, "easy", -3, { yields: true }),
   soft: shape(
     [
-      [2, 10, 6],
-      [9, 16, 8],
-      [13, 20, 10],
-      [10, 22, 12],
+      [3, 10, 6],
+      [13, 18, 8],
+      [17, 23, 10],
+      [12, 24, 12],
     ],
     "easy",
-    2,
+    -1,
+    { yields: true },
   ),
-  open: shape(all([0, 5, 3]), "wide", 9),
-  flat: shape(all(STRAIGHT), "flat", -0.5),
+  open: shape(
+    [
+      [0, 5, 3],
+      [3, 7, 4],
+      [5, 9, 5],
+      [4, 9, 5],
+    ],
+    "flat",
+    5,
+  ),
+  flat: shape(all(STRAIGHT), "close", -3, { yields: true }),
   curl: shape(
     [
       [48, 72, 38],
@@ -90,6 +113,7 @@ export const HAND_SHAPES = {
       [68, 84, 44],
     ],
     "beside",
+    -2,
   ),
   fist: shape(all(SHUT), "across", -1),
   point: shape([STRAIGHT, SHUT, SHUT, SHUT], "across"),
@@ -98,30 +122,32 @@ export const HAND_SHAPES = {
   shaka: shape([SHUT, SHUT, SHUT, STRAIGHT], "up", 0, { fan: [0, 0, 0, -24] }),
   pinch: shape(
     [
-      [36, 42, 20],
-      [32, 44, 22],
-      [34, 50, 24],
-      [30, 50, 24],
+      [40, 44, 20],
+      [36, 50, 24],
+      [38, 58, 28],
+      [36, 60, 30],
     ],
     "pinching",
-    2,
+    -1,
   ),
-  fingerHeart: shape([[42, 30, 8], SHUT, SHUT, SHUT], "beside"),
-  halfHeart: shape(all([22, 58, 42]), "low"),
+  fingerHeart: shape([[58, 18, 2], SHUT, SHUT, SHUT], "crossing"),
+  halfHeart: shape(all([30, 66, 42]), "low", -3),
   frame: shape([STRAIGHT, SHUT, SHUT, SHUT], "up"),
-  pocket: shape(all([14, 4, 0]), "flat", -1, { isTucked: true }),
-  rest: shape(
+  pocket: shape(all([14, 4, 0]), "easy", -1, { isTucked: true, openThumb: THUMBS.lifted }),
+  rest: shape(all([52, 52, 26]), "easy", -2, { ...closing("lifted"), idle: EASY }),
+  span: shape(all([40, 36, 18]), "up", -1.5, { closes: true, idle: EASY }),
+  display: shape(
     [
-      [26, 26, 14],
-      [30, 30, 16],
-      [32, 32, 16],
-      [32, 32, 16],
+      [44, 46, 22],
+      [50, 56, 26],
+      [56, 70, 34],
+      [56, 76, 38],
     ],
-    "easy",
-    1.5,
-    closing("flat"),
+    "pinching",
+    -2,
+    closing("opposed"),
   ),
-  clasp: shape(all([52, 72, 40]), "beside", 1, closing("wide")),
-  grip: shape(all([72, 88, 50]), "wrapped", 1, closing("opposed")),
-  edges: shape(all([50, 70, 40]), "beside", 3, closing("up")),
+  clasp: shape(all([52, 72, 40]), "beside", -2, closing("wide")),
+  grip: shape(all([72, 88, 50]), "wrapped", -2, closing("opposed")),
+  edges: shape(all([50, 70, 40]), "beside", -1, closing("up")),
 };

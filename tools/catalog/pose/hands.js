@@ -5,24 +5,62 @@ import { solidBody } from "../scenery/solids.js";
 import { riding, turning } from "./goals.js";
 import { align } from "./skeleton.js";
 
-// Along the hand (1 is the knuckles), out of the palm in metres, and the touching side as [fingers, palm].
+// Where: along the hand (1 is the knuckles), then out of the palm and toward the thumb in metres.
+// Then the touching side, as [fingers, palm, thumb].
 const CONTACTS = {
-  palm: [0.68, 0.021, [0, 1]],
-  fingers: [1.42, 0.02, [0.12, 1]],
-  knuckles: [1.16, 0.022, [1, 0.1]],
-  back: [0.75, -0.016, [0, -1]],
-  tucked: [0.98, 0.001, [0.22, 1]],
+  palm: [
+    [0.68, 0.021, 0],
+    [0, 1, 0],
+  ],
+  fingers: [
+    [1.42, 0.02, 0],
+    [0.12, 1, 0],
+  ],
+  fingertips: [
+    [1.68, 0.032, 0.008],
+    [0.4, 1, 0],
+  ],
+  pinch: [
+    [1.3, 0.06, 0.022],
+    [0.5, 1, 0],
+  ],
+  web: [
+    [0.85, 0.02, 0.022],
+    [0.25, 0.85, 0.5],
+  ],
+  knuckles: [
+    [1.24, 0.026, 0.008],
+    [1, 0.1, 0],
+  ],
+  back: [
+    [0.75, -0.016, 0],
+    [0, -1, 0],
+  ],
+  tucked: [
+    [0.72, -0.014, 0],
+    [0.42, 1, 0],
+  ],
 };
 
 function restContact({ skeleton, figure }, side, kind) {
   if (!CONTACTS[kind])
     throw new Error(`a hand touches with ${Object.keys(CONTACTS).join(", ")}, not "${kind}"`);
-  const [along, out, [byFingers, byPalm]] = CONTACTS[kind];
+  const [[along, out, aside], [byFingers, byPalm, byThumb]] = CONTACTS[kind];
   const { fingers, palm } = skeleton.limbs[side];
+  const thumbSide = palm.clone().cross(fingers).multiplyScalar(SIGN[side]);
   const { joints } = figure.body;
   return {
-    point: joints[`hand${side}`].clone().lerp(joints[`middle1${side}`], along).addScaledVector(palm, out),
-    normal: fingers.clone().multiplyScalar(byFingers).addScaledVector(palm, byPalm).normalize(),
+    point: joints[`hand${side}`]
+      .clone()
+      .lerp(joints[`middle1${side}`], along)
+      .addScaledVector(palm, out)
+      .addScaledVector(thumbSide, aside),
+    normal: fingers
+      .clone()
+      .multiplyScalar(byFingers)
+      .addScaledVector(palm, byPalm)
+      .addScaledVector(thumbSide, byThumb)
+      .normalize(),
   };
 }
 
@@ -54,11 +92,23 @@ export function gripOf(prop, side, name) {
   };
 }
 
+/** Held high or out to the lens, a thing needs a grip that suits an upright forearm, or the elbow flies out. */
+function naturalGrip({ grips }, { near = "chest", at, fore = "" }) {
+  const isHigh =
+    ["face", "lips", "chin", "cheek"].includes(near) ||
+    (near === "chest" && at?.[1] >= -12) ||
+    fore.startsWith("up");
+  const isHeldOut = near === "lens" || at?.[2] >= 34;
+  if (grips.display && (isHigh || isHeldOut)) return "display";
+  return grips.raised && isHigh ? "raised" : undefined;
+}
+
 /** Puts a prop in a hand, where it then follows the wrist. */
 export function holdProp(actor, side, name, model) {
   const bone = BONE[`hand${side}`];
   const prop = { ...solidBody(name, model, new Vector3(), new Quaternion()), holder: actor, side };
-  const grip = gripOf(prop, side, actor.arms[side].grip);
+  const arm = actor.arms[side];
+  const grip = gripOf(prop, side, arm.grip ?? naturalGrip(model, arm));
   const { fingers, palm } = actor.skeleton.limbs[side];
   const turn = align(grip.palm, grip.fingers, palm, fingers);
   const origin = restContact(actor, side, "palm").point.sub(grip.at.clone().applyQuaternion(turn));

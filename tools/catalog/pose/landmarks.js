@@ -8,18 +8,44 @@ const onLimb = (from, to, share, outward, hand) => ({ limb: [from, to, share], o
 const onHead = (offset, outward, hand, areas = ["head"]) => ({ head: offset, outward, areas, hand });
 const HAIR = ["head", "hair"];
 
-// `hand` is how one's own hand naturally lies there. Trunk heights run from 0 at the hips to 1 at the shoulders.
+// `hand` is how one's own hand naturally lies there, and `farHand` how the opposite one does.
+// Trunk heights run from 0 at the hips to 1 at the shoulders.
 export const LANDMARKS = {
-  hip: onTrunk(0.22, 0, [1, 0.15, 0.25], { fingers: "forward down in", elbow: "out out back" }),
-  waist: onTrunk(0.38, 0, [1, 0, 0.1], { fingers: "forward", elbow: "out" }),
+  hip: onTrunk(0.27, 0, [1, 0.3, 0.2], {
+    with: "web",
+    shape: "span",
+    fingers: "forward forward in in down",
+    elbow: "out out out back",
+  }),
+  waist: onTrunk(0.38, 0, [1, 0.15, 0.15], {
+    with: "web",
+    shape: "span",
+    fingers: "forward in",
+    elbow: "out",
+  }),
   ribs: onTrunk(0.58, 0, [1, 0, 0]),
+  underArm: {
+    ...onTrunk(0.56, 0.03, [0.8, 0, 0.8]),
+    farHand: { with: "tucked", shape: "pocket", fingers: "in in back" },
+  },
   belly: onTrunk(0.3, 0.03, [0.1, 0, 1], { fingers: "in" }),
-  chest: onTrunk(0.88, 0.045, [0, 0.35, 1], { fingers: "in up" }),
-  collar: onTrunk(0.98, 0.05, [0, 0.55, 1], { fingers: "in up up", with: "fingers" }),
+  chest: onTrunk(0.92, 0.02, [0, 0.35, 1], { fingers: "in up", upper: "down down down down forward" }),
+  collar: onTrunk(0.98, 0.04, [0, 0.55, 1], {
+    fingers: "in up up",
+    with: "fingertips",
+    shape: "soft",
+    elbow: "down",
+  }),
+  lapel: onTrunk(0.9, 0.06, [0, 0.3, 1], {
+    fingers: "in up up",
+    with: "pinch",
+    shape: "curl",
+    elbow: "down",
+  }),
   back: onTrunk(0.72, 0.06, [0.1, 0, -1]),
   lowerBack: onTrunk(0.3, 0.05, [0.15, 0, -1], { fingers: "in down", elbow: "out back" }),
-  pocket: onTrunk(0.03, 0.05, [0.8, 0, 0.75]),
-  backPocket: onTrunk(0.05, 0.07, [0.25, 0.1, -1]),
+  pocket: onTrunk(-0.07, 0.07, [0.75, 0, 0.8]),
+  backPocket: onTrunk(0.02, 0.07, [0.3, 0, -1]),
   shoulder: { limb: ["arm", "collar", 0.12], outward: [0.35, 1, 0], areas: ["trunk", "arm"] },
   upperArm: onLimb("arm", "forearm", 0.5, [1, 0.8, 0.2]),
   biceps: onLimb("arm", "forearm", 0.7, [0.4, 0.4, 1]),
@@ -47,12 +73,31 @@ export const LANDMARKS = {
     areas: ["neck"],
     hand: { fingers: "in", with: "fingers", elbow: "out forward" },
   },
-  cheek: onHead([0, -0.05, -0.04], [1, -0.25, 0.5], { fingers: "up up back", elbow: "down" }),
-  jaw: onHead([0, -0.06, -0.04], [0.8, -0.8, 0.4], { with: "knuckles", shape: "curl", elbow: "down" }),
-  chin: onHead([0.004, -0.07, -0.015], [0.1, -1, 0.3], { with: "knuckles", shape: "curl", elbow: "down" }),
-  lips: onHead([0, -0.068, -0.03], [0, 0, 1], { with: "fingers", fingers: "up in", elbow: "down" }),
+  cheek: onHead([0, -0.058, -0.04], [1, -0.4, 0.5], {
+    with: "fingers",
+    fingers: "up up back",
+    elbow: "down",
+  }),
+  jaw: onHead([0, -0.06, -0.04], [0.8, -0.8, 0.4], {
+    with: "knuckles",
+    shape: "curl",
+    palm: "back in",
+    elbow: "down",
+  }),
+  chin: onHead([0.004, -0.07, -0.015], [0.1, -1, 0.3], {
+    with: "knuckles",
+    shape: "curl",
+    palm: "back in",
+    elbow: "down",
+  }),
+  lips: onHead([0, -0.068, -0.03], [0, 0, 1], {
+    with: "fingertips",
+    shape: "soft",
+    fingers: "up up in",
+    elbow: "down",
+  }),
   nose: onHead([0, -0.03, -0.03], [0, 0, 1]),
-  forehead: onHead([0, 0.04, -0.05], [0, 0.15, 1]),
+  forehead: onHead([0, 0.045, -0.05], [0, 0.25, 1], undefined, HAIR),
   temple: onHead(
     [0, 0.02, -0.04],
     [1, 0.1, 0.35],
@@ -61,8 +106,8 @@ export const LANDMARKS = {
   ),
   ear: onHead(
     [0, -0.005, -0.075],
-    [1, 0, 0],
-    { with: "fingers", fingers: "up up back", elbow: "down forward" },
+    [1, -0.1, 0.1],
+    { with: "fingertips", shape: "relaxed", fingers: "up up back", elbow: "down" },
     HAIR,
   ),
   hair: onHead(
@@ -71,6 +116,10 @@ export const LANDMARKS = {
     { with: "fingers", fingers: "back in up", elbow: "out forward" },
     HAIR,
   ),
+  brim: {
+    ...onHead([0, 0, 0], [0.8, 0, 0.6], { with: "pinch", shape: "pinch", fingers: "up", elbow: "down out" }),
+    isOnHat: true,
+  },
   crown: onHead([0, 0.03, -0.07], [0.2, 1, 0], { fingers: "in", elbow: "out" }, HAIR),
   backOfHead: onHead([0, 0.01, -0.07], [0.45, 0.1, -1], { fingers: "in", elbow: "out" }, HAIR),
 };
@@ -89,6 +138,16 @@ function rayStart({ joints, jointAt }, { trunk, limb, head }) {
     .lerp(joints.armL, trunk[1])
     .setX(trunk[0])
     .setZ(joints.thighL.z + 0.01);
+}
+
+/** The point of a hat, or failing that the hair, that stands out furthest in a direction. */
+function furthestAbove({ hair }, eyes, outward) {
+  const [point, furthest] = [new Vector3(), eyes.clone()];
+  for (const { positions } of hair)
+    for (let i = 0; i < positions.length; i += 3)
+      if (point.fromArray(positions, i).y > eyes.y - 0.02 && point.dot(outward) > furthest.dot(outward))
+        furthest.copy(point);
+  return furthest;
 }
 
 const carried = new Vector3();
@@ -113,7 +172,9 @@ export function trackLandmark({ figure, skeleton, probe }, name, side) {
   if (side === "R") [start.x, outward.x] = [-start.x, -outward.x];
   const { distance, weights } = probe(start, outward, landmark.areas ?? [landmark.limb[0]]);
   if (landmark.staysOnTop) return trackThighTop(skeleton, BONE[`thigh${side}`], start, outward, distance);
-  const rest = start.addScaledVector(outward, distance);
+  const rest = landmark.isOnHat
+    ? furthestAbove(figure, start, outward)
+    : start.addScaledVector(outward, distance);
   const bones = BONES.flatMap((_, bone) =>
     weights[bone] > 0.08 && !/[123][LR]$/.test(BONES[bone].name) ? [bone] : [],
   );

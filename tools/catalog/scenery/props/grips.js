@@ -2,7 +2,11 @@
 // coordinates: +y is its top, +z its front, and -x the holder's right. `top` and `front` are how it is held.
 
 export const upright = (radius, height) => [
-  { from: [0, Math.min(radius, height / 2), 0], to: [0, Math.max(height - radius, height / 2), 0], radius },
+  {
+    from: [0, Math.min(radius * 0.5, height / 2), 0],
+    to: [0, Math.max(height - radius, height / 2), 0],
+    radius,
+  },
 ];
 
 export const onPalm = {
@@ -22,7 +26,23 @@ export const aroundGrips = (radius, y) => ({
     shape: "grip",
     top: "sky",
   },
+  raised: {
+    at: [-radius - 0.002, y - 0.022, -0.016],
+    palm: [1, 0, 0.2],
+    fingers: [-0.2, 0.95, 1],
+    shape: "grip",
+    top: "sky",
+  },
   palm: onPalm,
+});
+
+/** The fingertips pinch the base from behind, over an upright forearm, and leave the label clear. */
+export const displayGrip = (radius) => ({
+  at: [-0.014 - radius * 0.6, -0.044, -0.008 - radius * 0.45],
+  palm: [0.8, 0.1, 0.6],
+  fingers: [-0.12, 1, 0],
+  shape: "display",
+  top: "sky",
 });
 
 /** For things held by the side, in one hand or both. */

@@ -1,6 +1,6 @@
 import { lighten, region } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, rod, slab, tube } from "../../mesh/shapes.js";
-import { aroundGrips, handleGrip, onPalm, sideGrip, upright } from "./grips.js";
+import { aroundGrips, displayGrip, handleGrip, onPalm, sideGrip, upright } from "./grips.js";
 
 const CREAM = 0xfaf3e6;
 const GOLD = 0xdcae58;
@@ -18,7 +18,7 @@ const labelled = (color, centre, halfWidth, halfHeight) => (x, y, z) => {
 const product = (meshes, radius, height, gripY) => ({
   meshes,
   solids: upright(radius, height),
-  grips: aroundGrips(radius, gripY),
+  grips: { ...aroundGrips(radius, gripY), display: displayGrip(radius) },
   facesLens: true,
   hasLabel: true,
 });
@@ -69,7 +69,7 @@ export const lotion = ({ color = 0x4f9a8c }) =>
 
 const squat = (meshes, radius, height) => ({
   ...product(meshes, radius, height, 0),
-  grips: { palm: onPalm, ...aroundGrips(radius, 0.015) },
+  grips: { palm: onPalm, ...aroundGrips(radius, 0.015), display: displayGrip(radius) },
 });
 
 export const jar = ({ color = 0xe88a94 }) =>
