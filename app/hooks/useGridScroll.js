@@ -1,17 +1,17 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useLayoutEffect, useReducer, useRef, useState } from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { registerOrigin } from "../context/viewerOrigins";
 import { PICTURE_SHAPE } from "../utils/gridLayout";
 import { createGridRecycler } from "../utils/gridRecycler";
 
 /** Joins a grid's scroll view to its recycler, and lets a viewer opened with `origin: name` find its tiles. */
-export default function useGridScroll(name, layout, frame) {
+export default function useGridScroll(name, layout) {
   const viewport = useRef(null);
   const scroller = useRef(null);
   const resizedOffset = useRef(null);
   const [recycler] = useState(createGridRecycler);
-  const [, redraw] = useReducer((count) => count + 1, 0);
-  const slots = recycler.arrange(layout, frame);
+  // Scrolling redraws the slots alone, through this ref, and not the grid around them.
+  const slots = useRef(null);
 
   const jumpTo = useCallback((y) => scroller.current?.scrollTo({ y, animated: false }), []);
 
@@ -37,7 +37,7 @@ export default function useGridScroll(name, layout, frame) {
         if (!corner) return null;
         if (recycler.offset() !== before) {
           jumpTo(recycler.offset());
-          redraw();
+          slots.current.redraw();
         }
         const { x, y } = viewport.current.getBoundingClientRect();
         const width = layout.tileWidth;
@@ -47,12 +47,12 @@ export default function useGridScroll(name, layout, frame) {
   );
 
   const onScroll = useCallback(
-    ({ nativeEvent }) => recycler.scrolled(nativeEvent.contentOffset.y) && redraw(),
+    ({ nativeEvent }) => recycler.scrolled(nativeEvent.contentOffset.y) && slots.current.redraw(),
     [recycler],
   );
 
   const scrollToTop = useCallback(() => {
-    if (recycler.scrolled(0)) redraw();
+    if (recycler.scrolled(0)) slots.current.redraw();
     jumpTo(0);
   }, [jumpTo, recycler]);
 

@@ -5,7 +5,7 @@ import confirm from "../components/common/confirm";
 import Icon from "../components/common/Icon";
 import IconButton from "../components/common/IconButton";
 import { Column, Screen } from "../components/common/Layout";
-import { Small, Title } from "../components/common/Text";
+import TitleBar from "../components/gallery/TitleBar";
 import PosePicture from "../components/poses/PosePicture";
 import PoseRecipe from "../components/poses/PoseRecipe";
 import SimilarPoses from "../components/poses/SimilarPoses";
@@ -20,7 +20,7 @@ import { labelOf } from "../utils/tags";
 import { fitPicture } from "../utils/viewerGeometry";
 import * as Styled from "./PoseDetail.styles";
 
-// Leaves the title and the setup in view below the picture.
+// Leaves the lens, height and distance in view below the picture.
 const PICTURE_SHARE = 0.58;
 
 const DELETE_POSE = {
@@ -62,6 +62,19 @@ export default function PoseDetail({ navigation, route }) {
 
   return (
     <Screen testID="pose-detail">
+      <Column>
+        <TitleBar
+          title={pose.title}
+          caption={(pose.builtIn ? tags : ["Custom", ...tags]).join(" · ")}
+          idPrefix="detail"
+          button={{
+            icon: "chevron-back",
+            label: "Back",
+            onPress: () => navigation.goBack(),
+            testID: "detail-back",
+          }}
+        />
+      </Column>
       <Styled.Scroll>
         <Column>
           <Styled.Hero
@@ -77,10 +90,6 @@ export default function PoseDetail({ navigation, route }) {
             </Styled.HeroFrame>
           </Styled.Hero>
           <Styled.Text>
-            <Styled.Naming>
-              <Title testID="detail-title">{pose.title}</Title>
-              <Small>{(pose.builtIn ? tags : ["Custom", ...tags]).join(" · ")}</Small>
-            </Styled.Naming>
             {!pose.builtIn && (
               <Styled.Row>
                 <Styled.Wide
@@ -104,15 +113,6 @@ export default function PoseDetail({ navigation, route }) {
           <SimilarPoses pose={pose} />
         </Column>
       </Styled.Scroll>
-      <Styled.Back $inset={insets.top}>
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          fill="scrim"
-          onPress={() => navigation.goBack()}
-          testID="detail-back"
-        />
-      </Styled.Back>
       <Styled.Footer $inset={insets.bottom}>
         <Column>
           <Styled.Row>

@@ -4,7 +4,7 @@ import Tappable from "../components/common/Tappable";
 import { colors, radii, sizes, space } from "../theme";
 
 export const Scroll = styled.ScrollView.attrs({
-  contentContainerStyle: { paddingTop: space.sm, paddingBottom: space.xl },
+  contentContainerStyle: { paddingBottom: space.xl },
 })``;
 
 export const Hero = styled(Tappable)`
@@ -26,12 +26,8 @@ export const Expand = styled.View`
 `;
 
 export const Text = styled.View`
-  padding: ${space.lg}px ${space.lg}px 0;
-  gap: ${space.lg}px;
-`;
-
-export const Naming = styled.View`
-  gap: 2px;
+  padding: ${space.md}px ${space.lg}px 0;
+  gap: ${space.md}px;
 `;
 
 export const Row = styled.View`
@@ -42,12 +38,6 @@ export const Row = styled.View`
 
 export const Wide = styled(Button)`
   flex: 1;
-`;
-
-export const Back = styled.View`
-  position: absolute;
-  top: ${({ $inset }) => $inset + space.lg}px;
-  left: ${space.lg + space.sm}px;
 `;
 
 export const Footer = styled.View`

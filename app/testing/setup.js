@@ -22,3 +22,6 @@ require("react-native").View.prototype.getBoundingClientRect = () => ({
   width: 390,
   height: 520,
 });
+
+// A screen is loaded when it first opens, which takes Jest longer than the default second.
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 15_000 });

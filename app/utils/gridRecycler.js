@@ -1,7 +1,9 @@
 import { clamp } from "./clamp";
 
 const MOST_TILES = 60;
-const MOST_SPARE_ROWS = 3;
+const MOST_SPARE_ROWS = 2;
+// Recycling two rows at once costs little more than one, and leaves more frames with nothing to do.
+const ROWS_AT_ONCE = 2;
 
 /**
  * Follows a grid's scroll offset and hands a fixed pool of slots to the tiles in and near view. A slot's key
@@ -19,7 +21,7 @@ export function createGridRecycler() {
 
   const visibleTop = () => offset - frame.header;
   const visibleHeight = () => frame.height - frame.bar;
-  const topRow = () => Math.floor(visibleTop() / layout.rowHeight);
+  const topRow = () => Math.floor(visibleTop() / layout.rowHeight / ROWS_AT_ONCE) * ROWS_AT_ONCE;
   const screenY = (tile) => frame.header + frame.bar + tile.y - offset;
 
   function moveTo(wanted) {
@@ -44,7 +46,7 @@ export function createGridRecycler() {
 
   function tilesNearView() {
     const { rowHeight, columns } = layout;
-    const rows = Math.ceil(visibleHeight() / rowHeight) + 1;
+    const rows = Math.ceil(visibleHeight() / rowHeight) + ROWS_AT_ONCE;
     const spare = clamp(Math.floor((MOST_TILES / columns - rows - 1) / 2), 0, MOST_SPARE_ROWS);
     const first = Math.max(0, topRow() - spare);
     return layout.tilesBetween(first * rowHeight + 1, (first + rows + 2 * spare) * rowHeight - 1);

@@ -29,8 +29,11 @@ export function filterPoses(
   );
 }
 
+// "Beach", not "Beach/resort", so that several fit beside the result count.
+const shortLabel = (tag) => labelOf(tag).split("/")[0];
+
 /** `{ key, label }` for each filter that is on. */
 export const activeFilters = (filters) => [
-  ...FACETS.filter(({ key }) => filters[key]).map(({ key }) => ({ key, label: labelOf(filters[key]) })),
+  ...FACETS.filter(({ key }) => filters[key]).map(({ key }) => ({ key, label: shortLabel(filters[key]) })),
   ...SWITCHES.filter(({ key }) => filters[key]),
 ];

@@ -2,8 +2,13 @@ import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 import { motion } from "../../theme";
 
-/** Fills its parent. It clears when `source` changes, so that a recycled tile never shows its last picture. */
-export default function Picture({ source, fit = "contain", fullSize = false }) {
+/** Fills its parent, unless `style` sizes it. It clears when `source` changes, so that a recycled tile never shows its last picture. */
+export default function Picture({
+  source,
+  fit = "contain",
+  fullSize = false,
+  style = StyleSheet.absoluteFill,
+}) {
   return (
     <Image
       source={source}
@@ -12,7 +17,7 @@ export default function Picture({ source, fit = "contain", fullSize = false }) {
       allowDownscaling={!fullSize}
       cachePolicy="memory"
       transition={motion.press}
-      style={StyleSheet.absoluteFill}
+      style={style}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { memo, useImperativeHandle, useMemo, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { memo, useImperativeHandle, useMemo, useReducer, useState } from "react";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import useGridPinch from "../../hooks/useGridPinch";
@@ -13,6 +13,14 @@ const STICKY_BAR = [1];
 const Slot = memo(function Slot({ item, x, y, width, renderTile }) {
   return <View style={[styles.slot, { left: x, top: y }]}>{renderTile(item, width)}</View>;
 });
+
+function Slots({ recycler, layout, frame, renderTile, ref }) {
+  const [, redraw] = useReducer((count) => count + 1, 0);
+  useImperativeHandle(ref, () => ({ redraw }), []);
+  return recycler
+    .arrange(layout, frame)
+    .map(({ key, ...tile }) => <Slot key={key} {...tile} width={layout.tileWidth} renderTile={renderTile} />);
+}
 
 /**
  * A recycled grid of `sections` (`{ title?, items }`). `name` is its test id, and the `origin` by which a viewer
@@ -38,11 +46,7 @@ export default function PictureGrid({
     [sections, frame.width, columns, caption],
   );
 
-  const { slots, recycler, viewport, scroller, scrollToTop, ...scrollEvents } = useGridScroll(
-    name,
-    layout,
-    frame,
-  );
+  const { slots, recycler, viewport, scroller, scrollToTop, ...scrollEvents } = useGridScroll(name, layout);
   const pinch = useGridPinch({ columns, onColumnsChange, recycler, tilesTop: frame.header + frame.bar });
   useImperativeHandle(ref, () => ({ scrollToTop }), [scrollToTop]);
 
@@ -65,7 +69,7 @@ export default function PictureGrid({
             testID={name}
             contentContainerStyle={styles.content}
             stickyHeaderIndices={STICKY_BAR}
-            keyboardDismissMode="on-drag"
+            onScrollBeginDrag={Keyboard.dismiss}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             {...scrollEvents}
@@ -79,12 +83,16 @@ export default function PictureGrid({
                     {title}
                   </SectionTitle>
                 ))}
-                {slots.map(({ key, ...tile }) => (
-                  <Slot key={key} {...tile} width={layout.tileWidth} renderTile={renderTile} />
-                ))}
+                <Slots
+                  ref={slots}
+                  recycler={recycler}
+                  layout={layout}
+                  frame={frame}
+                  renderTile={renderTile}
+                />
               </Animated.View>
             </View>
-            {slots.length === 0 && empty}
+            {layout.height === 0 && empty}
           </ScrollView>
         </View>
       </View>

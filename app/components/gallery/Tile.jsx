@@ -1,5 +1,5 @@
-import { Pressable, Text, View } from "react-native";
-import { colors } from "../../theme";
+import { Pressable, Text } from "react-native";
+import { colors, radii } from "../../theme";
 import { PICTURE_SHAPE } from "../../utils/gridLayout";
 import Picture from "./Picture";
 import { CAPTION_LINES, LARGEST_CAPTION, styles } from "./Tile.styles";
@@ -18,14 +18,16 @@ export default function Tile({ source, width, label, caption, tint, fit, childre
         style={pressedLook}
         {...props}
       >
-        <View
-          style={[
-            styles.picture,
-            { width, height: width / PICTURE_SHAPE, backgroundColor: tint ?? colors.emptyPicture },
-          ]}
-        >
-          <Picture source={source} fit={fit} />
-        </View>
+        <Picture
+          source={source}
+          fit={fit}
+          style={{
+            width,
+            height: width / PICTURE_SHAPE,
+            borderRadius: radii.tile,
+            backgroundColor: tint ?? colors.emptyPicture,
+          }}
+        />
         {caption && (
           <Text
             numberOfLines={CAPTION_LINES}

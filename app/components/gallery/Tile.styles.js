@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { captionFace, colors, opacity, radii, space } from "../../theme";
+import { captionFace, colors, opacity, space } from "../../theme";
 
 export const CAPTION_LINES = 2;
 export const LARGEST_CAPTION = 1.5;
@@ -10,6 +10,5 @@ export const captionHeight = (fontScale) =>
 // Plain style objects, because these views render on every row scrolled.
 export const styles = StyleSheet.create({
   pressed: { opacity: opacity.pressed },
-  picture: { overflow: "hidden", borderRadius: radii.tile },
   caption: { ...captionFace, paddingTop: 6, paddingHorizontal: 2, color: colors.text },
 });

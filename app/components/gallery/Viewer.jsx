@@ -8,8 +8,8 @@ import useViewerGestures from "../../hooks/useViewerGestures";
 import useViewerMotion from "../../hooks/useViewerMotion";
 import { motion } from "../../theme";
 import { dismissal, fitPicture } from "../../utils/viewerGeometry";
-import IconButton from "../common/IconButton";
 import { Column } from "../common/Layout";
+import TitleBar from "./TitleBar";
 import * as Styled from "./Viewer.styles";
 import ViewerPage from "./ViewerPage";
 
@@ -104,17 +104,14 @@ function Pages({ items, initialId, origin, onClose, renderPicture, renderFooter,
         </Styled.Stage>
       </GestureDetector>
       <Styled.Top $inset={insets.top} {...bar}>
-        <Styled.TopShade />
-        <IconButton icon="close" label="Close" onPress={() => close()} testID="viewer-close" />
-        <Styled.Words>
-          <Styled.Name numberOfLines={2} testID="viewer-title">
-            {item.title}
-          </Styled.Name>
-          <Styled.Place testID="viewer-position">{place}</Styled.Place>
-        </Styled.Words>
+        <TitleBar
+          title={item.title}
+          caption={place}
+          idPrefix="viewer"
+          button={{ icon: "close", label: "Close", onPress: () => close(), testID: "viewer-close" }}
+        />
       </Styled.Top>
       <Styled.Bottom $inset={insets.bottom} {...bar}>
-        <Styled.BottomShade />
         <Column>{renderFooter(item)}</Column>
       </Styled.Bottom>
     </Styled.Frame>

@@ -1,9 +1,8 @@
-import { LinearGradient } from "expo-linear-gradient";
 import Animated from "react-native-reanimated";
 import styled from "styled-components/native";
-import { colors, sizes, space, type } from "../../theme";
+import { colors, sizes, space } from "../../theme";
 import Tappable from "../common/Tappable";
-import { Caption, Heading } from "../common/Text";
+import { Caption } from "../common/Text";
 
 const fill = "position: absolute; top: 0; right: 0; bottom: 0; left: 0;";
 
@@ -29,43 +28,21 @@ export const Layers = styled.View`
   transform: scaleX(${({ $flipped }) => ($flipped ? -1 : 1)});
 `;
 
-export const Top = styled(Animated.View)`
+const Bar = styled(Animated.View)`
   position: absolute;
+  right: 0;
+  left: 0;
+  background-color: ${colors.scrim};
+`;
+
+export const Top = styled(Bar)`
   top: 0;
-  right: 0;
-  left: 0;
-  padding: ${({ $inset }) => $inset + space.sm}px ${sizes.target + space.sm}px ${space.xl}px ${space.sm}px;
-  flex-direction: row;
-  align-items: flex-start;
+  padding-top: ${({ $inset }) => $inset}px;
 `;
 
-export const Bottom = styled(Animated.View)`
-  position: absolute;
-  right: 0;
+export const Bottom = styled(Bar)`
   bottom: 0;
-  left: 0;
-  padding: ${space.xl}px ${space.lg}px ${({ $inset }) => $inset + space.md}px;
-`;
-
-const shade = (stops, locations) => styled(LinearGradient).attrs({ colors: stops, locations })`
-  ${fill}
-`;
-export const TopShade = shade([colors.scrim, colors.scrim, colors.clear], [0, 0.7, 1]);
-export const BottomShade = shade([colors.clear, colors.scrim, colors.scrim], [0, 0.25, 1]);
-
-export const Words = styled.View`
-  flex: 1;
-  min-height: ${sizes.target}px;
-  align-items: center;
-  justify-content: center;
-`;
-
-export const Name = styled(Heading)`
-  text-align: center;
-`;
-
-export const Place = styled(Caption)`
-  ${type.tabular}
+  padding: ${space.md}px ${space.lg}px ${({ $inset }) => $inset + space.md}px;
 `;
 
 export const Action = styled(Tappable)`

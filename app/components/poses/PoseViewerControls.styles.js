@@ -1,5 +1,5 @@
 import styled from "styled-components/native";
-import { colors, radii, space } from "../../theme";
+import { space } from "../../theme";
 import Button from "../common/Button";
 
 export const Actions = styled.View`
@@ -11,9 +11,9 @@ export const ShootButton = styled(Button)`
   margin-left: ${space.md}px;
 `;
 
-export const Peek = styled.ScrollView.attrs({ contentContainerStyle: { padding: space.lg, gap: space.md } })`
+export const Peek = styled.ScrollView.attrs({
+  contentContainerStyle: { paddingTop: space.xs, gap: space.md },
+})`
   max-height: ${({ $height }) => $height}px;
   margin-bottom: ${space.md}px;
-  border-radius: ${radii.tile}px;
-  background-color: ${colors.sheet};
 `;

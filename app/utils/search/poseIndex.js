@@ -56,16 +56,17 @@ export function createPoseIndex() {
   /** Each pose's weight for one word or phrase of a query; 0 where it doesn't match. */
   function weigh({ term, word }) {
     const weights = new Uint8Array(poses.length);
-    const credit = (each, cap = Infinity) =>
-      postings.get(each)?.forEach((weight, number) => {
-        if (weight > weights[number] && cap > weights[number]) weights[number] = weight < cap ? weight : cap;
-      });
 
     // Only an unknown word is the start of another: "men" must not find "menu".
     const whole = !isFiller(term) && (uses(term) > 0 || relatedTerms(term).length > 0);
-    for (const each of whole ? [term] : spelling.completions(word).filter((other) => !isFiller(other))) {
-      credit(each);
-      relatedTerms(each).forEach((other) => credit(other, WEIGHT.indirect));
+    const meanings = whole ? [term] : spelling.completions(word).filter((other) => !isFiller(other));
+    for (const meaning of meanings) {
+      postings.get(meaning)?.forEach((weight, number) => {
+        if (weight > weights[number]) weights[number] = weight;
+      });
+    }
+    for (const related of new Set(meanings.flatMap(relatedTerms))) {
+      postings.get(related)?.forEach((_, number) => (weights[number] += WEIGHT.indirect));
     }
 
     const [first, ...others] = partsOf(term);

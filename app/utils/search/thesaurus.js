@@ -108,6 +108,6 @@ export const ALSO_FINDS = Object.entries({
   anonymous: "no face",
   awkward: "easy",
   recline: "lying",
-  "holding product": "product",
+  "holding product": "product, creator",
   brand: "product",
 }).map(([word, others]) => [word, list(others)]);
