@@ -1,6 +1,5 @@
 // Paints for a room's floors (by x and z) and walls (by x and y).
 import { darken, GLOW, lighten, mix, region, smoothstep } from "../../draw/color.js";
-import rug from "../things/rug.js";
 import { fract, hash } from "./chance.js";
 import { sprinkle } from "./grounds.js";
 
@@ -60,10 +59,10 @@ export function terrazzo(ground, colors, slabSize = 1.2) {
 
 /** Lays a rug's paint, centred on [0, z], over a floor's. */
 export const withRug =
-  (floor, [width, depth], middle, rug) =>
+  (floor, [width, depth], middle, pattern) =>
   (x, y, z, pixel) =>
     Math.abs(x) < width / 2 && Math.abs(z - middle) < depth / 2
-      ? region(rug(x, y, z - middle, pixel), 9)
+      ? region(pattern(x, y, z - middle, pixel), 9)
       : floor(x, y, z, pixel);
 
 /** A flowered rug with a scalloped border, in the middle of the stage. */

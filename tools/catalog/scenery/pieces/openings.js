@@ -66,7 +66,7 @@ export function curtain(x, width, top, color) {
 }
 
 export const curtainsAround = (x, width, top, color) => [
-  rod([x - width / 2 - 0.3, top, 0.1], [x + width / 2 + 0.3, top, 0.1], 0.014, BRASS),
+  rod([x - width / 2 - 0.3, top, 0.1], [x + width / 2 + 0.3, top, 0.1], 0.014, BRASS, { casts: false }),
   bothSides((side) => curtain(x + side * (width / 2 + 0.06), 0.36, top, color)),
 ];
 

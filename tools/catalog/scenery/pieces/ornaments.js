@@ -2,7 +2,7 @@ import { lighten, mix } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, ring, rod } from "../../mesh/shapes.js";
 import { framedArt } from "./artworks.js";
 import { dice, fract, hash, pick, times } from "./chance.js";
-import { cutouts, leaf } from "./cutouts.js";
+import { backdrop, cutouts, leaf } from "./cutouts.js";
 import { flowers, LEAF, leafTones } from "./foliage.js";
 import { foldedStack, handbag, hat } from "./garments.js";
 import { along, bothSides } from "./joinery.js";
@@ -175,12 +175,14 @@ export function stillLife(names, width, [x, y, z], scheme) {
     );
 }
 
-/** Wall shelves from `y` upward, one for each list of items. */
+/** Wall shelves from `y` upward, one for each list of items. A side light would smear their shadows, so they cast none. */
 export const shelves = (rows, width, [x, y, z = 0.11], scheme, pitch = 0.42) =>
-  rows.map((names, i) => [
-    box([width, 0.035, 0.22], scheme.wood, { at: [x, y + i * pitch - 0.0175, z] }),
-    stillLife(names, width - 0.06, [x, y + i * pitch, z], scheme),
-  ]);
+  backdrop(
+    rows.map((names, i) => [
+      box([width, 0.035, 0.22], scheme.wood, { at: [x, y + i * pitch - 0.0175, z] }),
+      stillLife(names, width - 0.06, [x, y + i * pitch, z], scheme),
+    ]),
+  );
 
 export const wallClock = (x, y, radius, rim) =>
   group(

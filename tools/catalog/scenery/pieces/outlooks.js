@@ -2,6 +2,7 @@
 import { GLOW, mix } from "../../draw/color.js";
 import { lathe } from "../../mesh/shapes.js";
 import { fract, hash, swell } from "./chance.js";
+import { sprinkle } from "./grounds.js";
 
 const DUSK = 0x2e3468;
 const LIT_PANE = 0xf8cf86;
@@ -57,6 +58,8 @@ const OUTLOOKS = {
   },
 };
 
+const star = sprinkle(0.6, 0.3, (u, v, luck) => (u * u + v * v < 0.0002 + luck * 0.0004 ? 0xe8e0e8 : 0));
+
 const RADIUS = 16;
 
 export function outlook(name, isNight) {
@@ -65,7 +68,7 @@ export function outlook(name, isNight) {
     const u = Math.atan2(x, -z) * RADIUS;
     const color = land(u, y, isNight);
     if (!isNight) return (color || skyAt(u, y)) | GLOW;
-    if (!color) return mix(0x6c5c94, 0x242c60, y / 6) | GLOW;
+    if (!color) return (star(u, y) || mix(0x6c5c94, 0x242c60, y / 6)) | GLOW;
     return (color === LIT_PANE ? color : mix(color, DUSK, 0.85)) | GLOW;
   };
   return lathe(

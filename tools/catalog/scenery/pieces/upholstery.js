@@ -52,11 +52,11 @@ export function settee(length, seats, cloth, wood) {
 
 /** A plump square pillow, standing in the xy plane. */
 export function pillow([width, height, depth], paint, options) {
-  const { normals, ...mesh } = ball(1, paint, { sides: 20, turn: [90, 0, 0] });
+  const { normals, ...mesh } = ball(1, paint, { sides: 32, turn: [90, 0, 0] });
   const positions = mesh.positions.slice();
   for (let i = 0; i < positions.length; i += 3) {
     const [x, y, z] = positions.subarray(i, i + 3);
-    const toSquare = (Math.hypot(x, y) / (Math.max(Math.abs(x), Math.abs(y)) || 1)) ** 1.08;
+    const toSquare = (Math.hypot(x, y) / (Math.max(Math.abs(x), Math.abs(y)) || 1)) ** 0.94;
     positions.set([(x * toSquare * width) / 2, (y * toSquare * height) / 2, (z * depth) / 2], i);
   }
   return group({ ...mesh, normals, positions, rest: positions }, options)[0];

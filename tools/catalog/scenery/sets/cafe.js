@@ -117,7 +117,7 @@ export default {
           menuBoard(2.35, 1.98, wood),
           shelves(["bottles cups dish", "jars bottles ivy"], 1, [3.35, 1.72], scheme),
           [0.75, 1.75, 2.95, -1.3, -3].map((x) =>
-            pendant([x, 2.45, 0.85], isBistro ? "globe" : "dome", accent),
+            pendant([x, x < 0 ? 2.75 : 2.45, 0.85], isBistro ? "globe" : "dome", accent),
           ),
           [2, 2.7].map((x) => placed(stool({}, scheme), x, 1.38)),
           tableForTwo(-1.3, 0.75, scheme),

@@ -138,7 +138,7 @@ export default {
           stillLife("ivy urn", 0.6, [3.1, 1.7, 0.5], scheme),
           shelves(["cups bowl jars", "dish jars ivy"], 0.95, [2.1, 1.62], scheme),
           shelves(["jars cups dish bowl", "ivy books vase jars"], 1.3, [-2.75, 1.62], scheme),
-          wallClock(-2.75, 2.7, 0.17, accent),
+          wallClock(-3, 2.7, 0.17, accent),
           [-0.75, -1.9, 2].map((x) =>
             pendant([x, 2.45, 0.9], isCottage ? "cone" : "basket", isCottage ? accent : 0xdcb47c),
           ),

@@ -41,7 +41,7 @@ const fireplace = (x, scheme) => [
     const [u, y] = [x - 0.15 + i * 0.075, 0.11 + (i % 2) * 0.125];
     return rod([u, y, 0.05], [u, y, 0.24], 0.07, 0xdcb484);
   }),
-  stillLife("blooms print", 0.7, [x - 0.3, 1.16, 0.18], scheme),
+  stillLife("pile print blooms", 1.2, [x, 1.16, 0.18], scheme),
 ];
 
 export default {

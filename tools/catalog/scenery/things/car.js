@@ -62,7 +62,7 @@ export default ({ color = 0xe9b65a }) => {
     ],
     {
       bonnet: upward([1.05, 0.88, 0], [0.32, 0.54]),
-      door: forward([0, 0.6, 0.7], [0.6, 0.2]),
+      door: forward([0, 0.58, 0.7], [0.6, 0.15]),
       roof: upward([-0.28, 1.4, 0.5], [0.42, 0.1]),
     },
   );

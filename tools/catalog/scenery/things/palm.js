@@ -3,6 +3,7 @@ import { ball, group } from "../../mesh/shapes.js";
 import { cutouts } from "../pieces/cutouts.js";
 import { LEAF, leafTones } from "../pieces/foliage.js";
 import { along, assemble } from "../pieces/joinery.js";
+import { frond } from "../pieces/palms.js";
 import { shaft, shaftSpots } from "../pieces/uprights.js";
 
 const HEIGHT = 3.7;
