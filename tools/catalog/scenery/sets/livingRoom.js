@@ -72,7 +72,7 @@ export default {
       take.isNight && flames(1.2),
       mirrorAt([1.3, 1.25], [0.8, 1.1], { isNight: take.isNight }),
       [0.68, 1.92].map((x) => sconce(x, 1.8)),
-      placed(armchair({}, scheme), 2.3, 0.95, -30),
+      placed(armchair({}, scheme), 2.35, 0.8, -30),
     ];
     return room(take, scheme, {
       wall: panelling(

@@ -13,9 +13,10 @@ import { CHARCOAL, SCHEMES } from "../pieces/schemes.js";
 import { GEAR_BLACK, microphone } from "../pieces/stands.js";
 import { plate } from "../pieces/weights.js";
 import chair from "../things/chair.js";
+import micStand from "../things/micStand.js";
 import table from "../things/table.js";
 
-const LOOKS = [SCHEMES.teal, SCHEMES.plum, SCHEMES.slate, SCHEMES.clay];
+const LOOKS = [SCHEMES.teal, SCHEMES.plum, SCHEMES.slate, SCHEMES.sage];
 
 const acousticTiles = (x, y, colors) =>
   times(7, (i) => {
@@ -72,7 +73,7 @@ export default {
     const { pale, deep, accent, fabric, wood } = scheme;
     const timber = slats(lighten(wood, 0.15));
     const painted = lighten(deep, 0.15);
-    const isSlatted = (x) => (take.variant < 2 ? x < -0.55 : Math.abs(x) > 1.85 || Math.abs(x) < 0.55);
+    const isSlatted = (x) => (take.variant < 2 ? x < -0.55 : Math.abs(x) > 1.85);
     return room(take, scheme, {
       wall: (x) => (isSlatted(x) ? timber(x) : painted),
       floor: withRoundRug(decking(lighten(wood, 0.15)), 1.55, lighten(fabric, 0.45), lighten(accent, 0.2)),
@@ -96,7 +97,8 @@ export default {
           stillLife("books", 0.3, [-1.65, 0.72, 0.2], scheme),
           [accent, fabric].map((color, i) => headphones(2 + i * 0.3, 1.75, color)),
           shelves(["books print plant", "pile books urn", "ivy books print"], 1, [3.15, 1.2], scheme),
-          housePlant(-2.8, 0.55, 1.7, "broad"),
+          placed(micStand({}), -2.45, 0.95),
+          housePlant(-3, 0.5, 1.5, "broad"),
           floorLamp(-3.5, 0.5, wood),
           housePlant(2.6, 0.6, 1.1, "spiky"),
           [0.6, 1.9].map((x) => pendant([x, 2.6, 0.8], "globe")),

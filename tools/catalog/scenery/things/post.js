@@ -11,7 +11,7 @@ export default ({ height = 1.7, color = 0xa98c70 }) =>
           [0.13, 0],
           [0.13, height - 0.02],
           [0.115, height],
-          [0, height + 0.01],
+          [0, height],
         ],
         0.13,
         bark(color),

@@ -7,7 +7,7 @@ export default ({ height = 1.55 }) =>
   assemble(
     [
       stand(height - 0.16),
-      feltAs(bulk([0.42, 0.42, 0.04], [0, height, 0]), [
+      feltAs(bulk([0.47, 0.3, 0.04], [0, height, 0]), [
         ring(0.2, 0.036, GEAR_BLACK, { at: [0, height, -0.008], scale: [1, 1, 0.6] }),
         ring(0.2, 0.029, 0xfff6e2 | GLOW, { at: [0, height, 0.008], scale: [1, 1, 0.6] }),
       ]),

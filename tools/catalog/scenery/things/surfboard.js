@@ -31,7 +31,7 @@ export default ({ height = 2.1, color }, { accent }) => {
     ],
     {
       face: forward([0, 1.1, 0.026], [0.14, 0.55]),
-      edge: sideways(-1, [-0.262, height * 0.47, 0], [0.01, 0.3]),
+      edge: sideways(-1, [-0.265, height * 0.42, 0], [0.004, 0.14]),
     },
   );
 };
