@@ -43,10 +43,28 @@ export function dab({ width, height }, one, other, radius, mark) {
     }
 }
 
+/**
+ * How far apart, at rest, two triangles of one skin or garment lie if different bones move them.
+ * Where they meet in the picture, one limb is lying on another, however small the step in depth.
+ */
+function restGap({ indices, bones, rest }, one, other) {
+  if (bones[indices[one * 3]] === bones[indices[other * 3]]) return 0;
+  let least = Infinity;
+  for (let k = 0; k < 9; k++) {
+    const a = indices[one * 3 + (k % 3)] * 3;
+    const b = indices[other * 3 + ((k / 3) | 0)] * 3;
+    const squared =
+      (rest[a] - rest[b]) ** 2 + (rest[a + 1] - rest[b + 1]) ** 2 + (rest[a + 2] - rest[b + 2]) ** 2;
+    least = Math.min(least, squared);
+  }
+  return Math.sqrt(least);
+}
+
 export function ink(frame, { pixels, regions, facing, softness }, subjectDepth) {
-  const { height, focal, ids, nearness, meshOf, meshes } = frame;
+  const { height, focal, ids, nearness, meshOf, meshes, firstIds } = frame;
   const pens = meshes.map((mesh) => PENS[mesh.ink]);
   const seams = meshes.map((mesh) => mesh.seam ?? mesh);
+  const hasLimbs = meshes.map(({ bones, isSkin, garment }) => Boolean(bones && (isSkin || garment)));
   const frameHeight = (subjectDepth * height) / focal;
   // Close portraits take a bolder line, and small figures a finer one.
   const pixelsPerUnit = (height / 1440) * Math.min(1.45, Math.max(0.72, (2.2 / frameHeight) ** 0.36));
@@ -69,6 +87,10 @@ export function ink(frame, { pixels, regions, facing, softness }, subjectDepth) 
       let agreement = 0;
       for (let k = 0; k < 3; k++) agreement += facing[near * 3 + k] * facing[far * 3 + k];
       if (agreement < CREASE) width = pen.detail;
+    }
+    if (hasLimbs[mesh] && meshOf[ids[far]] === mesh && softness[near] === 0) {
+      const gap = restGap(meshes[mesh], ids[near] - firstIds[mesh], ids[far] - firstIds[mesh]);
+      width = Math.max(width, pen.contour * 0.75 * smoothstep(0.012, 0.06, gap));
     }
     if (width === 0) return;
     const fade = pen === PENS.set ? 16 / (16 + Math.max(0, depth - subjectDepth)) : 1;

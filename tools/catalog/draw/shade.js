@@ -1,4 +1,5 @@
 // Paints each pixel: flat colour, one light with a tinted shadow, a rim when backlit, and haze for depth.
+import { WATER } from "../scenery/sky.js";
 import { channels, GLOW, smoothstep } from "./color.js";
 
 const multiplier = (color) => channels(color).map((value) => value / 255);
@@ -86,7 +87,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
       const wc = 1 - wa - wb;
       const depth = 1 / nearness[i];
       const { normals, rest, soft, paint, sun, shade } = surface;
-      const color =
+      let color =
         paint === null
           ? surface.color
           : paint(
@@ -95,6 +96,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
               rest[a + 2] * wa + rest[b + 2] * wb + rest[c + 2] * wc,
               (depth * height) / (focal * 1440),
             );
+      if (!surface.onStage && ((color >> 24) & 63) === WATER) color = light.reflect(color, dx, dy, dz);
       let nx = normals[a] * wa + normals[b] * wb + normals[c] * wc;
       let ny = normals[a + 1] * wa + normals[b + 1] * wb + normals[c + 1] * wc;
       let nz = normals[a + 2] * wa + normals[b + 2] * wb + normals[c + 2] * wc;
@@ -118,8 +120,10 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
         const y = eye.y + dy * depth;
         const z = eye.z + dz * depth;
         const toward = nx * toSun.x + ny * toSun.y + nz * toSun.z;
+        // Bodies turn into shadow early, which gives them volume; faces stay open.
+        const edge = 0.29 - 0.16 * lifted;
         let lit = surface.isFigure
-          ? smoothstep(0.1 - blur, 0.16 + blur, toward)
+          ? smoothstep(edge - 0.025 - blur * 0.5, edge + 0.025 + blur * 0.5, toward)
           : smoothstep(0, 0.06 + blur, toward);
         if (lit > 0 && lifted < 0.99) {
           const reached = smoothstep(0.25, 0.75, sunlight(x, y, z, nx, ny, nz, surface.isFigure ? 0.006 : 0));
@@ -128,6 +132,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
         lit += (1 - lit) * lifted * 0.35;
         // A slight roundness inside each flat tone keeps shaded forms readable.
         let tone = 0.965 + 0.045 * toward + 0.025 * ny;
+        if (surface.isFigure) tone += 0.09 * (toward - 0.6) * lit * (1 - lifted);
         if (y < 0.03 && ny > 0.9) tone *= 1 - 0.26 * contact(x, z);
         red *= (shade[0] + (sun[0] - shade[0]) * lit) * tone;
         green *= (shade[1] + (sun[1] - shade[1]) * lit) * tone;

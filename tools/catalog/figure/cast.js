@@ -10,6 +10,11 @@ const SHARED_SHAPE = {
   "neck/neck-scale-depth-less": 0.35,
   "neck/neck-double-less": 0.5,
   "nose/nose-point-up": 0.2,
+  "torso/torso-muscle-dorsi-decr": 0.4,
+  "torso/torso-scale-depth-decr": 0.15,
+  "measure/measure-upperarm-decrease": 0.15,
+  "armslegs/l-upperarm-shoulder-muscle-decr": 0.3,
+  "armslegs/r-upperarm-shoulder-muscle-decr": 0.3,
 };
 const DEFAULTS = {
   female: {
@@ -41,6 +46,8 @@ const DEFAULTS = {
     shape: {
       "nose/nose-scale-vert-decr": 0.25,
       "nose/nose-scale-depth-decr": 0.15,
+      "torso/torso-muscle-pectoral-decr": 0.35,
+      "measure/measure-bust-decrease": 0.25,
       "chin/chin-width-max": 0.15,
       "neck/neck-scale-horiz-less": 0.2,
       "chin/chin-prominent-more": 0.2,
@@ -65,6 +72,14 @@ const man = member("male");
 const BLACK = { color: 0x33252b, sheen: 0x7c6266 };
 const BLUE_BLACK = { color: 0x2a2632, sheen: 0x666a88 };
 const ESPRESSO = { color: 0x402a24, sheen: 0x8c6048 };
+
+const FULL_FIGURE = {
+  "torso/torso-scale-depth-decr": 0,
+  "measure/measure-upperarm-decrease": 0,
+  "torso/torso-scale-horiz-incr": 0.2,
+  "measure/measure-waist-increase": 0.6,
+  "measure/measure-thighcirc-increase": 0.35,
+};
 
 export const CAST = {
   nia: woman(1.7, AFRICAN, 0xa06644, {
@@ -101,7 +116,7 @@ export const CAST = {
     accent: 0x3c8068,
     hair: { style: "topPuff", color: 0x502c22, sheen: 0xa4643e },
     face: { hoops: 10, jawTaper: 0.06, lips: 0xb44c4c, lipFullness: 1.2, noseWidth: 13, hasFreckles: true },
-    shape: { "head/head-round": 0.3 },
+    shape: { "head/head-round": 0.3, ...FULL_FIGURE, "measure/measure-hips-increase": 0.45 },
   }),
   ruth: woman(1.65, CAUCASIAN, 0xf2c8ac, {
     age: 0.5,
@@ -160,6 +175,7 @@ export const CAST = {
     accent: 0x5c7048,
     hair: { style: "slickBack", color: 0x362624, sheen: 0x78584c },
     face: { browWeight: 6, beard: { density: 0.88 } },
+    shape: FULL_FIGURE,
   }),
   walt: man(1.78, { african: 0.8, caucasian: 0.2 }, 0x9e6848, {
     age: 0.55,

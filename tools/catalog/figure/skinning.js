@@ -3,7 +3,7 @@ import { Quaternion, Vector3 } from "three";
 import { BONES } from "./bones.js";
 
 // Dual quaternions alone bulge at a deep bend, so a share of the plain blend is mixed back in.
-const PLAIN_SHARE = 0.55;
+const PLAIN_SHARE = 0.5;
 
 /** Each bone's move from rest, as a unit dual quaternion of eight numbers. */
 export function boneMoves({ rest, at, spin }) {

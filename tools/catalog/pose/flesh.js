@@ -11,6 +11,8 @@ import { AREA_OF, mainBones } from "./surface.js";
 const HAND_REACH = 0.17;
 /** The forearm that holds the camera is drawn longer, standing in for the hand and phone on the way to the lens. */
 export const PHONE_ARM_STRETCH = 0.15;
+/** How far short of the knuckles a pocket swallows a hand. */
+const POCKET_MOUTH = 0.018;
 const TOE_BEND = MathUtils.degToRad(62);
 
 function stretchPhoneArm({ arms, skeleton: { at } }, side) {
@@ -71,16 +73,25 @@ function shapeHands({ actors }, surfaces, toSolids) {
   }
 }
 
-/** Leaves out fingers that are inside a pocket, and the hand that holds the camera. */
+/** Positive on the skin that stays in view: a tucked hand ends on a straight line, with its thumb outside. */
+function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
+  const hand = influence(new RegExp(`^(hand|index.|middle.|ring.|little.)${side}$`));
+  const thumb = influence(new RegExp(`^thumb.${side}$`));
+  if (arms[side].holdsCamera) return (vertex) => 0.8 - hand(bare, vertex) - thumb(bare, vertex);
+  if (!handShapeOf(arms[side]).isTucked) return [];
+  const point = new Vector3();
+  return (vertex) => {
+    if (hand(bare, vertex) < 0.4) return POCKET_MOUTH;
+    point.fromArray(bare.positions, vertex * 3).sub(body.joints[`middle1${side}`]);
+    return -POCKET_MOUTH - point.dot(skeleton.limbs[side].fingers);
+  };
+}
+
 function visibleSkin(actor) {
-  const hidden = SIDES.flatMap((side) => {
-    if (actor.arms[side].holdsCamera) return `(hand|thumb.|index.|middle.|ring.|little.)${side}`;
-    return handShapeOf(actor.arms[side]).isTucked ? `(index|middle|ring|little).${side}` : [];
-  });
+  const fields = SIDES.flatMap((side) => visibleField(actor, side));
   const { bare } = actor.figure;
-  if (hidden.length === 0) return bare;
-  const share = influence(new RegExp(`^(${hidden.join("|")})$`));
-  return clip(bare, (_x, _y, _z, vertex) => 0.5 - share(bare, vertex));
+  if (fields.length === 0) return bare;
+  return clip(bare, (_x, _y, _z, vertex) => Math.min(...fields.map((field) => field(vertex))));
 }
 
 /** Everyone's posed meshes. Each carries its `actor`, and `bones`: the main bone of each vertex. */
@@ -103,7 +114,9 @@ export function fleshOut(stage) {
   shapeHands(stage, surfaces, toSolids);
   return stage.actors.flatMap((actor) => {
     const bare = visibleSkin(actor);
-    const look = { expression: actor.person.face ?? "smile", gaze: eyeDirection(stage, actor).gaze };
+    const toHead = actor.skeleton.spin[BONE.head].clone().invert();
+    const view = stage.lens.clone().sub(actor.eyes).normalize().applyQuaternion(toHead);
+    const look = { expression: actor.person.face ?? "smile", gaze: eyeDirection(stage, actor).gaze, view };
     const [skin] = poseFigure(
       { ...actor.figure, bare, clothes: [], hair: [] },
       actor.skeleton,

@@ -105,7 +105,7 @@ function poseArm({ angles, spin }, { sign, angle, bone, ...rest }) {
   const chest = spin[BONE.chest];
   const raise = Math.sqrt(out * out + forward * forward) + 1e-6;
   // The shoulder girdle follows the arm: it drops as the arm hangs and rises once the arm passes level.
-  const lift = shrug - 8 + 36 * (raise / 180) ** 1.5;
+  const lift = shrug - 6 + 38 * (raise / 180) ** 1.6;
   const reach = hunch + Math.min(forward, 90) * 0.07 - Math.min(out, 0) * 0.2;
   spin[bone].multiplyQuaternions(chest, angled(first, 0, -sign * reach, sign * lift));
   hang.setFromAxisAngle(axis.set(-forward / raise, 0, (sign * out) / raise), raise * RAD).premultiply(chest);
@@ -115,7 +115,7 @@ function poseArm({ angles, spin }, { sign, angle, bone, ...rest }) {
     .copy(hang)
     .multiply(about(Y, settled + (turned - settled) * 0.4))
     .multiply(rest.arm);
-  spin[bone + 1].copy(spin[bone]).slerp(spin[bone + 2], 0.3);
+  spin[bone + 1].copy(chest).slerp(spin[bone], 0.3);
   upper.copy(hang).multiply(about(Y, turned));
   spin[bone + 3].multiplyQuaternions(upper, rest.arm);
   lower.copy(upper).multiply(about(X, -elbow));

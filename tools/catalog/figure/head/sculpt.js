@@ -125,7 +125,7 @@ export function sculptHead(body) {
     ),
   );
   const plain = vertexNormals({ positions, indices: body.indices });
-  const normals = pointsOf(relax(body, plain, 5, (vertex) => face[vertex])).map((normal, vertex) =>
+  const normals = pointsOf(relax(body, plain, 7)).map((normal, vertex) =>
     normal.lerp(faceNormal(points[vertex], normal, head), face[vertex]).normalize(),
   );
   return {

@@ -57,15 +57,17 @@ function freckle(color, tone, x, y, px) {
   return fill(color, tone, 0.7 - Math.sqrt(across * across + up * up), px, strength);
 }
 
-function facePainter({ person, head }, tones, { expression: name, gaze }) {
+function facePainter({ person, head }, tones, { expression: name, gaze, view = gaze }) {
   const expression = EXPRESSIONS[name];
   if (!expression) throw new Error(`no expression is named "${name}"`);
   const eyes = [0, 1].map((side) => eyePainter(person, tones, expression, gaze, side));
   const brows = [0, 1].map((side) => browPainter(person, tones, expression, side));
   const nose = nosePainter(person, tones);
   // Seen from above, the curve of a face lifts its outer corners into a sly look, so they are drawn lower.
-  const fromAbove = Math.min(0.5, Math.max(0, gaze.y));
-  const mouth = mouthPainter(person, tones, { ...expression, curl: expression.curl * (1 - fromAbove * 1.1) });
+  const fromAbove = Math.min(0.65, Math.max(0, view.y));
+  // Eyes and lips are drawn taller too, since foreshortening would narrow them to slits.
+  const stretch = 1 + fromAbove * (0.3 + fromAbove * 0.9);
+  const mouth = mouthPainter(person, tones, expression);
   const smileLines = (person.age > 0 ? 0.3 : 0) + Math.max(0, expression.cheer - 0.4) * 0.5;
   return (under, x, y, px) => {
     const across = Math.abs(x);
@@ -73,18 +75,20 @@ function facePainter({ person, head }, tones, { expression: name, gaze }) {
     let color = mix(under, tones.blush, airbrush(across - 42, y + 29, 28, 20) * person.face.blush);
     if (person.face.hasFreckles && px < 0.9 && y < -8 && y > -34)
       color = freckle(color, tones.shade, x, y, px);
-    const level = y + fromAbove * (x * x - 900) * 0.005;
-    if (level > -13 && level < 19) color = eyes[side](color, across, level / EYE_SIZE, px);
-    if (level > 8) return brows[side](color, across, level - fromAbove * 5, px);
+    const level = y + fromAbove * (x * x - 900) * 0.008;
+    const eyeLevel = (level + fromAbove * 3) / (EYE_SIZE * stretch);
+    if (eyeLevel > -12 && eyeLevel < 17.5) color = eyes[side](color, across, eyeLevel, px);
+    if (level > 8) return brows[side](color, across, level - fromAbove * 9, px);
     if (across < 20 && y > head.nose - 13) color = nose(color, across, y - head.nose, px);
     const fold = (y - head.mouth - 11) / 11;
     const foldX = Math.max(23, expression.width) + 2.5 - 4.5 * fold - 2 * fold * fold;
     color = stroke(color, tones.line, across - foldX, 0.9 * arch(fold), px, smileLines);
-    return Math.abs(y - head.mouth + 6) < 22 ? mouth(color, x, y - head.mouth, px) : color;
+    const lipLevel = (y - head.mouth + fromAbove * (x * x - 250) * 0.014) / stretch;
+    return Math.abs(lipLevel + 6) < 22 ? mouth(color, x, lipLevel, px) : color;
   };
 }
 
-/** The whole skin's paint. `look.gaze` is a unit vector in the head's rest space. */
+/** The whole skin's paint. `look.gaze` and `look.view`, toward the lens, are unit vectors in the head's rest space. */
 export function paintSkin(body, look) {
   const { person, head } = body;
   const { skin, hair } = person;
@@ -111,7 +115,7 @@ export function paintSkin(body, look) {
       0.6 * smoothstep(30, 4, underJaw) * smoothstep(-84, -56, z),
     );
     if (beard && z > -60) color = beard(color, across, y, z, px);
-    if (z > -35 && y < 40) color = face(color, x, y, px);
+    if (z > -35 && y < 46) color = face(color, x, y, px);
     const density = hair.isFaded ? 0.25 + 0.75 * smoothstep(-15, 50, y) : 1;
     return fill(color, hair.color, y - hairEdge(bearingOf(across, z)), px, density);
   };
