@@ -99,7 +99,7 @@ export default {
           curtainsAround(-1.4, 1.2, 3, lighten(fabric, 0.4)),
           hasSofa ? lounge() : hearth(),
           housePlant(-0.95, 0.7, 1.45, "broad", accent),
-          placed(armchair({ color: fabric }, scheme), -1.95, 0.85, 30),
+          placed(armchair({ color: fabric }, scheme), -1.95, 0.78, 30),
           bookcase(
             -3.1,
             1.25,
