@@ -13,7 +13,7 @@ export default async function drawPlan(plan) {
   const { image } = await drawPicture(scene, QUALITY.final);
   await image.clone().webp({ quality: 74, effort: 4, smartSubsample: true }).toFile(file("reference"));
   await image.clone().resize(360, 480).webp({ quality: 74, smartSubsample: true }).toFile(file("thumbnail"));
-  await drawOutline(scene).webp({ quality: 20, alphaQuality: 15 }).toFile(file("outline"));
+  await (await drawOutline(scene)).webp({ lossless: true }).toFile(file("outline"));
   const tint = `#${(await image.clone().resize(1, 1, { fit: "fill" }).raw().toBuffer()).toString("hex")}`;
   return { fingerprint: fingerprint(plan), facts, tint, faults };
 }

@@ -26,6 +26,12 @@ const STIFFNESS = {
   ...{ palmDown: 0.018, wristFlex: 0.05, wristSide: 0.09 },
 };
 
+// An arm can go further back, or further in on its own axis, than this, but it looks strained there.
+const EASY_LIMITS = SIDES.flatMap((side) => [
+  [ANGLE[`armForward${side}`], -24, 0.16],
+  [ANGLE[`armTwist${side}`], -82, 0.08],
+]);
+
 function stanceGoal(actor) {
   const stiffness = Object.keys(ANGLE).map((name) => {
     const [, base, side] = /^(.*?)([LR])?$/.exec(name);
@@ -33,11 +39,15 @@ function stanceGoal(actor) {
   });
   return {
     actors: [actor],
-    size: stiffness.length,
+    size: stiffness.length + EASY_LIMITS.length,
     isShared: true,
     measure(out) {
       for (let i = 0; i < stiffness.length; i++)
         out[i] = (actor.skeleton.angles[i] - actor.wished[i]) * stiffness[i];
+      EASY_LIMITS.forEach(([angle, least, firmness], i) => {
+        const strain = actor.skeleton.angles[angle] - Math.min(least, actor.wished[angle]);
+        out[stiffness.length + i] = Math.min(0, strain) * firmness;
+      });
     },
   };
 }

@@ -104,7 +104,7 @@ export function cropContent(stage, name) {
   const shown = [
     ...Object.values(stage.props),
     ...Object.values(stage.things).filter(
-      (thing) => (thing.isProp && name === "hands") || stage.plan.camera.keep?.includes(thing.name),
+      (thing) => (thing.isProp && name === "hands") || stage.plan.camera?.keep?.includes(thing.name),
     ),
   ];
   return { crop, kept: [...kept, ...shown.flatMap(propBalls)], cuts };

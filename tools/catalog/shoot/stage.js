@@ -121,6 +121,7 @@ export async function buildStage(plan) {
   const { meshes, palette } = set.build({
     variant: plan.variant ?? seedOf(plan) % 4,
     isNight: lightName === "night",
+    things: Object.entries(plan.things ?? {}).map(([name, { is = name }]) => is),
   });
   const things = await placeThings(plan, palette);
   const props = {};

@@ -38,7 +38,10 @@ export const LOOKS = {
   street: {
     female: [
       "tee wideTrousers sneakers denimJacket",
-      "hoodie jeans trainers",
+      "knit jeans loafers",
+      "rolledShirt wideTrousers sneakers tucked",
+      "breton jeans boots tucked stripes",
+      "tank wideTrousers sneakers tucked",
       "tee jeans boots blazer",
       "turtleneck jeans boots tucked",
       "tee wideTrousers trainers tucked band",
@@ -46,8 +49,10 @@ export const LOOKS = {
     male: [
       "tee chinos sneakers denimJacket",
       "hoodie jeans trainers",
-      "tee wideTrousers sneakers band",
-      "tee jeans boots denimJacket",
+      "tee wideTrousers sneakers tucked",
+      "knit chinos boots",
+      "turtleneck jeans boots blazer",
+      "rolledShirt chinos sneakers",
       "shirt jeans boots checks",
     ],
   },
