@@ -1,6 +1,7 @@
 // Turns an arm's instruction into goals. Goals tagged `arm` are first solved with the rest of the body still.
 import { Vector3 } from "three";
 import { BONE, SIGN } from "../figure/bones.js";
+import { distanceTo } from "../scenery/solids.js";
 import { SIDE_WORD } from "./actor.js";
 import { partOnSurface } from "./bodyGoals.js";
 import { facingGoal, meetingGoal, opposite, restingGoal, scalarGoal, vectorGoal } from "./goals.js";
@@ -8,6 +9,9 @@ import { gripOf, handOf } from "./hands.js";
 import { LANDMARKS } from "./landmarks.js";
 import { ANGLE } from "./skeleton.js";
 import { bodyName, directionOf, pointOf, surfaceOf } from "./targets.js";
+
+/** The half-width below which a surface is gripped rather than rested on. */
+const SLIM = 0.04;
 
 /** Returns a function for the unit vector from one joint to another. */
 function along({ skeleton }, from, to) {
@@ -20,14 +24,41 @@ function propDirection(prop, direction) {
   return () => result.copy(direction).applyQuaternion(prop.rotation);
 }
 
+/** The radius of the bar that a spot runs along, if it is slim enough for a hand to close round. */
+function barRadius({ thing, name, half }) {
+  if (!thing || Math.min(...half) >= SLIM) return undefined;
+  const spot = new Vector3(...thing.model.spots[name.split(".")[1]].at);
+  return thing.model.solids.find((solid) => solid.radius < SLIM && distanceTo(solid)(spot) < 0.006)?.radius;
+}
+
+/** The bar lies across the roots of the fingers, and the hand may roll round it: over a rail, under a pull-up bar. */
+function roundBar({ actor, side, arm, name }, surface, radius) {
+  const hand = handOf(actor, side);
+  const [centre, roll] = [new Vector3(), new Vector3()];
+  const runs = surface.half[0] > surface.half[1] ? surface.across : surface.along;
+  const line = { ...surface, half: surface.half.map((half) => (half < SLIM ? 0 : half)) };
+  const held = () =>
+    centre.copy(hand.point()).addScaledVector(hand.fingers(), 0.024).addScaledVector(hand.palm(), radius);
+  return [
+    restingGoal(actor, held, -radius, line, `${name} does not reach ${arm.on}`),
+    scalarGoal([actor], 0.14, () => hand.palm().dot(runs)),
+    scalarGoal([actor], 0.06, () => hand.fingers().dot(runs)),
+    // An overhand grip, unless the plan turns the palm.
+    facingGoal([actor], arm.palm ? 0 : 2, hand.palm, () => roll.copy(surface.normal).negate()),
+  ];
+}
+
 function onSurface({ stage, actor, side, arm, name }) {
   const surface = surfaceOf(stage, actor, arm.on, side);
-  // One's own hand has a natural way to lie on each landmark; the plan's words come first.
-  const natural =
-    surface.owner === actor ? LANDMARKS[surface.base][surface.side === side ? "hand" : "farHand"] : undefined;
+  // A hand has a natural way to lie on each landmark; the plan's words come first.
+  const landmark = LANDMARKS[surface.base] ?? {};
+  const isGuest = surface.owner && surface.owner !== actor;
+  const natural = isGuest ? landmark.guestHand : landmark[surface.side === side ? "hand" : "farHand"];
   for (const [key, value] of Object.entries(natural ?? {})) arm[key] ??= value;
-  arm.shape ??= surface.half && Math.min(...surface.half) < 0.04 ? "grip" : "rest";
+  arm.shape ??= surface.half && Math.min(...surface.half) < SLIM ? "grip" : "rest";
   arm.surface = surface;
+  const radius = arm.shape === "grip" && !arm.with && barRadius(surface);
+  if (radius) return roundBar({ actor, side, arm, name }, surface, radius);
   const hand = handOf(actor, side, arm.with);
   const [across, up, forward] = arm.shift ?? [0, 0, 0];
   const shift = new Vector3(across * SIGN[side], up, forward)
@@ -37,7 +68,12 @@ function onSurface({ stage, actor, side, arm, name }) {
   const point = () => shifted.subVectors(hand.point(), shift);
   return [
     restingGoal(actor, point, 0, surface, `${name} does not reach ${arm.on}`, 0.7),
-    facingGoal([actor, ...surface.actors], arm.with === "knuckles" ? 5 : 13, hand.normal, opposite(surface)),
+    facingGoal(
+      [actor, ...surface.actors],
+      arm.with === "knuckles" ? 5 : isGuest ? 9 : 13,
+      hand.normal,
+      opposite(surface),
+    ),
   ];
 }
 

@@ -81,7 +81,7 @@ function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
   if (!handShapeOf(arms[side]).isTucked) return [];
   const point = new Vector3();
   return (vertex) => {
-    if (hand(bare, vertex) < 0.4) return POCKET_MOUTH;
+    if (hand(bare, vertex) < 0.25) return POCKET_MOUTH;
     point.fromArray(bare.positions, vertex * 3).sub(body.joints[`middle1${side}`]);
     return -POCKET_MOUTH - point.dot(skeleton.limbs[side].fingers);
   };

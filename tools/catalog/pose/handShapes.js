@@ -24,9 +24,9 @@ const THUMBS = {
     [0.05, 0, 1],
   ],
   across: [
-    [0.62, 0.6, 0.45],
-    [0.78, 0.58, -0.15],
-    [0.42, 0.25, -0.85],
+    [0.62, 0.66, 0.32],
+    [0.7, 0.55, -0.42],
+    [0.35, 0.15, -0.9],
   ],
   beside: [
     [0.66, 0.48, 0.55],
@@ -54,14 +54,19 @@ const THUMBS = {
     [-0.35, 0.9, 0],
   ],
   crossing: [
-    [0.72, 0.58, 0.38],
-    [0.92, 0.38, 0],
-    [1, -0.05, -0.05],
+    [0.86, 0.42, 0.28],
+    [0.97, 0.25, 0],
+    [0.94, -0.3, 0],
   ],
   lifted: [
-    [0.76, -0.05, 0.62],
-    [0.85, -0.3, 0.45],
-    [0.9, -0.25, 0.35],
+    [0.82, -0.05, 0.55],
+    [0.9, -0.3, 0.28],
+    [0.95, -0.2, 0.15],
+  ],
+  cupping: [
+    [0.4, 0.7, 0.58],
+    [0.6, 0.68, 0.42],
+    [0.85, 0.48, 0.2],
   ],
   close: [
     [0.8, 0.22, 0.52],
@@ -82,7 +87,7 @@ const shape = (fingers, thumb, spread = 0, more = {}) => ({ fingers, thumb: THUM
 const closing = (openThumb) => ({ closes: true, openThumb: THUMBS[openThumb] });
 
 export const HAND_SHAPES = {
-  relaxed: shape(EASY, "easy", -3, { yields: true }),
+  relaxed: shape(EASY, "easy", -4.5, { yields: true }),
   soft: shape(
     [
       [3, 10, 6],
@@ -104,7 +109,7 @@ export const HAND_SHAPES = {
     "flat",
     5,
   ),
-  flat: shape(all(STRAIGHT), "close", -3, { yields: true }),
+  flat: shape(all(STRAIGHT), "close", -4, { yields: true }),
   curl: shape(
     [
       [48, 72, 38],
@@ -130,12 +135,12 @@ export const HAND_SHAPES = {
     "pinching",
     -1,
   ),
-  fingerHeart: shape([[58, 18, 2], SHUT, SHUT, SHUT], "crossing"),
+  fingerHeart: shape([[66, 28, 4], SHUT, SHUT, SHUT], "crossing"),
   halfHeart: shape(all([30, 66, 42]), "low", -3),
   frame: shape([STRAIGHT, SHUT, SHUT, SHUT], "up"),
-  pocket: shape(all([14, 4, 0]), "easy", -1, { isTucked: true, openThumb: THUMBS.lifted }),
-  rest: shape(all([52, 52, 26]), "easy", -2, { ...closing("lifted"), idle: EASY }),
-  span: shape(all([40, 36, 18]), "up", -1.5, { closes: true, idle: EASY }),
+  pocket: shape(all([14, 4, 0]), "pinching", -1, { isTucked: true, openThumb: THUMBS.lifted }),
+  rest: shape(all([52, 52, 26]), "easy", -4, { ...closing("lifted"), idle: EASY }),
+  span: shape(all([40, 36, 18]), "up", -3.5, { closes: true, idle: EASY }),
   display: shape(
     [
       [44, 46, 22],
@@ -144,10 +149,10 @@ export const HAND_SHAPES = {
       [56, 76, 38],
     ],
     "pinching",
-    -2,
-    closing("opposed"),
+    -3,
+    closing("cupping"),
   ),
-  clasp: shape(all([52, 72, 40]), "beside", -2, closing("wide")),
-  grip: shape(all([72, 88, 50]), "wrapped", -2, closing("opposed")),
-  edges: shape(all([50, 70, 40]), "beside", -1, closing("up")),
+  clasp: shape(all([52, 72, 40]), "beside", -2, closing("close")),
+  grip: shape(all([72, 88, 50]), "wrapped", -3, closing("opposed")),
+  edges: shape(all([50, 70, 40]), "beside", -3, closing("flat")),
 };

@@ -8,7 +8,7 @@ const onLimb = (from, to, share, outward, hand) => ({ limb: [from, to, share], o
 const onHead = (offset, outward, hand, areas = ["head"]) => ({ head: offset, outward, areas, hand });
 const HAIR = ["head", "hair"];
 
-// `hand` is how one's own hand naturally lies there, and `farHand` how the opposite one does.
+// `hand` is how one's own hand naturally lies there, `farHand` the opposite one, and `guestHand` someone else's.
 // Trunk heights run from 0 at the hips to 1 at the shoulders.
 export const LANDMARKS = {
   hip: onTrunk(0.27, 0, [1, 0.3, 0.2], {
@@ -29,14 +29,17 @@ export const LANDMARKS = {
     farHand: { with: "tucked", shape: "pocket", fingers: "in in back" },
   },
   belly: onTrunk(0.3, 0.03, [0.1, 0, 1], { fingers: "in" }),
-  chest: onTrunk(0.92, 0.02, [0, 0.35, 1], { fingers: "in up", upper: "down down down down forward" }),
+  chest: {
+    ...onTrunk(0.92, 0.02, [0, 0.35, 1], { fingers: "in up", upper: "down down down down forward" }),
+    guestHand: { with: "fingers" },
+  },
   collar: onTrunk(0.98, 0.04, [0, 0.55, 1], {
     fingers: "in up up",
     with: "fingertips",
     shape: "soft",
     elbow: "down",
   }),
-  lapel: onTrunk(0.9, 0.06, [0, 0.3, 1], {
+  lapel: onTrunk(0.88, 0.035, [0, 0.3, 1], {
     fingers: "in up up",
     with: "pinch",
     shape: "curl",
@@ -44,9 +47,14 @@ export const LANDMARKS = {
   }),
   back: onTrunk(0.72, 0.06, [0.1, 0, -1]),
   lowerBack: onTrunk(0.3, 0.05, [0.15, 0, -1], { fingers: "in down", elbow: "out back" }),
-  pocket: onTrunk(-0.07, 0.07, [0.75, 0, 0.8]),
-  backPocket: onTrunk(0.02, 0.07, [0.3, 0, -1]),
-  shoulder: { limb: ["arm", "collar", 0.12], outward: [0.35, 1, 0], areas: ["trunk", "arm"] },
+  pocket: onTrunk(-0.06, 0.07, [0.68, 0, 0.8]),
+  backPocket: onTrunk(-0.07, 0.08, [0.35, 0, -1]),
+  shoulder: {
+    limb: ["arm", "collar", 0.12],
+    outward: [0.35, 1, 0],
+    areas: ["trunk", "arm"],
+    guestHand: { with: "fingers" },
+  },
   upperArm: onLimb("arm", "forearm", 0.5, [1, 0.8, 0.2]),
   biceps: onLimb("arm", "forearm", 0.7, [0.4, 0.4, 1]),
   elbow: { ...onLimb("arm", "forearm", 0.97, [0.5, 0.3, -1]), areas: ["arm", "forearm"] },
@@ -117,7 +125,12 @@ export const LANDMARKS = {
     HAIR,
   ),
   brim: {
-    ...onHead([0, 0, 0], [0.8, 0, 0.6], { with: "pinch", shape: "pinch", fingers: "up", elbow: "down out" }),
+    ...onHead([0, 0, 0], [0.8, 0, 0.6], {
+      with: "pinch",
+      shape: "pinch",
+      fingers: "up",
+      upper: "down forward out",
+    }),
     isOnHat: true,
   },
   crown: onHead([0, 0.03, -0.07], [0.2, 1, 0], { fingers: "in", elbow: "out" }, HAIR),

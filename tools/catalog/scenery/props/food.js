@@ -15,6 +15,7 @@ export const cup = ({ color = 0xc9754a }) => ({
   ],
   solids: upright(0.035, 0.135),
   grips: aroundGrips(0.035, 0.05),
+  rim: 0.135,
 });
 
 export const mug = ({ color = 0xe8b04a }) => ({
@@ -28,13 +29,14 @@ export const mug = ({ color = 0xe8b04a }) => ({
         [0.037, 0.095],
         [0.037, 0.08],
       ],
-      color,
+      (_x, y) => (y > 0.078 ? region(CREAM, 1) : color),
     ),
     cylinder(0.037, 0.004, 0x70432a, { at: [0, 0.08, 0] }),
-    ring(0.024, 0.006, color, { at: [0, 0.052, -0.05], turn: 90 }),
+    ring(0.024, 0.006, color, { at: [0.048, 0.052, 0] }),
   ],
   solids: upright(0.041, 0.095),
   grips: aroundGrips(0.041, 0.04),
+  rim: 0.095,
 });
 
 export const drink = ({ color = 0xf7a23c }) => ({
@@ -48,16 +50,23 @@ export const drink = ({ color = 0xf7a23c }) => ({
   ],
   solids: upright(0.033, 0.14),
   grips: aroundGrips(0.033, 0.05),
+  rim: 0.18,
 });
 
 export const iceCream = ({ color = 0xf5a3b0 }) => ({
   meshes: [
-    cylinder(0.004, 0.12, 0xdfa55e, { top: 0.029, at: [0, 0.06, 0] }),
+    cylinder(
+      0.004,
+      0.12,
+      (x, y) => (Math.sin((y + x) * 420) > 0.9 || Math.sin((y - x) * 420) > 0.9 ? 0xb87c3c : 0xdfa55e),
+      { top: 0.029, at: [0, 0.06, 0] },
+    ),
     ball(0.035, color, { at: [0, 0.135, 0] }),
     ball(0.03, CREAM, { at: [0.003, 0.178, 0] }),
   ],
   solids: upright(0.017, 0.2),
   grips: aroundGrips(0.016, 0.04),
+  rim: 0.19,
 });
 
 export const coconut = () => ({
@@ -67,7 +76,8 @@ export const coconut = () => ({
     straw(0.15),
   ],
   solids: upright(0.075, 0.155),
-  grips: { side: sideGrip(0.075, 0.06), palm: onPalm },
+  grips: { side: sideGrip(0.066, 0.036, { palm: [1, 0.6, 0], fingers: [0, 0, 1] }), palm: onPalm },
+  rim: 0.2,
 });
 
 export const apple = ({ color = 0xe0483c }) => ({

@@ -1,6 +1,6 @@
 import { GLOW, region } from "../../draw/color.js";
-import { ball, box, cylinder, group, lathe, rod } from "../../mesh/shapes.js";
-import { aroundGrips, cornerGrip, onPalm, sideGrip, upright } from "./grips.js";
+import { ball, box, cylinder, group, rod } from "../../mesh/shapes.js";
+import { aroundGrips, onPalm, sideGrip, upright } from "./grips.js";
 
 const CREAM = 0xfaf3e6;
 const SLATE = 0x3c3a48;
@@ -19,7 +19,7 @@ export const phone = ({ color = 0x7a8cc0 }) => ({
   solids: [{ box: [0.073, 0.15, 0.009] }],
   grips: {
     back: {
-      at: [0.036, -0.05, -0.014],
+      at: [0.034, -0.058, -0.014],
       palm: [-0.25, 0, 1],
       fingers: [-0.72, 0.68, -0.18],
       shape: "edges",
@@ -56,7 +56,24 @@ export const book = ({ color = 0x3f7f86 }) => ({
     }),
   ],
   solids: [{ box: [0.145, 0.21, 0.022] }],
-  grips: { corner: cornerGrip(0.0725, -0.08, { front: "forward" }) },
+  grips: {
+    corner: {
+      at: [-0.09, -0.085, 0.014],
+      palm: [0.55, 0, -0.83],
+      fingers: [0.75, 0.35, 0.5],
+      shape: "edges",
+      top: "sky",
+      front: "forward",
+    },
+    display: {
+      at: [-0.062, -0.125, -0.022],
+      palm: [0.5, 0, 0.86],
+      fingers: [0.15, 1, -0.1],
+      shape: "edges",
+      top: "sky",
+      front: "lens",
+    },
+  },
   lying: [-90, 0.011],
 });
 
@@ -98,14 +115,11 @@ export const openBook = ({ color = 0xc8503c }) =>
 
 export const map = () => {
   const land = (x, y) => {
-    const height = Math.sin(x * 30 + y * 12) + Math.sin(y * 26 - x * 9);
-    return Math.abs(height - 0.7) < 0.07
-      ? 0xe0604c
-      : height < -0.7
-        ? 0x9ccfe0
-        : height > 1.1
-          ? 0xb4d098
-          : 0xf6ecd0;
+    if (Math.abs(y + 0.04 - Math.sin(x * 24) * 0.04) < 0.013) return 0x8cc4dc;
+    if (Math.abs(y - 0.07 - Math.sin(x * 42) * 0.022) < 0.003) return 0xe0604c;
+    const [across, up] = [(x + y * 0.3 + 1) * 24, (y - x * 0.3 + 1) * 24];
+    if (across % 1 < 0.16 || up % 1 < 0.16) return CREAM;
+    return (Math.floor(across) * 3 + Math.floor(up)) % 7 === 0 ? 0xa8cc8c : 0xecd8ac;
   };
   return spread(0.21, 0.29, land, land);
 };
@@ -141,67 +155,5 @@ export const microphone = () => ({
   ],
   solids: upright(0.015, 0.19),
   grips: aroundGrips(0.015, 0.06),
-});
-
-export const bouquet = ({ color = 0xf27a8a }) => ({
-  meshes: [
-    lathe(
-      [
-        [0.02, 0],
-        [0.015, 0.08],
-        [0.03, 0.14],
-        [0.09, 0.27],
-      ],
-      0xe8cfa4,
-    ),
-    Array.from({ length: 13 }, (_, i) => {
-      const [radius, angle] = [0.026 * Math.sqrt(i), i * 2.4];
-      const at = [Math.cos(angle) * radius, 0.335 - radius * 0.6, Math.sin(angle) * radius];
-      const petal = [color, CREAM, 0xf6c050][i % 3];
-      const swirl = (x, y, z) => region(petal, Math.floor(Math.hypot(x, z) * 95 + (y < 0 ? 9 : 0)));
-      return i > 9
-        ? ball(0.04, 0x5c9858, { at, scale: [1, 0.35, 0.6], turn: [0, -angle * 57.3, 35] })
-        : ball(0.03, swirl, { at });
-    }),
-  ],
-  solids: [...upright(0.017, 0.15), { from: [0, 0.26, 0], to: [0, 0.27, 0], radius: 0.08 }],
-  grips: aroundGrips(0.017, 0.07),
-});
-
-export const hat = ({ color = 0xe8c888 }) => ({
-  meshes: [
-    lathe(
-      [
-        [0.19, 0],
-        [0.088, 0.014],
-        [0.086, 0.04],
-        [0.078, 0.09],
-        [0.05, 0.105],
-        [0, 0.108],
-      ],
-      (_x, y) => (y > 0.015 && y < 0.04 ? region(0x8a4a3a, 1) : color),
-    ),
-  ],
-  solids: [{ box: [0.3, 0.012, 0.3], at: [0, 0.006, 0] }, ...upright(0.06, 0.11)],
-  grips: {
-    brim: { at: [-0.215, -0.016, 0], palm: [0, 1, 0], fingers: [1, 0, 0], shape: "pinch", top: "lens" },
-  },
-});
-
-export const umbrella = ({ color = 0xe0483c }) => ({
-  meshes: [
-    rod([0, -0.06, 0], [0, 0.86, 0], 0.007, SLATE),
-    lathe(
-      [
-        [0.5, 0.6],
-        [0.41, 0.71],
-        [0.24, 0.8],
-        [0, 0.83],
-      ],
-      (x, _y, z) => region(color, Math.floor((Math.atan2(x, z) / Math.PI + 1) * 4)),
-      { sides: 8, casts: false },
-    ),
-  ],
-  solids: upright(0.008, 0.8),
-  grips: aroundGrips(0.008, 0.02),
+  rim: 0.19,
 });

@@ -38,7 +38,7 @@ export const aroundGrips = (radius, y) => ({
 
 /** The fingertips pinch the base from behind, over an upright forearm, and leave the label clear. */
 export const displayGrip = (radius) => ({
-  at: [-0.014 - radius * 0.6, -0.044, -0.008 - radius * 0.45],
+  at: [-0.028 - radius * 0.25, -0.034, -0.01 - radius * 0.35],
   palm: [0.8, 0.1, 0.6],
   fingers: [-0.12, 1, 0],
   shape: "display",
@@ -62,14 +62,4 @@ export const handleGrip = (y, radius) => ({
   fingers: [0, -1, 0],
   shape: "grip",
   top: "sky",
-});
-
-/** For flat things pinched at a lower corner, so that the face stays clear. */
-export const cornerGrip = (x, y, more) => ({
-  at: [-x - 0.012, y, -0.03],
-  palm: [0.6, 0, 0.8],
-  fingers: [0.6, 0.66, -0.45],
-  shape: "edges",
-  top: "sky",
-  ...more,
 });

@@ -1,6 +1,6 @@
 import { lighten, region } from "../../draw/color.js";
-import { ball, box, cylinder, group, lathe, rod, slab, tube } from "../../mesh/shapes.js";
-import { aroundGrips, displayGrip, handleGrip, onPalm, sideGrip, upright } from "./grips.js";
+import { ball, box, cylinder, group, lathe, rod, tube } from "../../mesh/shapes.js";
+import { aroundGrips, displayGrip, onPalm, sideGrip, upright } from "./grips.js";
 
 const CREAM = 0xfaf3e6;
 const GOLD = 0xdcae58;
@@ -154,7 +154,7 @@ export const parcel = ({ color = 0xd9a066, open = 0 }) => ({
 export const lid = ({ color = 0xd9a066 }) => ({
   meshes: [box([0.268, 0.028, 0.198], lighten(color, 0.2), { at: [0, 0.014, 0] })],
   solids: [{ box: [0.268, 0.028, 0.198], at: [0, 0.014, 0] }],
-  grips: { side: sideGrip(0.137, 0.014, { fingers: [0.1, 0, 1], top: "sky sky forward" }) },
+  grips: { side: { ...onPalm, at: [-0.12, -0.004, -0.075], shape: "edges", top: "sky sky forward" } },
 });
 
 export const openBox = ({ color = 0xd9a066 }) => {
@@ -186,36 +186,6 @@ export const gift = ({ color = 0xd8504a }) => ({
   grips: { side: sideGrip(0.086, 0.05, { fingers: [0, 0, 1] }), palm: onPalm },
 });
 
-export const sneaker = ({ color = 0xe8704a }) => ({
-  meshes: [
-    box([0.28, 0.026, 0.09], CREAM, { at: [0, 0.013, 0], round: 0.012 }),
-    slab(
-      [
-        [-0.132, 0.024],
-        [0.132, 0.024],
-        [0.126, 0.048],
-        [0.06, 0.064],
-        [-0.015, 0.112],
-        [-0.05, 0.09],
-        [-0.09, 0.09],
-        [-0.125, 0.108],
-      ],
-      0.074,
-      (x, y) => (x > 0.085 || Math.abs(x + y * 0.6 + 0.01) < 0.01 ? region(CREAM, 1) : color),
-    ),
-    [0, 1, 2, 3].map((i) =>
-      rod(
-        [0.05 - i * 0.016, 0.072 + i * 0.01, -0.038],
-        [0.05 - i * 0.016, 0.072 + i * 0.01, 0.038],
-        0.003,
-        CREAM,
-      ),
-    ),
-  ],
-  solids: [{ box: [0.27, 0.07, 0.08], at: [0, 0.035, 0] }],
-  grips: { palm: { ...onPalm, fingers: [1, 0, 0.3], front: "lens" } },
-});
-
 export const vase = ({ color = 0xc9754a }) => ({
   meshes: [
     lathe(
@@ -233,28 +203,6 @@ export const vase = ({ color = 0xc9754a }) => ({
   ],
   solids: upright(0.07, 0.17),
   grips: { side: sideGrip(0.074, 0.06), palm: onPalm },
-});
-
-export const bag = ({ color = 0xd9a066 }) => ({
-  meshes: [
-    box([0.09, 0.26, 0.3], color, { at: [0, 0.13, 0], round: 0.015 }),
-    tube(
-      [
-        [0, 0.25, -0.08],
-        [0, 0.36, -0.05],
-        [0, 0.385, 0],
-        [0, 0.36, 0.05],
-        [0, 0.25, 0.08],
-      ],
-      0.007,
-      0x6a4430,
-    ),
-  ],
-  solids: [
-    { box: [0.09, 0.26, 0.3], at: [0, 0.13, 0] },
-    { from: [0, 0.383, -0.04], to: [0, 0.383, 0.04], radius: 0.007 },
-  ],
-  grips: { handle: handleGrip(0.383, 0.007) },
 });
 
 export const ringBox = () => ({

@@ -21,6 +21,7 @@ export const bottle = ({ color = 0x3c9ca8 }) => ({
   ],
   solids: upright(0.034, 0.22),
   grips: { ...aroundGrips(0.034, 0.08), low: { ...aroundGrips(0.034, 0.17).around, top: "sky forward" } },
+  rim: 0.225,
 });
 
 export const dumbbell = ({ color = IRON }) => ({
@@ -115,27 +116,36 @@ export const racket = ({ color = 0x3c9c78 }) => {
       slab(oval, 0.002, (x, y) => (Math.sin(x * 300) > 0.8 || Math.sin(y * 300) > 0.8 ? 0xa8a8b0 : CREAM)),
     ],
     solids: [...upright(0.016, 0.3), { box: [0.22, 0.3, 0.02], at: [0, 0.5, 0] }],
-    grips: { handle: { at: [-0.018, 0.06, -0.018], palm: [1, 0, 0], fingers: [0, 0.5, 1], shape: "grip" } },
+    grips: { handle: { at: [-0.018, 0.06, -0.018], palm: [1, 0, 0], fingers: [0, 0.9, 1], shape: "grip" } },
     lying: [-90, 0.016],
   };
 };
 
+const DECK = [1, -1].flatMap((end) =>
+  Array.from({ length: 9 }, (_, i) => [
+    end * (0.29 + Math.sin((i * Math.PI) / 8) * 0.1),
+    -end * Math.cos((i * Math.PI) / 8) * 0.1,
+  ]),
+);
+
 export const skateboard = ({ color = 0xe8a03c }) => ({
   meshes: [
-    box([0.016, 0.2, 0.78], (_x, _y, z) => (Math.abs(z) < 0.08 ? region(CREAM, 1) : color), {
+    slab(DECK, 0.014, (x, _y, z) => (z > 0.006 ? IRON : Math.abs(x) < 0.08 ? region(CREAM, 1) : color), {
       at: [0, 0.1, 0],
-      round: 0.008,
+      turn: 90,
     }),
-    [-0.24, 0.24].flatMap((z) =>
-      [0.03, 0.17].map((y) => cylinder(0.027, 0.03, CREAM, { at: [-0.045, y, z] })),
-    ),
+    [-0.24, 0.24].map((z) => [
+      rod([-0.045, 0.03, z], [-0.045, 0.17, z], 0.008, 0xc4c8d4),
+      box([0.04, 0.04, 0.05], 0xc4c8d4, { at: [-0.025, 0.1, z] }),
+      [0.02, 0.18].map((y) => cylinder(0.027, 0.03, CREAM, { at: [-0.045, y, z] })),
+    ]),
   ],
   solids: [{ box: [0.016, 0.2, 0.78], at: [0, 0.1, 0] }],
   grips: {
     edge: {
-      at: [-0.01, 0.035, 0],
-      palm: [1, 0, 0],
-      fingers: [0, -1, 0.1],
+      at: [-0.01, 0.2, 0],
+      palm: [1, -0.2, 0],
+      fingers: [-0.2, -1, 0.1],
       shape: "edges",
       top: "sky",
       front: "forward",
