@@ -3,7 +3,11 @@ import { fillTriangle, toView } from "./raster.js";
 
 /** Looks along `forward` at a square of the scene, and keeps the nearest surface in each cell. */
 function depthMap(meshes, { centre, radius }, forward, size) {
-  const right = new Vector3(0.01, 1, 0.02).cross(forward).normalize();
+  // Upright edges run along the cells' diagonal, where filtering leaves no steps in their shadows.
+  const right = new Vector3(0, 1, 1e-6)
+    .cross(forward)
+    .normalize()
+    .applyAxisAngle(forward, Math.PI / 4);
   const view = { eye: centre, right, up: forward.clone().cross(right), forward };
   const scale = size / (2 * radius);
   const target = { width: size, height: size, nearness: new Float32Array(size * size).fill(-1e9), ids: null };

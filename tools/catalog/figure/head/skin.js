@@ -60,7 +60,10 @@ function freckle(color, tone, x, y, px) {
 function facePainter({ person, head }, tones, { expression: name, gaze, view = gaze }) {
   const expression = EXPRESSIONS[name];
   if (!expression) throw new Error(`no expression is named "${name}"`);
-  const eyes = [0, 1].map((side) => eyePainter(person, tones, expression, gaze, side));
+  // Eyes that look far below the lens are drawn as lowered lashes, since a slit of white reads as scheming.
+  const isDowncast = gaze.y < 0 && view.y - gaze.y > 0.5 && expression.open.every(Boolean);
+  const lids = isDowncast ? { ...expression, open: [0, 0], cheer: 0 } : expression;
+  const eyes = [0, 1].map((side) => eyePainter(person, tones, lids, gaze, side));
   const brows = [0, 1].map((side) => browPainter(person, tones, expression, side));
   const nose = nosePainter(person, tones);
   // Seen from above, the curve of a face lifts its outer corners into a sly look, so they are drawn lower.
@@ -83,7 +86,7 @@ function facePainter({ person, head }, tones, { expression: name, gaze, view = g
     const fold = (y - head.mouth - 11) / 11;
     const foldX = Math.max(23, expression.width) + 2.5 - 4.5 * fold - 2 * fold * fold;
     color = stroke(color, tones.line, across - foldX, 0.9 * arch(fold), px, smileLines);
-    const lipLevel = (y - head.mouth + fromAbove * (x * x - 250) * 0.014) / stretch;
+    const lipLevel = (y - head.mouth + fromAbove * (x * x - 250) * 0.012) / stretch;
     return Math.abs(lipLevel + 6) < 22 ? mouth(color, x, lipLevel, px) : color;
   };
 }
