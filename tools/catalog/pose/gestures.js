@@ -66,14 +66,14 @@ export const GESTURES = {
     isExact: true,
   },
   handOnHeart: { on: "chestFar", fingers: "in in up", upper: "down down down forward" },
-  highFive: byFace([24, 14, 30], "open"),
+  highFive: byFace([24, 8, 30], "open"),
   fistUp: { upper: "out forward down", fore: "up", palm: "in back", shape: "fist" },
   present: { upper: "down down down out", fore: "out forward", palm: "up", shape: "soft" },
   pocket: {
     on: "pocket",
     with: "tucked",
     fingers: "down down down in forward",
-    elbow: "back back out",
+    elbow: "back back back back out",
     shape: "pocket",
   },
   backPocket: {

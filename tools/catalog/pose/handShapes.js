@@ -68,6 +68,16 @@ const THUMBS = {
     [0.6, 0.68, 0.42],
     [0.85, 0.48, 0.2],
   ],
+  hookedHigh: [
+    [0.76, -0.1, 0.62],
+    [0.8, -0.25, 0.52],
+    [0.85, 0.15, -0.45],
+  ],
+  hooked: [
+    [0.66, 0.45, 0.58],
+    [0.75, 0.5, 0.4],
+    [0.7, 0.6, -0.35],
+  ],
   close: [
     [0.8, 0.22, 0.52],
     [0.96, 0.12, 0.18],
@@ -138,7 +148,7 @@ export const HAND_SHAPES = {
   fingerHeart: shape([[66, 28, 4], SHUT, SHUT, SHUT], "crossing"),
   halfHeart: shape(all([30, 66, 42]), "low", -3),
   frame: shape([STRAIGHT, SHUT, SHUT, SHUT], "up"),
-  pocket: shape(all([14, 4, 0]), "pinching", -1, { isTucked: true, openThumb: THUMBS.lifted }),
+  pocket: shape(all([14, 4, 0]), "hooked", -1, { isTucked: true, openThumb: THUMBS.hookedHigh }),
   rest: shape(all([52, 52, 26]), "easy", -4, { ...closing("lifted"), idle: EASY }),
   span: shape(all([40, 36, 18]), "up", -3.5, { closes: true, idle: EASY }),
   display: shape(

@@ -6,6 +6,8 @@ const TRUNK = ["trunk", "thigh"];
 const onTrunk = (rise, x, outward, hand) => ({ trunk: [x, rise], outward, areas: TRUNK, hand });
 const onLimb = (from, to, share, outward, hand) => ({ limb: [from, to, share], outward, hand });
 const onHead = (offset, outward, hand, areas = ["head"]) => ({ head: offset, outward, areas, hand });
+/** Reaching across the body, only the fingers land, so that the elbow can stay down. */
+const ACROSS = { with: "fingers", upper: "down down down forward" };
 const HAIR = ["head", "hair"];
 
 // `hand` is how one's own hand naturally lies there, `farHand` the opposite one, and `guestHand` someone else's.
@@ -33,7 +35,7 @@ export const LANDMARKS = {
     ...onTrunk(0.92, 0.02, [0, 0.35, 1], { fingers: "in up", upper: "down down down down forward" }),
     guestHand: { with: "fingers" },
   },
-  collar: onTrunk(0.98, 0.04, [0, 0.55, 1], {
+  collar: onTrunk(1, 0.025, [0, 0.55, 1], {
     fingers: "in up up",
     with: "fingertips",
     shape: "soft",
@@ -47,17 +49,18 @@ export const LANDMARKS = {
   }),
   back: onTrunk(0.72, 0.06, [0.1, 0, -1]),
   lowerBack: onTrunk(0.3, 0.05, [0.15, 0, -1], { fingers: "in down", elbow: "out back" }),
-  pocket: onTrunk(-0.06, 0.07, [0.68, 0, 0.8]),
+  pocket: onTrunk(-0.08, 0.07, [0.68, 0, 0.8]),
   backPocket: onTrunk(-0.07, 0.08, [0.35, 0, -1]),
   shoulder: {
     limb: ["arm", "collar", 0.12],
     outward: [0.35, 1, 0],
     areas: ["trunk", "arm"],
     guestHand: { with: "fingers" },
+    farHand: { ...ACROSS, with: "fingertips" },
   },
-  upperArm: onLimb("arm", "forearm", 0.5, [1, 0.8, 0.2]),
-  biceps: onLimb("arm", "forearm", 0.7, [0.4, 0.4, 1]),
-  elbow: { ...onLimb("arm", "forearm", 0.97, [0.5, 0.3, -1]), areas: ["arm", "forearm"] },
+  upperArm: { ...onLimb("arm", "forearm", 0.5, [1, 0.8, 0.7]), farHand: ACROSS },
+  biceps: { ...onLimb("arm", "forearm", 0.7, [0.4, 0.4, 1]), farHand: ACROSS },
+  elbow: { ...onLimb("arm", "forearm", 0.97, [0.5, 0.3, -1]), areas: ["arm", "forearm"], farHand: ACROSS },
   forearm: onLimb("forearm", "hand", 0.45, [1, 0.9, 0]),
   wrist: onLimb("forearm", "hand", 0.88, [1, 0.9, 0]),
   hand: onLimb("hand", "middle1", 0.65, [1, 0.9, 0]),
@@ -70,10 +73,10 @@ export const LANDMARKS = {
   ankle: onLimb("shin", "foot", 0.85, [0.6, 0, 1]),
   foot: onLimb("foot", "toes", 0.65, [0.1, 1, 0.4]),
   neck: {
-    limb: ["neck", "head", 0.5],
+    limb: ["neck", "head", 0.2],
     outward: [1, 0.1, -0.1],
     areas: ["neck"],
-    hand: { fingers: "back up", with: "fingers", elbow: "down forward" },
+    hand: { fingers: "back up", with: "fingertips", elbow: "down" },
   },
   nape: {
     limb: ["neck", "head", 0.6],
@@ -105,16 +108,16 @@ export const LANDMARKS = {
     elbow: "down",
   }),
   nose: onHead([0, -0.03, -0.03], [0, 0, 1]),
-  forehead: onHead([0, 0.045, -0.05], [0, 0.25, 1], undefined, HAIR),
+  forehead: onHead([0, 0.05, -0.05], [0, 0.35, 1], { with: "fingers", fingers: "in", elbow: "out" }, HAIR),
   temple: onHead(
     [0, 0.02, -0.04],
     [1, 0.1, 0.35],
-    { with: "fingers", fingers: "up back", elbow: "down out" },
+    { with: "fingertips", shape: "relaxed", fingers: "up up back", elbow: "down out" },
     HAIR,
   ),
   ear: onHead(
     [0, -0.005, -0.075],
-    [1, -0.1, 0.1],
+    [1, -0.1, 0.4],
     { with: "fingertips", shape: "relaxed", fingers: "up up back", elbow: "down" },
     HAIR,
   ),

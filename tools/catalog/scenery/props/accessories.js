@@ -44,7 +44,7 @@ export const bouquet = ({ color = 0xf27a8a }) => {
         { sides: 7 },
       ),
       cylinder(0.021, 0.014, darken(color, 0.15), { at: [0, 0.122, 0] }),
-      ball(0.068, darken(LEAF, 0.2), { at: [0, 0.25, 0] }),
+      ball(0.058, darken(LEAF, 0.2), { at: [0, 0.262, 0] }),
       times(16, (i) =>
         fanned(
           group(bloom(i), { turn: [Math.sqrt(i) * 11, 0, 0] }),
@@ -65,6 +65,7 @@ export const bouquet = ({ color = 0xf27a8a }) => {
     solids: [...upright(0.015, 0.15), { from: [0, 0.26, 0], to: [0, 0.27, 0], radius: 0.08 }],
     grips: aroundGrips(0.015, 0.06),
     rim: 0.33,
+    lying: [-76, 0.012],
   };
 };
 
@@ -100,7 +101,7 @@ export const hat = ({ color = 0xe8c888 }) => ({
 
 export const umbrella = ({ color = 0xe0483c }) => ({
   meshes: [
-    rod([0, 0, 0], [0, 0.88, 0], 0.005, 0x3c3a48),
+    rod([0, 0, 0], [0, 0.95, 0], 0.005, 0x3c3a48),
     tube(
       [
         [0, 0.09, 0],
@@ -123,7 +124,7 @@ export const umbrella = ({ color = 0xe0483c }) => ({
         const panel = Math.floor((Math.atan2(x, z) / Math.PI + 1) * 4);
         return region(panel % 2 ? color : lighten(color, 0.2), panel);
       },
-      { sides: 8, casts: false },
+      { at: [0, 0.07, 0], sides: 8, casts: false },
     ),
   ],
   solids: [{ from: [0, -0.05, 0], to: [0, 0.8, 0], radius: 0.009 }],

@@ -38,8 +38,8 @@ export const aroundGrips = (radius, y) => ({
 
 /** The fingertips pinch the base from behind, over an upright forearm, and leave the label clear. */
 export const displayGrip = (radius) => ({
-  at: [-0.028 - radius * 0.25, -0.034, -0.01 - radius * 0.35],
-  palm: [0.8, 0.1, 0.6],
+  at: [-0.032, -0.028, -Math.min(0.034, radius + 0.002)],
+  palm: [0.7, 0.1, 0.7],
   fingers: [-0.12, 1, 0],
   shape: "display",
   top: "sky",

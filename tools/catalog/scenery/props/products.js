@@ -154,7 +154,15 @@ export const parcel = ({ color = 0xd9a066, open = 0 }) => ({
 export const lid = ({ color = 0xd9a066 }) => ({
   meshes: [box([0.268, 0.028, 0.198], lighten(color, 0.2), { at: [0, 0.014, 0] })],
   solids: [{ box: [0.268, 0.028, 0.198], at: [0, 0.014, 0] }],
-  grips: { side: { ...onPalm, at: [-0.12, -0.004, -0.075], shape: "edges", top: "sky sky forward" } },
+  grips: {
+    side: {
+      at: [-0.15, 0.034, -0.02],
+      palm: [0.35, -1, 0],
+      fingers: [1, 0.35, 0.5],
+      shape: "edges",
+      top: "sky sky forward out",
+    },
+  },
 });
 
 export const openBox = ({ color = 0xd9a066 }) => {

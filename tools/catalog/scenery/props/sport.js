@@ -131,23 +131,23 @@ const DECK = [1, -1].flatMap((end) =>
 export const skateboard = ({ color = 0xe8a03c }) => ({
   meshes: [
     slab(DECK, 0.014, (x, _y, z) => (z > 0.006 ? IRON : Math.abs(x) < 0.08 ? region(CREAM, 1) : color), {
-      at: [0, 0.1, 0],
-      turn: 90,
+      at: [0, 0.072, 0],
+      turn: [-90, 90, 0],
     }),
     [-0.24, 0.24].map((z) => [
-      rod([-0.045, 0.03, z], [-0.045, 0.17, z], 0.008, 0xc4c8d4),
-      box([0.04, 0.04, 0.05], 0xc4c8d4, { at: [-0.025, 0.1, z] }),
-      [0.02, 0.18].map((y) => cylinder(0.027, 0.03, CREAM, { at: [-0.045, y, z] })),
+      rod([-0.07, 0.027, z], [0.07, 0.027, z], 0.008, 0xc4c8d4),
+      box([0.04, 0.04, 0.05], 0xc4c8d4, { at: [0, 0.047, z] }),
+      [-0.08, 0.08].map((x) => cylinder(0.027, 0.03, CREAM, { at: [x, 0.027, z], turn: [0, 0, 90] })),
     ]),
   ],
-  solids: [{ box: [0.016, 0.2, 0.78], at: [0, 0.1, 0] }],
+  solids: [{ box: [0.2, 0.014, 0.78], at: [0, 0.072, 0] }],
   grips: {
     edge: {
-      at: [-0.01, 0.2, 0],
-      palm: [1, -0.2, 0],
-      fingers: [-0.2, -1, 0.1],
+      at: [-0.1, 0.062, 0],
+      palm: [0.2, 1, 0],
+      fingers: [1, -0.2, 0.1],
       shape: "edges",
-      top: "sky",
+      top: "in",
       front: "forward",
     },
   },
