@@ -1,6 +1,7 @@
 // Paints each pixel: flat colour, one light with a tinted shadow, a rim when backlit, and haze for depth.
 import { WATER } from "../scenery/sky.js";
 import { channels, GLOW, smoothstep } from "./color.js";
+import { shadeSparsely } from "./sparse.js";
 
 const multiplier = (color) => channels(color).map((value) => value / 255);
 // Shadowed skin keeps its blood: a cool shadow would turn it grey.
@@ -48,7 +49,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
   const rimUp = Math.round(rimStep * 0.6);
   const planes = new Float64Array(9);
 
-  return (row) => {
+  return (row, wanted) => {
     const v = (height / 2 - row - 0.5) / focal;
     let lastId = -1;
     let surface = surfaces[0];
@@ -56,6 +57,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
     let b = 0;
     let c = 0;
     for (let column = 0, i = row * width; column < width; column++, i++) {
+      if (wanted[column] === 0) continue;
       const u = (column + 0.5 - width / 2) / focal;
       const dx = forward.x + right.x * u + up.x * v;
       const dy = forward.y + right.y * u + up.y * v;
@@ -170,7 +172,6 @@ export function shade(frame, lighting) {
     facing: new Int8Array(count * 3),
     softness: new Uint8Array(count),
   };
-  const shadeRow = rowShader(frame, lighting, output);
-  for (let row = 0; row < frame.height; row++) shadeRow(row);
+  shadeSparsely(frame, output, rowShader(frame, lighting, output));
   return output;
 }

@@ -125,31 +125,55 @@ export function subdivide(mesh) {
 
 /** Returns a copy of a per-vertex array, eased toward each vertex's neighbours by amount(vertex), from 0 to 1. */
 export function relax(mesh, values, rounds, amount = () => 1) {
-  const { indices } = mesh;
   const count = mesh.positions.length / 3;
   const width = values.length / count;
+  const { starts, neighbours } = adjacency(mesh.indices, count);
   const amounts = new Float32Array(count).map((_, vertex) => amount(vertex) * 0.6);
-  const edges = [];
-  const degree = new Float32Array(count);
-  for (let t = 0; t < indices.length; t++) {
-    const vertex = indices[t];
-    if (amounts[vertex] <= 0) continue;
-    const first = t - (t % 3);
-    edges.push(vertex, indices[first + ((t + 1) % 3)], vertex, indices[first + ((t + 2) % 3)]);
-    degree[vertex] += 2;
-  }
-  let current = Float32Array.from(values);
-  for (let round = 0; round < rounds; round++) {
-    const next = current.slice();
-    for (let e = 0; e < edges.length; e += 2) {
-      const own = edges[e] * width;
-      const other = edges[e + 1] * width;
-      const share = amounts[edges[e]] / degree[edges[e]];
-      for (let k = 0; k < width; k++) next[own + k] += (current[other + k] - current[own + k]) * share;
+  const moving = new Uint32Array(count)
+    .map((_, vertex) => vertex)
+    .filter((v) => amounts[v] > 0 && starts[v + 1] > starts[v]);
+  const result = Float32Array.from(values);
+  const column = new Float32Array(count);
+  const eased = new Float32Array(moving.length);
+  for (let k = 0; k < width; k++) {
+    for (let vertex = 0; vertex < count; vertex++) column[vertex] = values[vertex * width + k];
+    // Most columns of bone weights are level wherever the mesh is being eased, and stop after one round.
+    for (let round = 0, isMoving = true; round < rounds && isMoving; round++) {
+      isMoving = easeColumn(column, eased, moving, amounts, starts, neighbours);
     }
-    current = next;
+    for (let i = 0; i < moving.length; i++) result[moving[i] * width + k] = column[moving[i]];
   }
-  return current;
+  return result;
+}
+
+function easeColumn(column, eased, moving, amounts, starts, neighbours) {
+  let change = 0;
+  for (let i = 0; i < moving.length; i++) {
+    const vertex = moving[i];
+    let sum = 0;
+    for (let n = starts[vertex]; n < starts[vertex + 1]; n++) sum += column[neighbours[n]];
+    const step = (sum / (starts[vertex + 1] - starts[vertex]) - column[vertex]) * amounts[vertex];
+    eased[i] = column[vertex] + step;
+    change += Math.abs(step);
+  }
+  for (let i = 0; i < moving.length; i++) column[moving[i]] = eased[i];
+  return change > 0;
+}
+
+const adjacencies = new WeakMap();
+
+/** Each vertex's neighbours, one entry for each triangle that joins them. */
+function adjacency(indices, count) {
+  if (adjacencies.has(indices)) return adjacencies.get(indices);
+  const starts = new Uint32Array(count + 1);
+  for (let t = 0; t < indices.length; t++) starts[indices[t] + 1] += 2;
+  for (let vertex = 0; vertex < count; vertex++) starts[vertex + 1] += starts[vertex];
+  const next = starts.slice();
+  const neighbours = new Uint32Array(indices.length * 2);
+  for (let t = 0; t < indices.length; t++)
+    for (let k = 1; k < 3; k++) neighbours[next[indices[t]]++] = indices[t - (t % 3) + ((t + k) % 3)];
+  adjacencies.set(indices, { starts, neighbours });
+  return adjacencies.get(indices);
 }
 
 /** Moves a mesh by a Matrix4. Its paint stays attached. */
