@@ -44,7 +44,9 @@ export default function Camera() {
   const aspect = camera.capabilities?.aspect ?? PHONE_ASPECT;
   const area = clearArea(size, { topInset: insets.top, hasPose: Boolean(pose), hasTray: reference.enlarged });
   const filling = coverRect({ x: 0, y: 0, ...size }, aspect);
-  const whole = containRect(area, aspect);
+  const centred = containRect(area, aspect);
+  // A tall frame goes to the top, which leaves the most room for the open step card.
+  const whole = pose && aspect < 1 ? { ...centred, y: area.y } : centred;
   const showWhole = controls.guide !== "off" || reference.enlarged;
 
   function measure({ nativeEvent: { layout } }) {

@@ -18,7 +18,8 @@ export default function CornerReference({ pose, previewMirrored, bounds, offset,
   const maxX = bounds.width - width;
   const maxY = bounds.height - height;
   const start = useSharedValue({ x: 0, y: 0 });
-  const dragged = useSharedValue(false);
+  // Outlasts the drag by a moment, because a browser follows one with a click.
+  const dragging = useSharedValue(false);
 
   // The bounds shrink when the step card opens, which nudges the reference clear of it.
   function inBounds({ x, y }) {
@@ -32,21 +33,19 @@ export default function CornerReference({ pose, previewMirrored, bounds, offset,
   const drag = Gesture.Pan()
     .onStart(() => {
       start.set(inBounds(offset.get()));
-      dragged.set(true);
+      dragging.set(true);
     })
     .onUpdate(({ translationX, translationY }) => {
       offset.set({ x: start.get().x + translationX, y: start.get().y + translationY });
+    })
+    .onEnd(() => {
+      setTimeout(() => dragging.set(false), 0);
     });
 
   return (
     <GestureDetector gesture={drag}>
       <Card style={[{ width, height }, placement]} testID="corner-reference">
-        <Target
-          aria-label="Enlarge the reference"
-          onPressIn={() => dragged.set(false)}
-          // A browser sends a click at the end of a drag too.
-          onPress={() => dragged.get() || onEnlarge()}
-        >
+        <Target aria-label="Enlarge the reference" onPress={() => dragging.get() || onEnlarge()}>
           <ReferencePicture pose={pose} kind="thumbnail" previewMirrored={previewMirrored} opacity={0.85} />
           <Glass>
             <Badge>

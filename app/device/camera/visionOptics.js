@@ -12,10 +12,11 @@ export function mainLensZoom(device) {
 }
 
 function lensZooms(device, controller) {
-  if (device.physicalDevices.length < 2) return [];
-  if (Platform.OS === "ios") return [1, ...device.zoomLensSwitchFactors];
+  // An iPhone counts a depth sensor among its physical devices, but has no switch point for it.
+  const switches = device.zoomLensSwitchFactors;
+  if (Platform.OS === "ios") return switches.length > 0 ? [1, ...switches] : [];
   // Android names no lens. Zooming below 1 proves an ultra-wide; nothing proves a telephoto.
-  return controller.minZoom < 1 ? [controller.minZoom, 1] : [];
+  return device.physicalDevices.length > 1 && controller.minZoom < 1 ? [controller.minZoom, 1] : [];
 }
 
 /** The zoom range is the running controller's, since Android's device reports 0 until it opens. */
