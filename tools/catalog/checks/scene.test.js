@@ -2,6 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { shootPlan } from "../build/shootPlan.js";
 import { CAST } from "../figure/cast.js";
+import { obstacles } from "../pose/collisions.js";
+import { unmet } from "../pose/settle.js";
+import { buildStage } from "../shoot/stage.js";
 import { samplePlan } from "./samplePlan.js";
 
 const faultsOf = async (changes, person) => (await shootPlan(samplePlan(changes, person))).faults.join("\n");
@@ -32,18 +35,12 @@ trips(
   { left: "plinth.top", right: "plinth.top" },
   /passes through the crate/,
 );
-trips(
-  "a limb through a body",
-  {
-    subject: "couple",
-    people: [
-      { who: "kenji", left: { near: "mei", at: [0, 0, -7], isExact: true } },
-      { who: "mei", at: [0.5, 0] },
-    ],
-  },
-  {},
-  /'s \w+ passes through \w+'s/,
-);
+test("a limb through a body, which the solver would otherwise move apart", async () => {
+  const people = [{ who: "kenji" }, { who: "mei", at: [0.2, 0] }];
+  const stage = await buildStage(samplePlan({ people }));
+  assert.match(unmet(obstacles(stage)).join("\n"), /mei's armR passes through kenji's \w+ \(\d+ cm\)/);
+  assert.equal(await faultsOf({ subject: "couple", people }), "");
+});
 trips("a face behind a thing", { things: { column: { at: [0, 1] } } }, {}, /face is hidden by the column/);
 trips("a face turned away", {}, { turn: 180, look: "forward" }, /face is turned away/);
 trips("a face cut by the frame", { camera: { crop: "headshot", room: 0.3 } }, {}, /cuts kenji's face/);

@@ -48,6 +48,17 @@ function roundBar({ actor, side, arm, name }, surface, radius) {
   ];
 }
 
+/** An arm to the far side of someone who stands alongside goes behind them, not across their front. */
+function roundTheBack(actor, side, { owner, name }) {
+  const ahead = new Vector3(0, 0, 1).applyQuaternion(owner.skeleton.base);
+  const offset = actor.hull.ribs.middle.clone().sub(owner.hull.ribs.middle);
+  const isAlongside = offset.dot(ahead) < 0.12 && actor.skeleton.base.angleTo(owner.skeleton.base) < 1;
+  if (!isAlongside || !/(waist|hip|ribs|shoulder)Far$/.test(name)) return [];
+  const forearm = actor.hull[`forearm${side}`].middle;
+  const inFront = () => Math.max(0, offset.subVectors(forearm, owner.hull.ribs.middle).dot(ahead));
+  return [scalarGoal([actor, owner], 1, inFront)];
+}
+
 function onSurface({ stage, actor, side, arm, name }) {
   const surface = surfaceOf(stage, actor, arm.on, side);
   // A hand has a natural way to lie on each landmark; the plan's words come first.
@@ -74,6 +85,7 @@ function onSurface({ stage, actor, side, arm, name }) {
       hand.normal,
       opposite(surface),
     ),
+    ...(isGuest ? roundTheBack(actor, side, surface) : []),
   ];
 }
 

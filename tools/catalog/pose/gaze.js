@@ -84,7 +84,10 @@ export function headGoals(stage, actor) {
       .copy(sight())
       .setY(sight().y * (isFlatOnBack || !look ? 1 : 0.62))
       .normalize();
-    return eased.addScaledVector(toLens.subVectors(stage.lens, actor.eyes).normalize(), opening).normalize();
+    toLens.subVectors(stage.lens, actor.eyes).normalize();
+    // The further a face would turn from the lens, the more it is held back, short of a true back view.
+    const away = MathUtils.clamp(0.15 - eased.dot(toLens), 0, 0.55);
+    return eased.addScaledVector(toLens, opening && opening + away * 0.9).normalize();
   };
   return [facingGoal([actor], 8, ahead, aim), levelled];
 }

@@ -108,11 +108,13 @@ export function settle(stage, aim, extraGoals) {
   refine(12);
   aim();
 
-  const misses = () =>
-    [...goals, ...nearby(pairs)]
-      .filter(({ miss }) => miss)
-      .map((goal) => ({ ...goal, centimetres: Math.sqrt(cost([goal])) / goal.weight }))
-      .filter(({ centimetres, tolerance }) => centimetres > tolerance)
-      .map(({ miss, centimetres }) => `${miss} (${Math.round(centimetres)} cm)`);
-  return { misses };
+  return { misses: () => unmet([...goals, ...nearby(pairs)]) };
 }
+
+/** Says which promises among the goals are broken, and by how much. */
+export const unmet = (goals) =>
+  goals
+    .filter(({ miss }) => miss)
+    .map((goal) => ({ ...goal, centimetres: Math.sqrt(cost([goal])) / goal.weight }))
+    .filter(({ centimetres, tolerance }) => centimetres > tolerance)
+    .map(({ miss, centimetres }) => `${miss} (${Math.round(centimetres)} cm)`);

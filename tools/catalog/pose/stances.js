@@ -233,7 +233,7 @@ const KNEELING = {
 const lyingLeg = (lift, out, knee, foot, point = 28) => leg(lift, out, knee, foot, { point, isOnSeat: true });
 const PLANK = both(lyingLeg(2, 2, 1, "toes", -18));
 const LYING = {
-  back: { ...BACK, L: lyingLeg(0, 2, 5, "heel"), R: lyingLeg(3, 4, 12, "heel") },
+  back: { ...BACK, L: lyingLeg(0, -1, 5, "heel"), R: lyingLeg(3, 0, 12, "heel") },
   backKneeUp: { ...BACK, L: lyingLeg(0, 1, 5, "heel"), R: lyingLeg(48, 0, 104, "flat") },
   backKneesUp: { ...BACK, ...both(lyingLeg(50, 3, 106, "flat")) },
   recline: {

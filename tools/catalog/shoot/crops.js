@@ -121,6 +121,14 @@ export const cuttableJoints = ({ actors }) =>
     SIDES.flatMap((side) => ["hand", "shin", "foot"].map((bone) => skeleton.at[BONE[bone + side]])),
   );
 
+function isBehindFurniture({ things }, camera, point) {
+  const toLens = camera.eye.clone().sub(point).normalize();
+  const samples = Array.from({ length: 120 }, (_, step) =>
+    point.clone().addScaledVector(toLens, 0.1 + step * 0.012),
+  );
+  return Object.values(things).some((thing) => samples.some((sample) => thing.distance(sample) < 0));
+}
+
 /** The crop that the lead figure really has in the picture. */
 export function measureCrop(stage, camera) {
   const [{ hull, eyes }] = stage.actors;
@@ -132,8 +140,10 @@ export function measureCrop(stage, camera) {
       Math.max(...points.map((point) => point[axis])) - Math.min(...points.map((point) => point[axis]));
     return Math.max(extent("x"), extent("y")) < 1.08 ? "wide" : "full";
   }
-  if (SIDES.some((side) => shows(along(hull[`shin${side}`], 0.15)))) return "belowKnees";
-  if (SIDES.some((side) => shows(hull[`thigh${side}`].from))) return "threeQuarter";
+  // Legs under a table don't count as being in the picture.
+  const isSeen = (point) => shows(point) && !isBehindFurniture(stage, camera, point);
+  if (SIDES.some((side) => isSeen(along(hull[`shin${side}`], 0.15)))) return "belowKnees";
+  if (SIDES.some((side) => isSeen(hull[`thigh${side}`].from))) return "threeQuarter";
   if (shows(hull.belly.middle)) return "half";
   return shows(along(hull.ribs, 0.5).lerp(hull.chest.middle, 0.5)) ? "chest" : "headshot";
 }
