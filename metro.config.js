@@ -7,7 +7,7 @@ const config = getDefaultConfig(__dirname);
 const escaped = (folder) => path.join(__dirname, folder, path.sep).replace(/[^\w]/g, "\\$&");
 config.resolver.blockList = [
   config.resolver.blockList,
-  ...["tools", "dist", "test-results"].map((folder) => new RegExp(`^${escaped(folder)}`)),
+  ...["tools", "dist", ".cache", "test-results"].map((folder) => new RegExp(`^${escaped(folder)}`)),
 ].flat();
 
 module.exports = config;

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,6 +14,8 @@ const GIVE = 1.08;
 /** Tiles follow a pinch, then snap to the nearest column count with the pinched tile still under the fingers. */
 export default function useGridPinch({ columns, onColumnsChange, recycler, tilesTop }) {
   const { haptics } = useDevices();
+  // A scroll view would take a mostly vertical pinch for itself, so a second finger turns scrolling off.
+  const [twoFingers, setTwoFingers] = useState(false);
   const scale = useSharedValue(1);
   const centre = useSharedValue({ x: 0, y: 0 });
 
@@ -29,6 +31,8 @@ export default function useGridPinch({ columns, onColumnsChange, recycler, tiles
     }
     return Gesture.Pinch()
       .enabled(Boolean(onColumnsChange))
+      .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && scheduleOnRN(setTwoFingers, true))
+      .onFinalize(() => scheduleOnRN(setTwoFingers, false))
       .onStart(({ focalX, focalY }) => scheduleOnRN(begin, focalX, focalY))
       .onUpdate((event) => scale.set(clamp(event.scale, columns / MOST / GIVE, (columns / FEWEST) * GIVE)))
       .onEnd(() => {
@@ -46,5 +50,5 @@ export default function useGridPinch({ columns, onColumnsChange, recycler, tiles
     ],
   }));
 
-  return { gesture, style };
+  return { gesture, style, twoFingers };
 }

@@ -1,4 +1,5 @@
-import { useCallback } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import confirm from "../components/common/confirm";
@@ -51,10 +52,14 @@ export default function PoseDetail({ navigation, route }) {
   const picture = useViewerOrigin(route.key, follow);
 
   async function remove() {
-    if ((await confirm(DELETE_POSE)) && (await deleteCustomPose(poseId))) navigation.goBack();
+    if (await confirm(DELETE_POSE)) deleteCustomPose(poseId);
   }
 
-  // A deleted pose is gone a moment before its screen is.
+  // The pose can also be deleted from another of these screens, further up the stack.
+  const orphaned = useIsFocused() && !pose;
+  useEffect(() => {
+    if (orphaned) navigation.goBack();
+  }, [navigation, orphaned]);
   if (!pose) return <Screen />;
 
   const room = { width: Math.min(width, sizes.readableWidth) - 2 * space.lg, height: height * PICTURE_SHARE };
@@ -79,7 +84,7 @@ export default function PoseDetail({ navigation, route }) {
         <Column>
           <Styled.Hero
             aria-label={`See ${pose.title} fullscreen`}
-            onPress={() => navigation.push("PoseViewer", { poseId, poseIds, origin: route.key })}
+            onPress={() => navigation.navigate("PoseViewer", { poseId, poseIds, origin: route.key })}
             testID="detail-picture"
           >
             <Styled.HeroFrame ref={picture} collapsable={false} style={fitPicture(pose, room)}>

@@ -6,7 +6,8 @@ import { motion } from "../../theme";
 export default function Picture({
   source,
   fit = "contain",
-  fullSize = false,
+  fullSize,
+  instant,
   style = StyleSheet.absoluteFill,
 }) {
   return (
@@ -16,7 +17,7 @@ export default function Picture({
       contentFit={fit}
       allowDownscaling={!fullSize}
       cachePolicy="memory"
-      transition={motion.press}
+      transition={instant ? 0 : motion.press}
       style={style}
     />
   );

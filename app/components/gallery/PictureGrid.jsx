@@ -71,6 +71,7 @@ export default function PictureGrid({
             stickyHeaderIndices={STICKY_BAR}
             onScrollBeginDrag={Keyboard.dismiss}
             keyboardShouldPersistTaps="handled"
+            scrollEnabled={!pinch.twoFingers}
             scrollEventThrottle={16}
             {...scrollEvents}
           >

@@ -5,7 +5,7 @@ import { Layers } from "./Viewer.styles";
 export default function ViewerPicture({ thumbnail, full, zoomed, tint, flipped }) {
   return (
     <Layers $tint={tint} $flipped={flipped}>
-      <Picture source={thumbnail} />
+      <Picture source={thumbnail} instant />
       <Picture source={full} fullSize={zoomed} />
     </Layers>
   );
