@@ -113,8 +113,8 @@ export default [
     title: "Concentration curl",
     set: "weightRoom",
     light: "studio",
-    things: { gymBench: { turn: -58 } },
-    camera: { crop: "threeQuarter", room: 1.15 },
+    things: { gymBench: { turn: -70, at: [0.5, 0] } },
+    camera: { crop: "threeQuarter", room: 1.15, around: -14 },
     people: [
       {
         who: "finn",

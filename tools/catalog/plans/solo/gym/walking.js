@@ -68,7 +68,7 @@ export default [
         left: "pumpBack",
         face: "grin",
         leftLeg: { lift: 38, knee: 32, foot: "flat" },
-        right: "wave",
+        right: { do: "wave", palm: "lens" },
         lean: 4,
       },
     ],
