@@ -2,7 +2,8 @@
 const { execFileSync } = require("node:child_process");
 const { readdirSync, readFileSync } = require("node:fs");
 const path = require("node:path");
-const { button, openCamera, pickLeaningPose, wholeFrame } = require("./support/camera");
+const { button } = require("./support/app");
+const { openCamera, pickLeaningPose, wholeFrame } = require("./support/camera");
 const { centreOf } = require("./support/gallery");
 const { test, expect } = require("./support/test");
 const { touchscreen } = require("./support/touch");

@@ -1,14 +1,13 @@
 const {
   LEANING,
-  button,
   cameraIsLive,
   openCamera,
   originalOf,
   pickLeaningPose,
   shotsOnceThereAre,
-  storedShots,
   wholeFrame,
 } = require("./support/camera");
+const { button } = require("./support/app");
 const { SCENE, letteringCamera, readLettering } = require("./support/cameraScene");
 const { centreOf } = require("./support/gallery");
 const { test, expect } = require("./support/test");
@@ -266,6 +265,6 @@ test.describe("on a 320×568 screen", () => {
     await expectShutterClear(page);
     await button(page, "Shrink the reference").click();
     await expect.poll(() => corner.boundingBox()).toEqual(rested);
-    await expect.poll(() => storedShots(page)).toHaveLength(1);
+    await shotsOnceThereAre(page, 1);
   });
 });

@@ -3,7 +3,8 @@ import catalog from "../../assets/poses/catalog.json";
 import { launch, seedShots } from "../data/testing";
 import { createStandIns } from "../device/standIns";
 import { createCameraStandIn } from "../device/standIns/camera";
-import { LEANING, openCameraWithPose, savedShots } from "../testing/camera";
+import { LEANING, openCameraWithPose, savedShots, shootOpenPose } from "../testing/camera";
+import { renderApp } from "../testing/renderApp";
 import { tap, tapId } from "../testing/user";
 import { STEP_KEYS } from "../utils/tags";
 
@@ -21,7 +22,9 @@ async function openCameraWithCustomPose({ steps, extraSteps = [], mirrored = fal
     ...{ recipePhotographer: "", recipeSubject: "", extraSteps },
     steps: { ...Object.fromEntries(STEP_KEYS.map((key) => [key, ""])), ...steps },
   });
-  return openCameraWithPose(id, [id], devices);
+  await renderApp({ devices, route: "Poses" });
+  await tapId(`pose-tile-${id}`);
+  await shootOpenPose();
 }
 
 test("the card opens on step 1, pages through all five, and folds", async () => {

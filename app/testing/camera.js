@@ -21,10 +21,15 @@ export async function openCameraWithPose(
   devices = createStandIns(),
 ) {
   await renderApp({ devices, route: "PoseDetail", params: { poseId, poseIds } });
+  await shootOpenPose();
+  return devices;
+}
+
+/** Goes from a pose's detail screen to the camera, and lays out the room that Jest doesn't. */
+export async function shootOpenPose() {
   await tapId("shoot-pose");
   const layout = { x: 0, y: 0, width: 374, height: 500 };
   fireEvent(await screen.findByTestId("camera-stage"), "layout", { nativeEvent: { layout } });
-  return devices;
 }
 
 export const savedShots = async (devices) => (await stored(devices, "shots")) ?? [];

@@ -1,9 +1,9 @@
 const { expect } = require("@playwright/test");
 const catalog = require("../../assets/poses/catalog.json");
+const { button, stored } = require("./app");
 
 const LEANING = catalog.find(({ title }) => title === "Leaning wall portrait");
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const cameraIsLive = (page) => expect(page.getByTestId("camera-live")).toBeAttached();
 
 async function openCamera(page) {
@@ -20,12 +20,10 @@ async function pickLeaningPose(page) {
   await cameraIsLive(page);
 }
 
-const storedShots = (page) => page.evaluate(() => JSON.parse(localStorage.getItem("shots"))?.data ?? []);
-
 /** Waits until exactly this many shots are stored, and returns them, oldest first. */
 async function shotsOnceThereAre(page, count) {
-  await expect.poll(() => storedShots(page), { timeout: 45_000 }).toHaveLength(count);
-  return storedShots(page);
+  await expect.poll(() => stored(page, "shots"), { timeout: 45_000 }).toHaveLength(count);
+  return stored(page, "shots");
 }
 
 /** The bytes of a shot's original, from IndexedDB. */
@@ -52,13 +50,11 @@ async function wholeFrame(page) {
 
 module.exports = {
   LEANING,
-  button,
   cameraIsLive,
 
   openCamera,
   originalOf,
   pickLeaningPose,
   shotsOnceThereAre,
-  storedShots,
   wholeFrame,
 };
