@@ -98,13 +98,13 @@ export default [
     set: "cityLawn",
     light: "golden",
     mood: "family",
-    camera: { crop: "full" },
+    camera: { crop: "full", height: "hip" },
     people: [
-      { who: "priya", at: [-0.23, 0.3], turn: 20, stance: "onHeels", head: { tilt: 8 }, face: "grin" },
-      { who: "sofia", at: [0.23, 0.3], turn: -20, stance: "onHeels", head: { tilt: -8 }, face: "laugh" },
+      { who: "priya", at: [-0.2, 0.3], turn: 8, stance: "onHeels", head: { tilt: 8 }, face: "grin" },
+      { who: "sofia", at: [0.22, 0.3], turn: -8, stance: "onHeels", head: { tilt: -8 }, face: "laugh" },
       {
         who: "arjun",
-        at: [-0.3, -0.32],
+        at: [-0.36, -0.28],
         turn: 10,
         stance: "kneel",
         right: "priya.shoulderR",
@@ -112,7 +112,7 @@ export default [
       },
       {
         who: "walt",
-        at: [0.24, -0.32],
+        at: [0.06, -0.3],
         turn: -10,
         stance: "kneel",
         left: "sofia.shoulderL",

@@ -84,7 +84,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { blanket: { length: 2, width: 2.3 } },
-    camera: { crop: "half", height: "eye", lens: 2, around: 14 },
+    camera: { crop: "full", height: "eye", lens: 2, around: 8 },
     people: [
       {
         who: "omar",

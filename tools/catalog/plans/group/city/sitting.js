@@ -30,12 +30,13 @@ export default [
       },
       {
         who: "finn",
-        at: [-0.72, 0],
-        turn: 10,
-        stance: "sitForward",
+        at: [-0.7, 0],
+        turn: 16,
+        stance: "sit",
         on: "steps.step4",
         feetOn: "steps.step2",
         face: "grin",
+        arms: "knee",
       },
       {
         who: "priya",

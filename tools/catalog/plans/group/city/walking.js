@@ -64,7 +64,7 @@ export default [
     capture: "Burst from a traffic island and choose the frame where all legs make a V.",
     frame: "Put the stripes along the bottom and the avenue behind.",
     mistake: "Steps drift out of time. Have the leader count aloud.",
-    keywords: "zebra crossing, abbey road, in a line, stride, side view, three friends",
+    keywords: "zebra crossing, in a line, stride, side view, three friends",
   },
   {
     title: "Slow-motion entrance",
@@ -134,7 +134,7 @@ export default [
     recipe:
       "Stay well back from the edge, on a quiet platform. Leader, take a long step, point with the front arm and reach the other behind you. Middle, give a hand to each neighbour. Last, trail at arm's length. Everyone turns to the camera. Easier: stand in a stride and lean.",
     expression: "Leader, insist that you know the way this time.",
-    capture: "Press when both links of the chain pull straight.",
+    capture: "Press as the leader tugs and the others follow.",
     frame: "Keep a standing train behind them and room ahead of the pointing hand.",
     mistake: "Real rushing blurs indoors. Take big steps slowly.",
     keywords: "metro, holding hands, follow me, day out, commute, fun",

@@ -100,7 +100,7 @@ export default [
       chair3: { is: "chair", at: [0.54, -0.2], turn: -62 },
       mug: { on: "table.top", at: [0, 0.05] },
     },
-    camera: { crop: "half", height: "chest" },
+    camera: { crop: "full", height: "chest" },
     people: [
       {
         who: "sofia",
@@ -155,7 +155,7 @@ export default [
         turn: 10,
         stance: "crossLegged",
         on: "blanket.top",
-        right: { hold: "apple", at: [12, -12, 26] },
+        right: "knee",
         left: "knee",
         face: "laugh",
         look: "finn",
