@@ -137,14 +137,14 @@ export default [
     set: "plaza",
     light: "golden",
     mood: "romantic",
-    things: { ledge: { at: [1, 0] } },
+    things: { ledge: { at: [1, 0], turn: 14, color: 0xc98462 } },
     variant: 2,
-    camera: { selfie: "right", above: 8, around: -5, room: 1.2, eyeLine: 0.35 },
+    camera: { selfie: "right", above: 10, around: -14, room: 1.5, eyeLine: 0.45 },
     people: [
       {
         who: "zoe",
         on: "ledge.top",
-        at: [-0.2, 0],
+        at: [-0.2, 0.05],
         stance: "legsCrossed",
         left: "knee",
         tip: 4,
@@ -153,7 +153,7 @@ export default [
       {
         who: "nia",
         on: "ledge.top",
-        at: [0.22, 0],
+        at: [0.22, 0.05],
         stance: "sitSlant",
         tip: -8,
         head: { tilt: -14 },

@@ -79,7 +79,7 @@ export default [
     keywords: "autumn, nature, pockets, jumper, dating profile, easy",
   },
   {
-    title: "Cafe counter mirror selfie",
+    title: "Café counter mirror selfie",
     set: "cafe",
     light: "night",
     things: { counter: { at: [-0.17, -0.48], turn: 20 } },

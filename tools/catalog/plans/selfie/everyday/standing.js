@@ -18,13 +18,13 @@ export default [
     title: "Full-length mirror selfie",
     set: "bedroom",
     light: "window",
-    camera: { mirror: true, crop: "full", room: 1.05 },
+    camera: { mirror: true, crop: "full", room: 1 },
     people: [
       {
         who: "nia",
         turn: -22,
         stance: "footForward",
-        right: { hold: "phone", at: [12, 0, 28], front: "back", top: "up" },
+        right: { hold: "phone", at: [5, 1, 28], front: "back back back right", top: "up", color: 0xf4a261 },
         left: "hip",
         head: { tilt: 6 },
         wear: "smart",
@@ -145,7 +145,7 @@ export default [
     mood: "romantic",
     camera: { selfie: "right", room: 1.1, above: 5, around: -6 },
     people: [
-      { who: "mateo", face: "grin", left: "zoe.waistFar", head: { tilt: 8 } },
+      { who: "mateo", face: "grin", left: { on: "zoe.waistFar", shift: [0, 8, 0] }, head: { tilt: 8 } },
       {
         who: "zoe",
         at: [0.33, 0.08],
@@ -159,7 +159,7 @@ export default [
     ],
     body: "Wrap your free arm round your partner and keep facing the phone. They rise on tiptoe, hand on your chest, and kiss your cheek.",
     recipe:
-      "Face the lens with your free hand at your partner's far hip. They stand side-on, rise onto their toes, rest one hand on your chest and kiss your cheek with their eyes closed. Tip your head toward them. Easier: bend your knees so they can stay flat.",
+      "Face the lens with your free hand at your partner's waist. They stand side-on, rise onto their toes, rest one hand on your chest and kiss your cheek with their eyes closed. Tip your head toward them. Easier: bend your knees so they can stay flat.",
     expression: "Try to act as though you didn't see it coming.",
     capture: "Tap as their lips land, before your cheek squashes.",
     frame: "Put both heads in the middle, with the glowing sky above.",
