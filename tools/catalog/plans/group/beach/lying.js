@@ -141,7 +141,7 @@ export default [
     expression: "Front, give me your best movie star. Back row, score it out of ten.",
     capture: "Shoot as the scores come in.",
     frame: "Fit the whole towel across the bottom, with the pool behind.",
-    mistake: "The reclining head lands in front of another face. Keep it out past the end of the row.",
+    mistake: "The reclining head lands in front of another face. Put a tall kneeler at that end.",
     keywords: "family of four, funny, side lying, resort, pool, thumbs up, vacation",
   },
 ];

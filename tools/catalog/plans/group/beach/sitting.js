@@ -170,7 +170,7 @@ export default [
     ],
     body: "Sit in a row on the log, all legs slanting the same way. Hold your watermelon slices at chest height, red side to me.",
     recipe:
-      "The middle person keeps knees together and takes the slice in both hands. The ends hold theirs in the outer hand and rest the other on a thigh. The one at the far end stretches out with ankles crossed. Easier: sit on a towel with knees bent.",
+      "The middle person keeps knees together and takes the slice in both hands. The ends hold theirs in the outer hand and rest the other on a thigh. The one at the other end stretches out with ankles crossed. Easier: sit on a towel with knees bent.",
     expression: "Tell me who could spit a seed the farthest.",
     capture: "Get it before the first bite, then again after.",
     frame: "Keep the whole log in, with dune grass and the lighthouse beyond.",
