@@ -81,7 +81,7 @@ export function ink(frame, { pixels, regions, facing, softness }, subjectDepth) 
     const least = pen.step * (1 + softness[near] / 200) + (depth / focal) * 2;
     let width = 0;
     if (!isSameSurface) width = pen.detail + (pen.contour - pen.detail) * smoothstep(-0.01, 0.04, step);
-    else if (step > least) width = pen.contour * (0.3 + 0.7 * smoothstep(least, least + 0.05, step));
+    else if (step > least) width = pen.contour * Math.sqrt(smoothstep(least, least + 0.045, step));
     else if (regions[near] !== regions[far]) width = pen.detail;
     else if (pen.creases) {
       let agreement = 0;

@@ -77,7 +77,7 @@ export async function stageScene(plan) {
     light: lightFor(stage, camera),
     subject: { centre, radius: radius + 0.55 },
     meshes: [
-      ...figures.map((mesh) => (isClose ? refined(mesh) : mesh)),
+      ...figures.map((mesh) => (isClose && !mesh.garment ? refined(mesh) : mesh)),
       ...things,
       ...(camera.isReflected ? mirrorMeshes(camera, stage.props.phone.position, stage.palette) : []),
       ...stage.setMeshes,
@@ -85,7 +85,7 @@ export async function stageScene(plan) {
   };
 }
 
-/** A finer mesh. Each new triangle keeps the bone of the one that it was cut from. */
+/** A finer mesh; not for clothes, whose hems would crack open. Each new triangle keeps the bone of the one that it was cut from. */
 function refined(mesh) {
   const finer = subdivide(mesh);
   const bones = new Uint8Array(finer.positions.length / 3);

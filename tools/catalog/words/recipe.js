@@ -14,11 +14,11 @@ const THING_NAMES = {
     openBox: "an open box",
     lid: "its lid",
     drink: "a cold drink",
-    cup: "a takeaway cup",
+    cup: "a coffee cup",
   },
   ...{ mat: "an exercise mat", rolledMat: "a rolled mat", rack: "a squat rack", plyoBox: "a gym box" },
   ...{
-    brush: "a make-up brush",
+    brush: "a makeup brush",
     watermelon: "a slice of watermelon",
     crate: "a sturdy box",
     bottle: "a water bottle",
@@ -55,7 +55,7 @@ function thingsLine({ things, view }) {
       ? `${NUMBERS[count]} ${name.replace(/^an? /, "").replace(/(x|ch|sh)$/, "$1e")}s`
       : name;
   });
-  return names.length ? `You need ${new Intl.ListFormat("en-GB").format(names)}.` : "";
+  return names.length ? `You need ${new Intl.ListFormat("en-US").format(names)}.` : "";
 }
 
 export const stepsOf = (plan, facts) => ({

@@ -86,7 +86,9 @@ export function chooseOutfit({ style = "casual", seed = 0, slot = 0, avoid = [],
   const pick = (names, others) =>
     standingOut(rotated(names, hash(`${names} ${seed} ${person.name}`)), others);
   const jacket = more.find((word) => JACKETS.includes(word));
-  const print = more.find((word) => word !== jacket && word !== "tucked");
+  // Prints are kept to about half of the looks that have one, and to every other person, so that they don't clash.
+  const isPlain = hash(`print ${seed}`) % 2 !== slot % 2;
+  const print = isPlain ? undefined : more.find((word) => word !== jacket && word !== "tucked");
   const families = familiesBySlot(seed, avoid);
   const family = families[slot % families.length];
   const color = standingOut(rotated(family, hash(`shade ${seed} ${slot}`)), [person.skin, ...avoid]);
