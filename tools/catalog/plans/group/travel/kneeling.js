@@ -48,7 +48,7 @@ export default [
     keywords: "flower field, bouquet, sun hat, crouch, spring, girls trip, three friends",
   },
   {
-    title: "Presenting the landmark",
+    title: "Four palms to the landmark",
     set: "landmark",
     light: "golden",
     mood: "family",

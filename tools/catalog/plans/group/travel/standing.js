@@ -60,7 +60,7 @@ export default [
       "from behind, arms around shoulders, mountains, view, friends trip, no faces, four people, easy",
   },
   {
-    title: "Lost with a paper map",
+    title: "One map, three opinions",
     set: "oldTown",
     light: "shade",
     mood: "friends",

@@ -1,6 +1,6 @@
 export default [
   {
-    title: "Rolling to the gate",
+    title: "Terminal squad walk",
     set: "airport",
     light: "window",
     mood: "friends",
