@@ -5,7 +5,7 @@ export default [
     light: "night",
     mood: "romantic",
     things: { wall: { at: [0.52, 0], turn: -72 } },
-    camera: { crop: "threeQuarter", around: -14 },
+    camera: { crop: "threeQuarter", around: -14, room: 1.1 },
     people: [
       {
         who: "zoe",
@@ -20,17 +20,17 @@ export default [
       },
       {
         who: "arjun",
-        at: [-0.2, 0.02],
+        at: [-0.27, 0.02],
         turn: 70,
         stance: "footForward",
-        lean: 7,
-        left: { on: "wall.face", near: "zoe", at: [48, 2, 0], fingers: "up" },
+        lean: 3,
+        left: { on: "wall.face", near: "zoe", at: [56, -4, 0], fingers: "up" },
         right: "pocket",
         look: "zoe",
         face: "grin",
       },
     ],
-    body: "One leans back on the wall and holds the other's waist. The other plants a palm beside their head and leans in, smiling.",
+    body: "One leans back on the wall and holds the other's waist. The other plants a palm on the bricks beyond them and leans in, smiling.",
     recipe:
       "The leaner rests their shoulders on the bricks, near hand on the partner's side and chin lifted. The partner stands half a step away, far palm on the wall and near hand in a pocket. Keep a hand's length between your noses. Easier: both lean a shoulder on the wall.",
     expression: "Try your worst pickup line with total confidence.",

@@ -11,7 +11,7 @@ export default [
         at: [-0.16, 0.03],
         turn: 42,
         wear: "dress",
-        right: { on: "theo.chest", elbow: "down" },
+        right: { on: "theo.chestL", elbow: "down", shift: [0, -3, 0] },
         left: "theo.lowerBack",
         touch: ["hipL theo.hipR"],
         head: { tilt: 6 },
@@ -19,11 +19,11 @@ export default [
       {
         who: "theo",
         at: [0.16, 0],
-        turn: -32,
+        turn: -24,
         flip: true,
         wear: "smart",
         right: "sofia.lowerBack",
-        left: "pocket",
+        left: { do: "pocket", elbow: "back" },
       },
     ],
     seed: 1,
@@ -153,7 +153,7 @@ export default [
     people: [
       {
         who: "kenji",
-        at: [-0.44, 0],
+        at: [-0.406, 0],
         turn: 65,
         right: { at: [-12, -3, 32], shape: "fist", palm: "down", fingers: "forward left" },
         left: "pocket",
@@ -163,7 +163,7 @@ export default [
       },
       {
         who: "theo",
-        at: [0.44, 0],
+        at: [0.406, 0],
         turn: -65,
         flip: true,
         left: { at: [-12, -11, 31], shape: "fist", palm: "down", fingers: "forward right" },

@@ -4,7 +4,7 @@ export default [
     set: "lake",
     light: "golden",
     mood: "romantic",
-    camera: { crop: "full", height: "waist" },
+    camera: { crop: "full", height: "waist", room: 1.06 },
     people: [
       {
         who: "mateo",

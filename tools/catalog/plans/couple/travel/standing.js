@@ -4,7 +4,7 @@ export default [
     set: "meadow",
     light: "golden",
     mood: "romantic",
-    camera: { crop: "half", room: 1.15 },
+    camera: { crop: "half", room: 1.1 },
     people: [
       {
         who: "priya",
@@ -17,6 +17,7 @@ export default [
         look: "kenji",
         face: "dreamy",
         touch: ["forehead kenji.forehead"],
+        extras: ["tiedBack"],
       },
       {
         who: "kenji",
@@ -65,7 +66,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "One opens the map in both hands. The other reads over their shoulder, holding it with one hand and rubbing their own neck.",
+    body: "One opens the map in both hands. The other puts an arm around them and reads along, rubbing their own neck.",
     recipe:
       "The reader holds the map at the ribs, elbows low. The friend stands half a step behind, one arm around the shoulders and the other hand at the back of their own neck. Chins only slightly down. Easier: hold one edge each.",
     expression: "Each of you, explain why the wrong turn was the other's idea.",

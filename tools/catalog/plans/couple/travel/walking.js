@@ -2,9 +2,9 @@ export default [
   {
     title: "Lead me",
     set: "meadow",
-    light: "day",
+    light: "golden",
     mood: "romantic",
-    camera: { crop: "full" },
+    camera: { crop: "full", around: 9 },
     people: [
       {
         who: "sofia",
@@ -22,6 +22,7 @@ export default [
       },
       { who: "theo", at: [-0.52, -0.2], turn: 50, stance: "stroll", flip: true, look: "sofia", face: "grin" },
     ],
+    variant: 0,
     body: "One goes ahead, towing the other by the hand, and looks back laughing. Follower, hang back until your arms stretch out.",
     recipe:
       "Walk across the picture on a slight diagonal. The leader reaches the camera-side arm behind, opens their chest and turns their head, free hand floating. The follower gives the far hand and stays a full step back. Easier: freeze in mid-step and just lean.",
