@@ -86,7 +86,7 @@ export default [
     light: "backlight",
     mood: "romantic",
     things: { ledge: {} },
-    camera: { crop: "full" },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "zoe",
@@ -247,7 +247,7 @@ export default [
     keywords: "park, grass, arm around shoulder, skyline, engagement, relaxed",
   },
   {
-    title: "Facing the city lights",
+    title: "Our window across the river",
     set: "riverfront",
     light: "night",
     mood: "romantic",

@@ -121,7 +121,7 @@ export default [
     set: "subway",
     light: "studio",
     mood: "friends",
-    camera: { crop: "full", height: "hip" },
+    camera: { crop: "threeQuarter" },
     people: [
       { who: "omar", at: [-0.24, 0.35], turn: 12, stance: "relaxed", arms: "folded", face: "confident" },
       {
@@ -142,7 +142,7 @@ export default [
     capture: "Shoot once both faces have gone still.",
     frame: "Keep the train level, with a gap between the two bodies.",
     mistake: "Standing level with each other looks like a lineup. Stagger your distances.",
-    keywords: "band photo, cool, streetwear, outfit, arms crossed, serious, easy",
+    keywords: "band photo, cool, streetwear, arms crossed, serious, easy",
   },
   {
     title: "Corner fist bump",
@@ -302,7 +302,7 @@ export default [
     set: "brickLane",
     light: "golden",
     mood: "romantic",
-    camera: { crop: "full", height: "waist" },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "arjun",
@@ -321,7 +321,7 @@ export default [
     capture: "Shoot the straight faces, then the laugh that follows.",
     frame: "Shoot dead square to the wall, with the hands in the center.",
     mistake: "Nearly symmetrical looks like a slip. Match your feet and your distance from the wall.",
-    keywords: "holding hands, boyfriends, men, symmetry, editorial, outfit, shy, easy",
+    keywords: "holding hands, boyfriends, men, symmetry, editorial, shy, easy",
   },
   {
     title: "Wrapped around the shoulders",
@@ -362,7 +362,7 @@ export default [
     keywords: "hug from behind, portrait, cuddle, date night, city lights, profile picture",
   },
   {
-    title: "Hailing a cab",
+    title: "Taxi for two",
     set: "crosswalk",
     light: "day",
     mood: "romantic",
