@@ -68,7 +68,7 @@ test("a screen reader pages the viewer, and Android's Back closes it", async () 
   }
 
   await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
-  await waitFor(() => expect(screen.queryByTestId("pose-viewer")).toBeNull(), { timeout: 10_000 });
+  await waitFor(() => expect(screen.queryAllByTestId("pose-viewer").length).toBe(0));
 });
 
 test("a custom pose is searched, favorited, viewed and deleted like any other", async () => {

@@ -2,8 +2,8 @@ import { clamp } from "./clamp";
 
 const MOST_TILES = 60;
 const MOST_SPARE_ROWS = 2;
-// Recycling two rows at once costs little more than one, and leaves more frames with nothing to do.
-const ROWS_AT_ONCE = 2;
+// Rows recycled together share one layout and one paint, and leave more frames with nothing to do.
+const ROWS_AT_ONCE = 4;
 
 /**
  * Follows a grid's scroll offset and hands a fixed pool of slots to the tiles in and near view. A slot's key

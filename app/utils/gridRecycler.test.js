@@ -44,10 +44,10 @@ test("scrolling hands the leaving rows' slots to the arriving ones and touches n
   const layout = layoutOf(3);
   const recycler = recyclerAt(layout, 5000);
   const before = recycler.arrange(layout, FRAME);
-  recycler.scrolled(5000 + 2 * layout.rowHeight);
+  recycler.scrolled(5000 + 4 * layout.rowHeight);
   const after = recycler.arrange(layout, FRAME);
   expect(after.map(({ key }) => key)).toEqual(before.map(({ key }) => key));
-  expect(after.filter(({ item }, at) => item !== before[at].item)).toHaveLength(6);
+  expect(after.filter(({ item }, at) => item !== before[at].item)).toHaveLength(12);
 });
 
 test("going through every column count ends at the same place", () => {

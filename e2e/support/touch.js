@@ -7,20 +7,25 @@ async function touchscreen(page) {
   const session = await page.context().newCDPSession(page);
   let fingers = [];
 
-  function send(type, points) {
+  function send(type, points, ms = Date.now()) {
     fingers = points;
     const touchPoints = points.map(([x, y], id) => ({ x, y, id }));
-    return session.send("Input.dispatchTouchEvent", { type, touchPoints });
+    return session.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: ms / 1000 });
   }
 
   const down = (...points) => send("touchStart", [...fingers, ...points]);
   const up = () => send("touchEnd", []);
 
+  // Moves are stamped a frame apart, so that a busy machine doesn't slow the finger.
   async function move(targets, steps = 10) {
     const starts = fingers;
+    const began = Date.now();
     for (let step = 1; step <= steps; step += 1) {
       const points = starts.map((start, finger) => between(start, targets[finger], step / steps));
-      await Promise.all([send("touchMove", points), page.waitForTimeout(FRAME_MS)]);
+      await Promise.all([
+        send("touchMove", points, began + (step - 1) * FRAME_MS),
+        page.waitForTimeout(FRAME_MS),
+      ]);
     }
   }
 

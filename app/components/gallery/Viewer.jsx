@@ -9,6 +9,7 @@ import useViewerMotion from "../../hooks/useViewerMotion";
 import { motion } from "../../theme";
 import { dismissal, fitPicture } from "../../utils/viewerGeometry";
 import { Column } from "../common/Layout";
+import { claimTouches } from "./claimTouches";
 import TitleBar from "./TitleBar";
 import * as Styled from "./Viewer.styles";
 import ViewerPage from "./ViewerPage";
@@ -77,6 +78,7 @@ function Pages({ items, initialId, origin, onClose, renderPicture, renderFooter,
       <Styled.Backdrop style={backdrop} testID="viewer-backdrop" />
       <GestureDetector gesture={gesture}>
         <Styled.Stage
+          ref={claimTouches}
           collapsable={false}
           accessible
           accessibilityRole="adjustable"
