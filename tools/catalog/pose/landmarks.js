@@ -13,7 +13,7 @@ const HAIR = ["head", "hair"];
 // `hand` is how one's own hand naturally lies there, `farHand` the opposite one, and `guestHand` someone else's.
 // Trunk heights run from 0 at the hips to 1 at the shoulders.
 export const LANDMARKS = {
-  hip: onTrunk(0.27, 0, [1, 0.3, 0.2], {
+  hip: onTrunk(0.2, 0, [1, 0.2, 0.2], {
     with: "web",
     shape: "span",
     fingers: "forward forward in in down",
@@ -140,7 +140,7 @@ export const LANDMARKS = {
   backOfHead: onHead([0, 0.01, -0.07], [0.45, 0.1, -1], { fingers: "in", elbow: "out" }, HAIR),
 };
 
-function rayStart({ joints, jointAt }, { trunk, limb, head }) {
+function rayStart({ joints, jointAt, person }, { trunk, limb, head }) {
   if (head)
     return jointAt("eye.L____head")
       .setX(0)
@@ -149,9 +149,11 @@ function rayStart({ joints, jointAt }, { trunk, limb, head }) {
     return (joints[`${limb[0]}L`] ?? joints[limb[0]])
       .clone()
       .lerp(joints[`${limb[1]}L`] ?? joints[limb[1]], limb[2]);
+  // Men's hips and pockets sit lower, and their longer arms would flare at a woman's height.
+  const rise = trunk[1] - (person.sex === "male" && trunk[1] < 0.25 ? 0.08 : 0);
   return joints.thighL
     .clone()
-    .lerp(joints.armL, trunk[1])
+    .lerp(joints.armL, rise)
     .setX(trunk[0])
     .setZ(joints.thighL.z + 0.01);
 }
