@@ -4,7 +4,7 @@ export default [
     set: "bedroom",
     light: "window",
     things: { bed: { at: [0, -0.4], width: 1.8 } },
-    camera: { crop: "full", height: 0.95, room: 1.05 },
+    camera: { crop: "full", height: 0.95, room: 1.12 },
     people: [
       {
         who: "freya",
