@@ -14,7 +14,7 @@ export default [
         stance: "leanSide",
         turn: 14,
         tip: 2,
-        rightLeg: { lift: 24, out: -27, knee: 44, toeOut: 36, point: 50 },
+        rightLeg: { lift: 23, out: -23.5, knee: 42, toeOut: 36, point: 50 },
         touch: ["shoulderL wall.face"],
         head: { tilt: 6 },
         left: "hang",
@@ -64,7 +64,7 @@ export default [
     light: "golden",
     variant: 1,
     things: { railing: { at: [-0.2, -0.22], turn: 42, height: 1.08 } },
-    camera: { crop: "full" },
+    camera: { crop: "threeQuarter", room: 1.1 },
     people: [
       {
         who: "freya",

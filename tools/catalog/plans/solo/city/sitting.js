@@ -218,7 +218,7 @@ export default [
     keywords: "book, reading, glasses, candid, commute, easy",
   },
   {
-    title: "Facing the city lights",
+    title: "Side sit under the moon",
     set: "rooftop",
     light: "night",
     variant: 0,

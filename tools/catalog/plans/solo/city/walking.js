@@ -131,7 +131,7 @@ export default [
     ],
     body: "Climb the steps side-on, pause with your feet on two levels and look round at me.",
     recipe:
-      "Put your front foot a step higher and keep the back leg long. Let your arms swing low, open the near shoulder and turn your face to the lens. Easier: stop first, then turn.",
+      "Put your front foot a step higher and keep the back leg long. Let your arms swing low, open the near shoulder and find the camera over it. Easier: stop first, then turn.",
     expression: "I'll ask if you're coming; say \"keep up.\"",
     capture: "Shoot before the back foot leaves its step.",
     frame: "Let the stairs rise across the picture.",

@@ -57,6 +57,7 @@ export default [
     set: "airport",
     light: "window",
     variant: 1,
+    seed: 1,
     things: { bag: { is: "suitcase", at: [0.72, 0.3], turn: 62, handleHeight: 0.66 } },
     camera: { crop: "full", height: "knee", keep: ["bag"] },
     people: [
@@ -104,8 +105,8 @@ export default [
     set: "viewpoint",
     light: "golden",
     variant: 1,
-    seed: 1,
-    things: { blanket: { width: 2 } },
+    seed: 2,
+    things: { blanket: { width: 2, color: 6063272 } },
     camera: { crop: "full", height: "knee", lens: 1 },
     people: [
       {

@@ -28,7 +28,7 @@ export default [
     keywords: "arms open, from behind, back view, freedom, landscape, easy",
   },
   {
-    title: "Scanning the horizon",
+    title: "Desert lookout",
     set: "desert",
     light: "golden",
     variant: 0,
@@ -81,7 +81,7 @@ export default [
     keywords: "sun hat, laughing, lavender, summer, portrait",
   },
   {
-    title: "Lost with a paper map",
+    title: "Map open, eyes up",
     set: "oldTown",
     light: "day",
     variant: 0,
@@ -108,7 +108,7 @@ export default [
     keywords: "map, tourist, sightseeing, candid, looking away, easy",
   },
   {
-    title: "Presenting the landmark",
+    title: "Monument on your palm",
     set: "landmark",
     light: "day",
     variant: 0,
@@ -129,7 +129,7 @@ export default [
       "Stand far in front of the building and off to one side. Pop a knee, bend one elbow and turn that palm to the sky. Keep facing the lens while you're guided into place. Easier: just gesture toward it.",
     expression: 'Say "ta-da" like you built it yourself.',
     capture: 'Shoot on the "da."',
-    frame: "Shift until the monument sits just above the palm.",
+    frame: "Shift until the monument sits above the palm.",
     mistake: "Moving the hand to line up takes forever. Move the camera instead.",
     keywords: "monument, tourist, fun, perspective, hand on hip",
   },
@@ -194,7 +194,7 @@ export default [
     set: "airport",
     light: "window",
     variant: 0,
-    things: { suitcase: { at: [0.42, 0.14] } },
+    things: { suitcase: { at: [0.46, 0.12], color: 6063272 } },
     camera: { crop: "full" },
     people: [
       {
@@ -264,20 +264,21 @@ export default [
     set: "oldTown",
     light: "golden",
     variant: 1,
-    camera: { crop: "chest" },
+    camera: { crop: "half" },
     people: [
       {
         who: "nia",
         wear: "summer",
         turn: 18,
-        right: { do: "show", hold: "iceCream" },
+        right: { hold: "iceCream", near: "face", at: [22, -16, 16], elbow: "down" },
         head: { tilt: 7 },
         face: "grin",
+        left: "hip",
       },
     ],
-    body: "Hold the cone up next to your cheek, tilt your head and give me your biggest smile.",
+    body: "Hold the cone up next to your cheek, put the other hand on your hip and tilt your head.",
     recipe:
-      "Turn one shoulder slightly forward. Pinch the cone near its tip so the scoops sit level with your eyes, a hand away from your face. Keep that elbow low. Easier: hold it at your chest.",
+      "Turn one shoulder slightly forward. Pinch the cone near its tip so the scoops sit level with your eyes, a hand away from your face. Keep that elbow low and set the free hand at your waist. Easier: hold it at your chest.",
     expression: "Tell me which flavor is winning.",
     capture: "Shoot right away, before it drips.",
     frame: "Fit the scoops and face side by side under the bunting.",

@@ -26,7 +26,7 @@ export default [
     keywords: "looking back, over the shoulder, follow me, skirt, candid, outfit",
   },
   {
-    title: "Rolling to the gate",
+    title: "Suitcase in tow",
     set: "airport",
     light: "golden",
     variant: 0,
