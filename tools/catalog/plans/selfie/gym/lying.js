@@ -1,0 +1,77 @@
+export default [
+  {
+    title: "Flat-out finisher selfie",
+    set: "turfGym",
+    light: "window",
+    things: { mat: { turn: 90, width: 1 } },
+    camera: { selfie: "right", room: 1.3, above: 78, eyeLine: 0.25 },
+    people: [
+      {
+        who: "walt",
+        stance: "backKneesUp",
+        left: { on: "forehead", with: "back", shift: [0, 3, 0] },
+        face: "laugh",
+      },
+    ],
+    body: "Lie on your back with your knees up and flop your free arm over the top of your head, palm to the ceiling.",
+    recipe:
+      "Lower yourself to the mat and plant both feet. Let your head rest. Lay the free hand just above your hair, elbow wide, and hold the phone straight above your face. Easier: leave the hand on your chest.",
+    expression: "Say 'never again' and know that you are lying.",
+    capture: "Shoot as you start to laugh.",
+    frame: "Fill the background with mat and floor.",
+    mistake: "The arm slips over your eyes. Keep it above your hairline.",
+    keywords: "exhausted, post workout, funny, overhead, mat",
+  },
+  {
+    title: "Side plank mirror selfie",
+    set: "yogaStudio",
+    light: "studio",
+    things: { mat: { length: 2.3, width: 1.3, turn: -48 } },
+    camera: { mirror: true, crop: "full" },
+    people: [
+      {
+        who: "mateo",
+        turn: -48,
+        stance: "sidePlank",
+        right: { hold: "phone", at: [4, 0, 28], front: "back back up", top: "sky" },
+        face: "smile",
+      },
+    ],
+    body: "Prop yourself on one forearm facing the mirror, lift your hips into a side plank and shoot with the top hand.",
+    recipe:
+      "Set your elbow under your shoulder and stack your feet. Raise your hips until you make one straight line. Hold the phone in front of your chest and look at the lens. Easier: keep the lower knee down.",
+    expression: "Pretend you could stay here all day.",
+    capture: "Shoot in the first three seconds.",
+    frame: "Keep the supporting elbow and the gap under your hips.",
+    mistake: "Hips sag while you frame. Aim first, then lift.",
+    keywords: "side plank, core, abs, pilates, strength",
+  },
+  {
+    title: "Sphinx stretch selfie for two",
+    set: "yogaStudio",
+    light: "golden",
+    things: { mat: { length: 1.5, width: 2 } },
+    camera: { selfie: "right", room: 1.35, above: 8, eyeLine: 0.15, around: -8 },
+    people: [
+      {
+        who: "priya",
+        wear: "yoga",
+        at: [-0.24, 0],
+        stance: "front",
+        left: "onForearm",
+        head: { tilt: 8 },
+        face: "grin",
+      },
+      { who: "omar", at: [0.28, -0.08], stance: "front", head: { tilt: -8 } },
+    ],
+    body: "Lie on your fronts side by side, propped on your forearms, and reach the phone forward just above the mat.",
+    recipe:
+      "Both stretch your legs behind you with your elbows under your shoulders. Phone holder: shift onto the inner forearm to free the outer hand. Partner: keep both palms down. Lift your chests and tip your heads together. Easier: lie lower, on folded arms.",
+    expression: "Admit that this is your favorite part of class.",
+    capture: "Shoot at the top of a breath in.",
+    frame: "Show both faces with the mat beneath you.",
+    mistake: "Shoulders creep up to the ears. Press the floor away.",
+    keywords: "yoga, sphinx, partner, stretch, cool down, mat",
+    mood: "friends",
+  },
+];
