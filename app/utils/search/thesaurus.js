@@ -6,7 +6,7 @@ export const FILLERS =
   that, this, some, any, i, im, me, my, we, us, our, you, your, their, his, her, what, how, do, can, should, want,
   need, show, find, take, get, while, when, near, next, against, during, using, wearing, pose, posing, photo,
   photograph, photography, photoshoot, shoot, shot, pic, picture, image, idea, inspo, inspiration, reference, tip,
-  style, good, best, nice, cute, cool, great, pretty, beautiful, aesthetic, instagram, insta, please, people, person`);
+  style, good, best, nice, cute, cool, great, pretty, beautiful, aesthetic, instagram, insta, app, please, people, person`);
 
 export const NEGATIONS = list("no, not, without");
 
@@ -45,7 +45,7 @@ export const SYNONYMS = [
   "close up, closeup",
   "golden hour, magic hour",
   "sunset, sundown",
-  "silhouette, backlit, backlight",
+  "backlit, backlight",
   "night, nighttime, after dark",
   "timer, tripod, self timer, countdown",
   "no face, faceless, without face, hidden face, hide face, face hidden, hide my face, without showing face",
@@ -83,7 +83,7 @@ export const ALSO_FINDS = Object.entries({
   couple: "romantic",
   partner: "couple",
   engagement: "romantic, proposal",
-  wedding: "romantic",
+  wedding: "engagement, romantic",
   anniversary: "romantic",
   honeymoon: "romantic",
   valentine: "romantic",
@@ -97,11 +97,13 @@ export const ALSO_FINDS = Object.entries({
   kid: "family",
   sunset: "golden hour, silhouette",
   sunrise: "golden hour",
+  backlit: "silhouette",
   evening: "golden hour, night",
   coffee: "cafe",
   portrait: "headshot, half body",
   "close up": "headshot, detail",
   "profile picture": "headshot",
+  dating: "headshot, profile picture",
   pfp: "headshot",
   "self portrait": "timer, selfie",
   shy: "no face, easy",

@@ -1,4 +1,5 @@
 // Joins what an author wrote with what the scene measured.
+import { CAST } from "../figure/cast.js";
 import { cropLine, fallbackLine, NUMBERS, stanceLine } from "./camera.js";
 import { lightSource, lightStep } from "./light.js";
 
@@ -43,6 +44,12 @@ const CROP_KEYWORDS = {
   ...{ half: "half body", chest: "close up", headshot: "headshot", hands: "detail" },
 };
 
+const FACE_KEYWORDS = { smile: "smiling", grin: "smiling", laugh: "laughing", dreamy: "eyes closed" };
+
+// A tight picture of a product, or of someone lying down, is not what people mean by a headshot.
+const cropKeyword = ({ crop, view, hasLabel }) =>
+  crop === "headshot" && (hasLabel || view !== "level") ? "close up" : CROP_KEYWORDS[crop];
+
 const spaced = (key) => key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
@@ -86,11 +93,14 @@ export function keywordsOf(plan, facts) {
     plan.subject === "solo" && facts.view === "level" && facts.height < 1.7 && facts.distance > 1.7;
   const keywords = [
     ...(plan.keywords ?? "").split(",").map((keyword) => keyword.trim().toLowerCase()),
-    ...[plan.subject, plan.situation, plan.position, plan.mood, CROP_KEYWORDS[facts.crop]],
+    ...[plan.subject, plan.situation, plan.position, plan.mood, cropKeyword(facts)],
     ...facts.place.keywords,
     ...facts.things.filter((kind) => kind !== "phone" || facts.view !== "reflected").map(spaced),
     ...LIGHT_KEYWORDS[facts.light],
-    isAlone ? { male: "men", female: "women" }[facts.leadSex] : `${NUMBERS[people]} people`,
+    plan.people.every(({ who }) => CAST[who].sex === facts.leadSex) &&
+      { male: "men", female: "women" }[facts.leadSex],
+    !isAlone && `${NUMBERS[people]} people`,
+    facts.showsFace && FACE_KEYWORDS[plan.people[0].face ?? "smile"],
     { reflected: "mirror", overhead: "overhead" }[facts.view],
     suitsTimer && "timer",
     !facts.showsFace && "no face",

@@ -43,7 +43,7 @@ export default [
     capture: "Shoot once the head has gone properly heavy.",
     frame: "Stand directly behind, with the lake and mountains filling the rest.",
     mistake: "Both slumping makes one round lump. The one being leaned on sits tall.",
-    keywords: "from behind, cuddle, view, peaceful, shy, easy, honeymoon, mountains",
+    keywords: "back view, cuddle, view, peaceful, shy, easy, honeymoon, mountains",
   },
   {
     title: "Nap at the gate",
