@@ -190,7 +190,7 @@ export default [
         at: [0.2, 0],
         turn: -14,
         stance: "stroll",
-        left: { hold: "camera", at: [16, 8, 42], front: "back" },
+        left: { hold: "camera", at: [40, 10, 28], front: "back" },
         right: "arjun.lowerBackL",
         look: "camera",
         face: "talking",
