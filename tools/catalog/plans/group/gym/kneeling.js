@@ -45,10 +45,10 @@ export default [
     mood: "friends",
     camera: { crop: "full" },
     people: [
-      { who: "mei", at: [-0.3, 0.55], turn: 50, stance: "lowLunge", wear: "yoga", arms: "prayer" },
+      { who: "mei", at: [0.05, 0.6], turn: 50, stance: "lowLunge", wear: "yoga", arms: "prayer" },
       {
         who: "arjun",
-        at: [-0.3, -0.65],
+        at: [-0.5, -0.45],
         turn: 50,
         stance: "lowLunge",
         wear: "yoga",
@@ -57,7 +57,7 @@ export default [
       },
       {
         who: "nia",
-        at: [0.55, -0.3],
+        at: [0.55, -0.6],
         turn: 50,
         stance: "lowLunge",
         wear: "yoga",

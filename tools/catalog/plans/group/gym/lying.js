@@ -40,7 +40,7 @@ export default [
     keywords: "cobra, yoga class, backbend, stretch, floor, studio",
   },
   {
-    title: "Wiped out on the infield",
+    title: "Wiped out on the track",
     set: "track",
     light: "day",
     mood: "friends",

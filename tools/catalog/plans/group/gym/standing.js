@@ -163,15 +163,7 @@ export default [
     mood: "family",
     camera: { crop: "half", height: "eye" },
     people: [
-      {
-        who: "ruth",
-        at: [-0.18, 0.14],
-        turn: 12,
-        stance: "stand",
-        right: "thumbsUp",
-        left: "hang",
-        face: "grin",
-      },
+      { who: "ruth", at: [-0.15, 0.14], turn: 12, stance: "stand", arms: "folded", face: "grin" },
       {
         who: "priya",
         at: [0.2, 0.14],
@@ -184,10 +176,10 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.42, -0.2],
+        at: [-0.38, -0.2],
         turn: 16,
         stance: "stand",
-        right: "fistUp",
+        right: "thumbsUp",
         left: "hang",
         face: "grin",
       },
@@ -201,9 +193,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Squeeze into two rows. In front, one thumb up and one water bottle; behind, a raised fist and another thumb.",
+    body: "Squeeze into two rows. In front, one folds their arms and one holds a water bottle; behind, both give a thumbs up.",
     recipe:
-      "Shorter pair, stand hip to hip and turn in. Taller pair, step up behind their outer shoulders. Use only your outside hands, held at chest height or beside your head, and leave the inner arms low. Easier: skip the gestures and lean together.",
+      "Shorter pair, stand hip to hip and turn in. Taller pair, step up behind their outer shoulders. Hold the bottle and the thumbs at chest height, in your outside hands, and leave the inner arms low. Easier: skip the gestures and lean together.",
     expression: "Who's glad that was the last burpee?",
     capture: "Take it right after class, while cheeks still glow.",
     frame: "Check that all four faces sit clear of the hands.",
@@ -217,15 +209,7 @@ export default [
     mood: "friends",
     camera: { crop: "half" },
     people: [
-      {
-        who: "zoe",
-        at: [0, 0.18],
-        turn: 0,
-        stance: "relaxed",
-        arms: "folded",
-        extras: ["cap"],
-        face: "grin",
-      },
+      { who: "zoe", at: [0, 0.18], turn: 0, stance: "relaxed", arms: "folded", face: "grin" },
       {
         who: "finn",
         at: [-0.38, -0.08],
