@@ -102,8 +102,8 @@ export default [
     things: {
       coffeeTable: { at: [0, 0.5] },
       candle: { on: "coffeeTable.top", at: [-0.2, 0] },
-      jar: { on: "coffeeTable.top", at: [0.05, 0.05] },
-      lotion: { on: "coffeeTable.top", at: [0.25, 0] },
+      jar: { on: "coffeeTable.top", at: [0.22, 0.05] },
+      lotion: { on: "coffeeTable.top", at: [0.02, 0] },
     },
     camera: { crop: "half", height: "waist" },
     people: [
@@ -140,8 +140,8 @@ export default [
       "Line up a few products on the table first. Front pair, lift yours in the outside hand and rest the other on your thigh. Back person, center your head in the gap. Turn mirroring off for the labels. Easier: kneel on cushions.",
     expression: "Which one would you take to a desert island?",
     capture: "Shoot as they hold up their answers.",
-    frame: "Run the products along the bottom edge, labels forward.",
-    mistake: "Tall bottles hide hands. Put them at the ends.",
+    frame: "Line the products up below the faces, labels forward.",
+    mistake: "Tall bottles hide hands. Stand them in the gap between you.",
     keywords: "beauty team, product shoot, makeup, holding product, review, behind the scenes",
   },
 ];

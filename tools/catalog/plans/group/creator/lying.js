@@ -51,7 +51,7 @@ export default [
     set: "homeOffice",
     light: "night",
     mood: "friends",
-    things: { rug: { length: 2.4, width: 2.6 }, laptop: { at: [0.28, 1.25], turn: 180 } },
+    things: { rug: { length: 2.4, width: 2.6 }, laptop: { at: [0.22, 1.2] } },
     camera: { crop: "half", height: 0.8 },
     people: [
       {

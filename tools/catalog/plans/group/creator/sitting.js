@@ -60,11 +60,7 @@ export default [
     set: "homeOffice",
     light: "window",
     mood: "friends",
-    things: {
-      desk: { at: [0, 0.35] },
-      chair: { at: [0, -0.3] },
-      laptop: { on: "desk.top", at: [0, 0], turn: 180 },
-    },
+    things: { desk: { at: [0, 0.35] }, chair: { at: [0, -0.3] }, laptop: { on: "desk.top", at: [0, 0.1] } },
     camera: { crop: "half" },
     people: [
       {
@@ -73,7 +69,7 @@ export default [
         stance: "sit",
         on: "chair.seat",
         lean: 10,
-        arms: { rest: "desk.top", fore: "forward forward in" },
+        arms: { rest: "desk.top", fore: "forward in in" },
         face: "grin",
       },
       {

@@ -219,10 +219,10 @@ export default [
     ],
     body: "Middle, hold a wrapped box in both hands. Sides, lean in behind and open your outer palms to show off the shop.",
     recipe:
-      "Box holder, stand square with elbows tucked. Partners, rest your inner hands on that person's back. Keep the outer elbow low and spread the fingers at shoulder height. Lift your chins and look at the lens. Easier: wave instead.",
+      "Box holder, stand square with elbows tucked. Partners, rest your inner hands on that person's back. Keep the outer elbow low and spread the fingers at chest height. Lift your chins and look at the lens. Easier: wave instead.",
     expression: "All together: we're open!",
     capture: "Catch the end of the word open.",
-    frame: "Show the clothes rails on both sides of the trio.",
+    frame: "Show the shop displays on both sides of the trio.",
     mistake: "Straight arms leave the frame. Keep a deep bend at the elbow.",
     keywords: "small business, shop owners, launch, giveaway, grand opening, welcome",
   },
