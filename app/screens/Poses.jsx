@@ -35,7 +35,8 @@ export default function Poses({ navigation, route }) {
   return (
     <Screen>
       <TitleRow>
-        <TabTitle>Poses</TabTitle>
+        {/* The title gives its room to what is typed, which a narrow phone would otherwise cut off. */}
+        {typed === "" && <TabTitle>Poses</TabTitle>}
         <SearchField value={typed} onChange={setTyped} />
         <IconButton
           icon="options-outline"

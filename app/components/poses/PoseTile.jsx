@@ -3,6 +3,7 @@ import { View } from "react-native";
 import useFavoriteToggle from "../../hooks/useFavoriteToggle";
 import { usePoseImage } from "../../hooks/useStores";
 import { colors, sizes } from "../../theme";
+import { PICTURE_SHAPE } from "../../utils/gridLayout";
 import Icon from "../common/Icon";
 import Tappable from "../common/Tappable";
 import Tile from "../gallery/Tile";
@@ -38,7 +39,7 @@ function PoseTile({ pose, width, idPrefix, onOpen, onView }) {
         aria-label={`Favorite ${pose.title}`}
         selected={selected}
         onPress={onPress}
-        style={styles.heart}
+        style={[styles.heart, { top: width / PICTURE_SHAPE - sizes.target }]}
         testID={`${idPrefix}-heart-${pose.id}`}
       >
         <HeartBadge icon={icon} selected={selected} />
