@@ -88,7 +88,7 @@ test("the recipe's camera facts are measured from the scene", async () => {
   const close = await entryOf({ camera: { crop: "headshot", height: "eye", lens: 3 } }, { left: "hang" });
   assert.match(
     photographerRecipe(close.plan, close.facts),
-    /^Eye level, \w+ paces? back, 3×\. With only 1×.*Head and shoulders/,
+    /^Eye level, \w+ paces? back, 3×\. Head and shoulders.*With only 1×/,
   );
 });
 

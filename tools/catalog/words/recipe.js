@@ -77,11 +77,11 @@ export function photographerRecipe(plan, facts) {
   const showsLabel = facts.hasLabel && facts.view !== "reflected";
   return sentences(
     stanceLine(facts),
-    fallbackLine(facts),
     cropLine(facts, plan.position),
     plan.frame,
     lightSource(facts, plan.people.length),
     thingsLine(facts),
+    fallbackLine(facts),
     showsLabel && "On the front camera, turn mirroring off so that the label reads.",
   );
 }

@@ -49,7 +49,7 @@ const archFlat = (x, z, size, paint) =>
 
 export default {
   situation: "creator",
-  keywords: ["backdrop", "photo studio", "seamless", "editorial", "headshot"],
+  keywords: ["backdrop", "photo studio", "seamless", "editorial"],
   lights: ["studio", "window"],
   tip: "Step well forward of the paper, so your shadow falls away.",
   isIndoors: true,

@@ -19,7 +19,7 @@ const SCHEMES = [
 
 export default {
   situation: "beach",
-  keywords: ["beach huts", "cabana", "seaside", "colourful", "beach"],
+  keywords: ["beach huts", "cabana", "seaside", "colorful", "beach"],
   lights: ["day", "golden", "shade"],
   tip: "Painted huts tint nearby skin, so stand a few paces out.",
   isIndoors: false,

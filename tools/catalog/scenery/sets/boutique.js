@@ -53,7 +53,7 @@ function dressForm(x, z, color, wood) {
 
 export default {
   situation: "creator",
-  keywords: ["boutique", "shop", "fashion", "outfit", "fitting room"],
+  keywords: ["boutique", "shop", "fitting room"],
   lights: ["studio", "window"],
   tip: "Stand between the spotlights, not under one, to avoid eye shadows.",
   isIndoors: true,

@@ -18,7 +18,7 @@ export default {
   situation: "city",
   keywords: ["brick", "alley", "lane", "street", "urban"],
   lights: ["shade", "golden", "day", "night"],
-  tip: "Warm brick bounces a flattering colour into the shade.",
+  tip: "Warm brick bounces a flattering color into the shade.",
   isIndoors: false,
   build({ variant, isNight }) {
     const { brick, other, door, leaves, bloom } = SCHEMES[variant];

@@ -53,7 +53,7 @@ const moodBoard = (x, y, { inks, wares }) => [
 
 export default {
   situation: "creator",
-  keywords: ["home office", "desk", "workspace", "laptop", "study"],
+  keywords: ["home office", "desk", "workspace", "study"],
   lights: ["window", "studio", "night"],
   tip: "Put the window beside the desk, never behind your head.",
   isIndoors: true,

@@ -105,7 +105,7 @@ export default {
   situation: "everyday",
   keywords: ["kitchen", "home", "cooking", "breakfast"],
   lights: ["window", "golden", "night"],
-  tip: "Switch off the ceiling lights; pale worktops bounce daylight upward.",
+  tip: "Switch off the ceiling lights; pale counters bounce daylight upward.",
   isIndoors: true,
   build(take) {
     const scheme = LOOKS[take.variant];

@@ -46,7 +46,7 @@ const fireplace = (x, scheme) => [
 
 export default {
   situation: "everyday",
-  keywords: ["living room", "home", "lounge", "sofa", "apartment"],
+  keywords: ["living room", "home", "lounge", "apartment"],
   lights: ["window", "golden", "night"],
   tip: "Stay within two steps of the window, where light is brightest.",
   isIndoors: true,

@@ -64,7 +64,7 @@ const soundWave = (x, y, color) =>
 
 export default {
   situation: "creator",
-  keywords: ["podcast", "recording studio", "microphone", "interview", "streaming"],
+  keywords: ["podcast", "recording studio", "interview", "streaming"],
   lights: ["studio", "night"],
   tip: "Keep one soft light on your face and lamps behind you.",
   isIndoors: true,

@@ -34,7 +34,7 @@ function waterTower(at) {
 
 export default {
   situation: "city",
-  keywords: ["rooftop", "skyline", "terrace", "city view", "sunset"],
+  keywords: ["rooftop", "skyline", "terrace", "city view"],
   lights: ["golden", "night", "day", "backlight", "silhouette"],
   tip: "Nothing blocks the low sun up here, so it lingers.",
   isIndoors: false,

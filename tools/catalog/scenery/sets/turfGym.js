@@ -60,7 +60,7 @@ export default {
   situation: "gym",
   keywords: ["turf", "functional training", "gym", "circuit", "workout"],
   lights: ["window", "studio", "golden"],
-  tip: "Turf throws its colour upward, so face a window or doorway.",
+  tip: "Turf throws its color upward, so face a window or doorway.",
   isIndoors: true,
   build(take) {
     const scheme = LOOKS[take.variant];

@@ -57,7 +57,7 @@ const paperLantern = (x, y, radius) =>
 
 export default {
   situation: "gym",
-  keywords: ["yoga", "studio", "pilates", "stretching", "dance"],
+  keywords: ["yoga", "studio", "pilates", "stretching"],
   lights: ["window", "golden", "studio"],
   tip: "Lay the mat beside the windows; side light traces every line.",
   isIndoors: true,
