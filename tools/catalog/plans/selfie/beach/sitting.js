@@ -17,9 +17,9 @@ export default [
         rightLeg: { out: 3 },
       },
     ],
-    body: "Sink into a deckchair with your legs out and raise your drink to the phone.",
+    body: "Settle into a deckchair and raise your drink to the phone.",
     recipe:
-      "Turn the chair partway from the lens, with the huts behind. Sit deep and lean back, heels in the sand. Lift the glass to chin height in the far hand and reach out with the near one. Easier: rest the glass on your knee.",
+      "Turn the chair partway from the lens, with the huts behind. Sit deep with your feet in the sand. Lift the glass to chin height in the far hand and reach out with the near one. Easier: rest the glass on your knee.",
     expression: 'Say "wish you were here," and don\'t quite mean it.',
     capture: "Take it at the top of the toast.",
     frame: "Show the striped canvas and the hut doors above it.",

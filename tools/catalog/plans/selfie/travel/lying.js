@@ -58,12 +58,12 @@ export default [
     set: "desert",
     light: "golden",
     things: { blanket: { length: 2.4, width: 2 } },
-    camera: { selfie: "right", above: 12, room: 1.15, eyeLine: 0.15, around: -5, place: "centre" },
+    camera: { selfie: "right", above: 8, room: 1.45, eyeLine: 0.15, around: -8, place: "right" },
     people: [
       {
         who: "mateo",
         on: "blanket.top",
-        turn: -25,
+        turn: -20,
         stance: "side",
         left: { do: "onForearm", fore: "forward forward down" },
         roll: 8,

@@ -5,7 +5,7 @@ export default [
     light: "golden",
     things: { suitcase: { at: [0.42, -0.15], turn: 25 } },
     camera: { selfie: "right", above: 14, room: 1.05, eyeLine: 0.3, lens: 0.5, around: -8 },
-    people: [{ who: "zoe", turn: 25, stance: "walk", left: "suitcase.handle", face: "grin", flip: true }],
+    people: [{ who: "zoe", turn: 25, stance: "stride", left: "suitcase.handle", face: "grin" }],
     body: "Stroll up the platform with your suitcase rolling beside you and the phone stretched high on the wide lens.",
     recipe:
       "Stay far from the platform edge. Switch to 0.5× and turn the rear camera on yourself. Hold the case by its raised handle, slightly behind your hip, and take slow, long steps with your chin up. Easier: freeze in mid-step.",
