@@ -2,24 +2,25 @@ export default [
   {
     title: "Along-the-wall selfie",
     set: "brickLane",
-    light: "golden",
-    things: { wall: { at: [0.4, 0], turn: -70 } },
+    light: "shade",
+    things: { wall: { at: [0.4, 0], turn: -82 } },
     variant: 3,
-    camera: { selfie: "right", above: 3, room: 1.1, around: -5 },
+    camera: { selfie: "right", above: 3, room: 1.2, around: -4, place: "right", eyeLine: 0.28 },
     people: [
       {
-        who: "freya",
+        who: "sofia",
         wear: "street",
         stance: "leanSide",
         touch: ["shoulderL wall.face"],
-        left: "waistFar",
+        left: "pocket",
         head: { tilt: 12 },
         face: "smile",
       },
     ],
-    body: "Lean a shoulder on the bricks, wrap that arm loosely across your waist and tip your head toward the wall.",
+    seed: 2,
+    body: "Lean a shoulder on the bricks, slip that hand into your pocket and tip your head toward the wall.",
     recipe:
-      "Stand side-on to the wall and let your shoulder take the weight. Lay the wall-side forearm across your middle, hand on the far side of your waist. Hold the phone at eye level in your outer hand, close to the line of the wall. Easier: put the free hand in a pocket.",
+      "Stand side-on to the wall and let your shoulder take the weight. Tuck the wall-side hand into a pocket. Hold the phone at eye level in your outer hand, close to the line of the wall. Easier: let the free arm hang.",
     expression: "Someone has just said something unexpectedly kind.",
     capture: "Shoot as your head settles to the side.",
     frame: "Let the rows of bricks run past you into the lane.",
@@ -32,7 +33,7 @@ export default [
     light: "backlight",
     things: { ledge: { height: 1.12 } },
     variant: 3,
-    camera: { selfie: "right", above: 3, around: -6, room: 1.25, eyeLine: 0.28, place: "left" },
+    camera: { selfie: "right", above: 3, around: -16, room: 1.25, eyeLine: 0.28, place: "left" },
     people: [
       {
         who: "walt",

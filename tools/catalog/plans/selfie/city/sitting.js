@@ -5,7 +5,7 @@ export default [
     light: "shade",
     things: { steps: {} },
     variant: 1,
-    camera: { selfie: "right", above: 8, around: -12, room: 1.35, eyeLine: 0.4 },
+    camera: { selfie: "right", above: 8, around: -12, room: 1.15, eyeLine: 0.25 },
     people: [
       {
         who: "theo",
@@ -77,7 +77,7 @@ export default [
     expression: "You asked for one scoop and they gave you more.",
     capture: "Be quick: shoot before the first drip.",
     frame: "Put the cone against the water, with the bridge along the top.",
-    mistake: "A fist round the cone hides it. Hold it low with your fingertips.",
+    mistake: "A fist around the cone hides it. Hold it low with your fingertips.",
     keywords: "gelato, summer, treat, sunglasses, day out, older, easy",
   },
   {
@@ -111,7 +111,7 @@ export default [
     light: "day",
     things: { scooter: { turn: 30 } },
     variant: 1,
-    camera: { selfie: "right", above: 12, room: 1.5, around: 5, eyeLine: 0.45, place: "left" },
+    camera: { selfie: "right", above: 12, room: 1.35, around: 5, eyeLine: 0.3, place: "left" },
     people: [
       {
         who: "mateo",
@@ -126,7 +126,7 @@ export default [
     body: "Perch side-saddle on your parked scooter, legs long and ankles crossed, with your free hand resting on your thigh.",
     recipe:
       "Put the scooter on its stand. Sit on the edge of the seat with your feet on the ground, one ankle over the other. Lay your free hand on your thigh and hold the phone slightly high, face turned to it. Easier: stand beside it with a hand on the seat.",
-    expression: "Ask the lens if it wants a lift.",
+    expression: "Ask the lens if it wants a ride.",
     capture: "Shoot once you're settled and the scooter is steady.",
     frame: "Stay to one side so that the handlebars and mirrors show.",
     mistake: "Sitting in the middle hides the scooter. Slide toward the back of the seat.",
@@ -139,7 +139,7 @@ export default [
     mood: "romantic",
     things: { ledge: { at: [1, 0], turn: 14, color: 0xc98462 } },
     variant: 2,
-    camera: { selfie: "right", above: 10, around: -14, room: 1.5, eyeLine: 0.45 },
+    camera: { selfie: "right", above: 10, around: -14, room: 1.25, eyeLine: 0.25 },
     people: [
       {
         who: "zoe",
@@ -162,11 +162,11 @@ export default [
         left: "thigh",
       },
     ],
-    body: "Sit hip to hip on a low wall and cross your legs. Your partner wraps an arm round your shoulders and leans their head in.",
+    body: "Sit hip to hip on a low wall and cross your legs. Your partner wraps an arm around your shoulders and leans their head in.",
     recipe:
       "Sit with one leg over the other and your free hand on the top knee. Your partner slants their knees, holds your far shoulder and rests their other hand on their thigh. Bring your heads together and look at the lens. Easier: both keep your hands in your laps.",
     expression: "Without speaking, both think of your best day in this city.",
-    capture: "Tap when your heads touch.",
+    capture: "Tap when your heads are closest.",
     frame: "Keep your laps in and the square's big building behind you.",
     mistake: "Leaning only your necks looks strained. Close the gap at the hips first.",
     keywords: "couple, arm around, girlfriend, date, heads together, legs crossed",
@@ -178,26 +178,31 @@ export default [
     mood: "friends",
     things: { steps: {} },
     variant: 2,
-    camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.2 },
+    camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.2, around: -2 },
     people: [
-      { who: "arjun", on: "steps.step2", at: [-0.15, 0], stance: "sit", lean: 8, left: "knee", face: "grin" },
+      { who: "arjun", on: "steps.step2", at: [-0.22, 0], stance: "sit", lean: 8, left: "knee", face: "grin" },
       {
         who: "mei",
         on: "steps.step3",
         feetOn: "steps.step1",
         at: [0.38, 0],
         stance: "sitForward",
-        turn: -10,
+        turn: 0,
         left: "peace",
         right: "knee",
+        leftLeg: { out: -3 },
+        rightLeg: { out: -3 },
       },
       {
         who: "omar",
         on: "steps.step5",
         feetOn: "steps.step3",
-        at: [-0.05, 0],
+        at: [0.22, 0],
         stance: "sitForward",
         face: "laugh",
+        turn: -25,
+        leftLeg: { out: 2 },
+        rightLeg: { out: 2 },
       },
     ],
     body: "Take the lowest step, hand on your knee. One friend sits a step up beside you with a peace sign, another higher up behind.",

@@ -1,11 +1,11 @@
 export default [
   {
-    title: "Worktop chin-rest selfie",
+    title: "Countertop chin-rest selfie",
     set: "kitchen",
     light: "window",
     things: { counter: {}, bowl: { on: "counter.top", at: [0.3, -0.12] } },
     variant: 2,
-    camera: { selfie: "right", room: 1.05, above: 4, eyeLine: 0.12 },
+    camera: { selfie: "right", room: 1, above: 2, eyeLine: -0.05 },
     people: [
       {
         who: "zoe",
@@ -16,12 +16,12 @@ export default [
         face: "smile",
       },
     ],
-    body: "Lean over the worktop on one elbow and rest your jaw lightly on your curled fingers. Reach the phone out across the top.",
+    body: "Lean over the counter on one elbow and rest your jaw lightly on your curled fingers. Reach the phone out across the top.",
     recipe:
-      "Step back from the counter and hinge at the hips. Plant your free elbow and bring the knuckles under your jaw. Stretch the phone across the worktop at eye level and tilt your head onto the hand. Easier: pull up a stool.",
+      "Step back from the counter and hinge at the hips. Plant your free elbow and bring the knuckles under your jaw. Stretch the phone across the counter at eye level and tilt your head onto the hand. Easier: pull up a stool.",
     expression: "Something's in the oven and it's starting to smell wonderful.",
     capture: "Tap as your jaw meets your fingers.",
-    frame: "Keep the elbow and the fruit bowl in, with the cooker behind.",
+    frame: "Keep the elbow and the fruit bowl in, with the stove behind.",
     mistake: "Real weight on the hand pushes up your cheek. Barely touch it.",
     keywords: "chin on hand, baking, cooking, home, cute, elbow",
   },
@@ -75,8 +75,8 @@ export default [
     expression: "Listen for a bird, and smile when you hear one.",
     capture: "Shoot when the low sun reaches your eyes.",
     frame: "Run the trunk up one edge and leave the park open on the other.",
-    mistake: "Leaves throw patchy light on faces. Move round the trunk until yours is even.",
-    keywords: "autumn, nature, pockets, jumper, dating profile, easy",
+    mistake: "Leaves throw patchy light on faces. Move around the trunk until yours is even.",
+    keywords: "autumn, nature, pockets, sweater, dating profile, easy",
   },
   {
     title: "Café counter mirror selfie",
@@ -101,7 +101,7 @@ export default [
     recipe:
       "Find a counter that faces a wall mirror. Lean your hips on it with your feet a little forward. Spread your free hand on the top beside you. Hold the phone at chest height, tilt your head and look at the reflected lens. Easier: put the free hand in a pocket.",
     expression: "Your name has just been called, and they got it right.",
-    capture: "Wait for a gap in the queue behind you.",
+    capture: "Wait for a gap in the line behind you.",
     frame: "Keep the hanging lamps above you and the counter across your hips.",
     mistake: "Pushing on the hand hikes that shoulder. Let your hips do the leaning.",
     keywords: "coffee shop, evening, outfit, bar, casual, waiting",

@@ -3,15 +3,15 @@ export default [
     title: "Lazy Sunday bed selfie",
     set: "bedroom",
     light: "window",
-    things: { bed: {} },
-    camera: { selfie: "right", above: 72, room: 1.15, eyeLine: 0.25 },
+    things: { bed: { width: 1.3, color: 0xe58f7b } },
+    camera: { selfie: "right", above: 66, room: 1.25, eyeLine: 0.1, around: -8 },
     people: [
       {
         who: "sofia",
         wear: "cozy",
         stance: "back",
         on: "bed.top",
-        at: [-0.25, -0.4],
+        at: [-0.12, -0.45],
         left: "backOfHead",
         head: { tilt: 8 },
         face: "smile",
@@ -24,7 +24,7 @@ export default [
     capture: "Stretch, let go, and tap as you settle.",
     frame: "Keep the open elbow in and the pillows along the top.",
     mistake: "A phone over your chest looks up your nose. Move it above your eyes.",
-    keywords: "bed, morning, cosy, from above, hand behind head, lazy, easy",
+    keywords: "bed, morning, cozy, from above, hand behind head, lazy, easy",
   },
   {
     title: "Feet-up rug selfie",
@@ -42,15 +42,15 @@ export default [
     capture: "Swing your feet and shoot as they come together.",
     frame: "Shift the phone until your feet show beside your head.",
     mistake: "Feet directly behind you sprout from your hair. Angle your body a little.",
-    keywords: "on stomach, chin on hand, feet up, cute, floor, cosy",
+    keywords: "on stomach, chin on hand, feet up, cute, floor, cozy",
   },
   {
     title: "Picnic heads-together selfie",
     set: "park",
     light: "shade",
     mood: "romantic",
-    things: { blanket: { width: 2.2 } },
-    camera: { selfie: "right", above: 82, room: 1.45, eyeLine: 0.3 },
+    things: { blanket: { width: 2.6 } },
+    camera: { selfie: "right", above: 82, room: 1.2, eyeLine: 0.2 },
     people: [
       {
         who: "arjun",

@@ -44,8 +44,8 @@ export default [
     ],
     body: "Sink back into the sofa, cross your legs and stretch your free arm along the top of the cushions.",
     recipe:
-      "Sit near one end with your back on the cushions and one leg over the other. Lay your free arm along the sofa back and let the hand droop. Hold the phone out at eye level and tilt your head slightly. Easier: leave both feet on the floor.",
-    expression: "Your plans were cancelled, and you're secretly delighted.",
+      "Sit near one end with your back on the cushions and one leg over the other. Lay your free arm along the sofa back and let the hand droop. Hold the phone just above your eyes and tilt your head slightly. Easier: leave both feet on the floor.",
+    expression: "Your plans were canceled, and you're secretly delighted.",
     capture: "Shoot at the end of a long breath out.",
     frame: "Sit to one side so that your arm leads across the picture.",
     mistake: "Sliding too low folds your chin. Keep your hips at the back of the seat.",
@@ -77,7 +77,7 @@ export default [
     capture: "Grow an inch taller, then tap.",
     frame: "Keep both knees inside the mirror, with the bed behind you.",
     mistake: "Sitting too close makes your legs huge. Shuffle back from the glass.",
-    keywords: "floor, cross-legged, cosy, home, loungewear, easy",
+    keywords: "floor, cross-legged, cozy, home, loungewear, easy",
   },
   {
     title: "Picnic blanket selfie",
@@ -116,7 +116,7 @@ export default [
       chair2: { is: "chair", at: [0.24, 0.04], turn: -15 },
       table: { at: [-0.03, 0.58] },
     },
-    camera: { selfie: "right", room: 1.3, above: 8, around: 0, eyeLine: 0.25 },
+    camera: { selfie: "right", room: 1.25, above: 8, around: 0, eyeLine: 0.12 },
     people: [
       {
         who: "kenji",
@@ -124,7 +124,7 @@ export default [
         stance: "sit",
         tip: 6,
         lean: 10,
-        left: { rest: "table.top", fore: "forward in" },
+        left: { rest: "table.top", fore: "in in in forward" },
       },
       {
         who: "omar",
@@ -137,7 +137,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Pull your chairs together and rest your forearm on the table. Your partner puts an arm round your shoulders and lifts their mug.",
+    body: "Pull your chairs together and rest your forearm on the table. Your partner puts an arm around your shoulders and lifts their mug.",
     recipe:
       "Sit on the same side of the table and lean in on your free forearm. Your partner tips toward you, one hand on your far shoulder and the other holding a mug at chest height. Both look at the lens. Easier: just touch shoulders and leave the mug down.",
     expression: "Each say what the other one always orders.",
@@ -161,13 +161,13 @@ export default [
         stance: "sitForward",
         right: { hold: "phone", at: [12, 2, 30], front: "back", top: "up" },
         left: "forearmOnKnee",
-        face: "confident",
+        face: "smile",
       },
     ],
     body: "Sit on the end of the bed and lean forward, one forearm on your thigh. Hold the phone just under your chin.",
     recipe:
       "Perch on the edge at an angle to the mirror, feet flat and apart. Hinge forward and rest your free forearm above the knee, hand loose. Hold the phone in front of your breastbone and raise your eyes to the glass. Easier: sit upright, hand on knee.",
-    expression: 'Mouth closed, think "not bad at all".',
+    expression: 'Think "not bad at all" and let the smile out.',
     capture: "Shoot as your head comes up.",
     frame: "Keep your feet and the corner of the bed in the glass.",
     mistake: "Hunching buries your neck. Lean from the hips with a long back.",
@@ -180,17 +180,19 @@ export default [
     mood: "friends",
     variant: 3,
     things: { sofa: { at: [0.9, 0] } },
-    camera: { selfie: "right", room: 1.35, above: 8, around: -14, eyeLine: 0.25 },
+    camera: { selfie: "right", room: 1.35, above: 8, around: -14, eyeLine: 0.15 },
     people: [
       {
         who: "finn",
         on: "sofa.seat",
         at: [-0.4, 0.04],
-        turn: 15,
+        turn: 22,
         stance: "sit",
         lean: 10,
         left: "knee",
         face: "grin",
+        leftLeg: { out: -2 },
+        rightLeg: { out: -2 },
       },
       {
         who: "priya",
@@ -212,13 +214,13 @@ export default [
         right: "priya.shoulderFar",
       },
     ],
-    body: "Take the end seat and lean forward. The middle friend crosses their legs, and the far one leans in with an arm round them.",
+    body: "Take the end seat and lean forward. The middle friend crosses their legs, and the far one leans in with an arm around them.",
     recipe:
       "Sit at one end, free hand on your knee, and hold the phone out past the sofa arm. The middle person sits forward, legs crossed and hands on the top knee. The far person reaches behind them and tips in. All eyes on the lens. Easier: everyone keeps hands on knees.",
-    expression: "Ask who's going to fall asleep before the film ends.",
+    expression: "Ask who's going to fall asleep before the movie ends.",
     capture: "Shoot when the guilty one laughs.",
     frame: "Look along the sofa so that three faces sit in a row.",
     mistake: "Sitting back hides people behind you. Have the middle person come forward.",
-    keywords: "friends, couch, movie night, housemates, three, home",
+    keywords: "friends, couch, movie night, roommates, three, home",
   },
 ];

@@ -30,12 +30,12 @@ export default [
     title: "Half-kneeling flex selfie",
     set: "weightRoom",
     light: "studio",
-    camera: { selfie: "right", room: 1.5, above: 6, eyeLine: 0.35, around: 0, place: "left" },
+    camera: { selfie: "right", room: 1.05, above: 6, eyeLine: 0.3, around: -8, lens: 0.5 },
     people: [
       {
         who: "zoe",
         extras: ["tiedBack"],
-        at: [-0.6, 0],
+        at: [-1.1, 0],
         turn: 42,
         stance: "oneKnee",
         left: { do: "flex", upper: "out out out down forward" },
@@ -81,6 +81,7 @@ export default [
         face: "grin",
       },
     ],
+    mood: "friends",
     body: "Kneel at the front with the phone. Two friends stand behind you, one with folded arms and one flexing.",
     recipe:
       "Phone holder: sit back on one heel, forearm across the raised knee. Back pair: stand shoulder to shoulder, one crossing both arms and the other curling an outside arm. Everyone finds the lens. Easier: both friends fold their arms.",
@@ -89,6 +90,5 @@ export default [
     frame: "Build a triangle with the kneeling person at its base.",
     mistake: "People watch their own reflections. Point at the phone first.",
     keywords: "squad, team, crossfit, workout friends, flex",
-    mood: "friends",
   },
 ];

@@ -11,16 +11,18 @@ export default [
         wear: "yoga",
         stance: "anklesCrossed",
         tip: 4,
-        right: { hold: "phone", at: [10, 2, 28], front: "back", top: "up" },
+        right: { hold: "phone", at: [10, 2, 28], front: "back back back left", top: "up" },
         left: { on: "barre.top", near: "hips", at: [46, 8, -16] },
         head: { tilt: 8 },
+        turn: 18,
       },
     ],
-    body: "Rest back against the barre, slide your free hand along it and cross one foot over onto its toes.",
+    seed: 2,
+    body: "Rest your hips back against the barre, slide your free hand along it and cross one foot over the other.",
     recipe:
       "Let the barre meet your hips. Stand on one leg and cross the other in front. Lay the free hand out along the rail, hold the phone at your chest and tilt your head. Easier: keep both feet flat.",
     expression: "Hum the last song from class.",
-    capture: "Tap once the crossed toe is placed.",
+    capture: "Tap once the barre has your weight.",
     frame: "Keep the barre level across the picture.",
     mistake: "Hanging on the rail lifts the shoulder. Touch it lightly.",
     keywords: "barre, ballet, dance, outfit, ankles crossed, pilates",
@@ -38,10 +40,10 @@ export default [
         tip: 6,
         left: { on: "punchBag.right", near: "face", at: [42, -14, 4], fingers: "up", elbow: "down" },
         head: { tilt: 8 },
-        face: "smile",
+        face: "grin",
       },
     ],
-    body: "Prop your free palm on the heavy bag at shoulder height, cross your ankles and tip your head toward it.",
+    body: "Prop your free palm on the heavy bag at shoulder height and tip your head toward it.",
     recipe:
       "Stand half a step from the bag with most of your weight on your feet. Lay your palm on its side, elbow bent and low. Reach the phone out on the open side and look at the lens. Easier: rest a shoulder on the bag.",
     expression: "You and the bag have called it a draw.",
@@ -55,7 +57,7 @@ export default [
     set: "weightRoom",
     light: "window",
     things: { rack: { at: [0, 0], height: 1.22 } },
-    camera: { mirror: true, crop: "threeQuarter" },
+    camera: { mirror: true, crop: "full", room: 1.1 },
     people: [
       {
         who: "omar",
@@ -63,7 +65,7 @@ export default [
         stance: "leanForward",
         lean: -12,
         left: { rest: "rack.bar", fore: "in in in forward", palm: "down" },
-        right: { hold: "phone", at: [18, 6, 34], front: "back", top: "up" },
+        right: { hold: "phone", at: [18, 8, 28], front: "back", top: "up" },
         face: "smile",
       },
     ],
@@ -81,7 +83,7 @@ export default [
     set: "track",
     light: "day",
     things: { railing: {} },
-    camera: { selfie: "right", room: 1.25, above: 12, eyeLine: 0.2, around: -12 },
+    camera: { selfie: "right", room: 1.1, above: 6, eyeLine: 0.1, around: -12 },
     people: [
       {
         who: "priya",
@@ -103,6 +105,7 @@ export default [
         lean: 6,
       },
     ],
+    mood: "friends",
     body: "Lean over the rail side by side, each on one forearm, and reach the phone out past it.",
     recipe:
       "Both stand a step behind the rail and hinge forward. Phone holder: lay your free forearm along the top. Partner: do the same with your outer arm and put the other hand on their back. Heads level, eyes to the lens. Easier: just hold the rail.",
@@ -111,6 +114,5 @@ export default [
     frame: "Run the rail along the bottom, with the track behind.",
     mistake: "One head ends up much higher. The taller person steps farther back.",
     keywords: "running buddy, rail, run club, rest, friends",
-    mood: "friends",
   },
 ];

@@ -3,8 +3,8 @@ export default [
     title: "Between-sets bench mirror",
     set: "weightRoom",
     light: "golden",
-    things: { gymBench: { at: [-0.7, 0], turn: -40 } },
-    camera: { mirror: true, crop: "full" },
+    things: { gymBench: { at: [-1.5, 0], turn: -40 } },
+    camera: { mirror: true, crop: "full", room: 1.05 },
     people: [
       {
         who: "arjun",
@@ -59,7 +59,7 @@ export default [
     set: "turfGym",
     light: "studio",
     things: { plyoBox: { turn: 30 } },
-    camera: { selfie: "right", room: 1.4, above: 14, eyeLine: 0.4, around: 0 },
+    camera: { selfie: "right", room: 1.2, above: 10, eyeLine: 0.25, around: 0 },
     people: [
       {
         who: "finn",
@@ -69,6 +69,9 @@ export default [
         lean: 16,
         left: { do: "thumbsUp", at: [16, 2, 26] },
         face: "grin",
+        leftLeg: { out: -2 },
+        rightLeg: { out: -2 },
+        turn: 42,
       },
     ],
     body: "Sit on the jump box with your knees to one side, lean toward the phone and give it a thumbs-up.",
@@ -84,7 +87,7 @@ export default [
     title: "Trackside cool-down selfie",
     set: "track",
     light: "backlight",
-    camera: { selfie: "right", room: 1.45, above: 10, eyeLine: 0.4, around: -5, place: "left" },
+    camera: { selfie: "right", room: 1.15, above: 8, eyeLine: 0.22, around: -5, place: "left" },
     people: [
       {
         who: "nia",
@@ -110,7 +113,7 @@ export default [
     set: "court",
     light: "shade",
     things: { bench: { at: [0.2, 0], turn: 10 } },
-    camera: { selfie: "right", room: 1.45, above: 10, eyeLine: 0.35, around: -12 },
+    camera: { selfie: "right", room: 1.25, above: 7, eyeLine: 0.15, around: -12 },
     people: [
       {
         who: "mateo",
@@ -121,6 +124,8 @@ export default [
         lean: 18,
         left: "knee",
         face: "grin",
+        leftLeg: { out: 0 },
+        rightLeg: { out: 0 },
       },
       {
         who: "theo",
@@ -129,11 +134,12 @@ export default [
         stance: "sit",
         tip: -6,
         right: "mateo.shoulderFar",
-        left: { hold: "basketball", grip: "palm", at: [10, -20, 30] },
+        left: { hold: "basketball", grip: "palm", at: [16, -10, 26] },
         face: "laugh",
       },
     ],
-    body: "Share the bench. You lean forward with a hand on your knee; your teammate holds up the ball and hooks an arm round you.",
+    mood: "friends",
+    body: "Share the bench. You lean forward with a hand on your knee; your teammate holds up the ball and hooks an arm around you.",
     recipe:
       "Phone holder: feet flat, chest forward, free hand on a knee. Teammate: sit close, one hand on their far shoulder and the ball on your other palm. Both face the lens. Easier: rest the ball in a lap.",
     expression: "Bring up the worst miss of the day.",
@@ -141,7 +147,6 @@ export default [
     frame: "Fit in the ball and a stretch of bench.",
     mistake: "Leaning too far forward blocks your teammate. Check for two whole faces.",
     keywords: "basketball, teammates, bench, friends, half time",
-    mood: "friends",
   },
   {
     title: "Mat mates mirror selfie",
@@ -175,6 +180,7 @@ export default [
         lean: 8,
       },
     ],
+    mood: "friends",
     body: "Sit cross-legged with the phone. Your friend kneels just behind, takes your shoulder and flashes a peace sign.",
     recipe:
       "Phone holder: sit tall, free hand on your knee, head tipped inward. Friend: sit on your heels behind them, one hand on their shoulder and two fingers by your cheek. Both look at the lens. Easier: both cross your legs.",
@@ -183,13 +189,12 @@ export default [
     frame: "Leave a little floor in front of the mat.",
     mistake: "A gap makes you look like strangers. Shuffle in until your shoulders overlap.",
     keywords: "yoga, best friend, peace sign, pilates, floor, class",
-    mood: "friends",
   },
   {
     title: "Exercise ball mirror selfie",
     set: "turfGym",
     light: "golden",
-    things: { gymBall: { radius: 0.28 } },
+    things: { gymBall: { radius: 0.28, color: 0x4fa8b8 } },
     camera: { mirror: true, crop: "full" },
     people: [
       {
@@ -206,7 +211,7 @@ export default [
     body: "Sit tall on the exercise ball with your knees to one side, and put your free hand behind your head.",
     recipe:
       "Plant both feet ahead of the ball before picking up the phone. Stack your shoulders over your hips. Cup the back of your head, elbow wide, and turn your face to the mirror. Easier: keep that hand on the ball.",
-    expression: "Give one small bounce and try to stay serious.",
+    expression: "Give one small bounce and let it make you laugh.",
     capture: "Shoot just after the bounce settles.",
     frame: "Show the whole ball and your feet.",
     mistake: "Feet tucked under let the ball roll. Step them well forward.",

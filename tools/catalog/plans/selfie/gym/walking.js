@@ -7,7 +7,7 @@ export default [
     people: [{ who: "finn", turn: 45, stance: "run", left: "pumpForward", face: "grin", flip: true }],
     body: "Jog slowly along an empty lane with the phone held out to the side. Drive one knee up and pump your free fist forward.",
     recipe:
-      "Check that the lane is clear. Hold the phone firmly, a little above your head, and take short, springy steps. Keep your free arm bent and glance at the lens. Easier: march on the spot.",
+      "Check that the lane is clear. Hold the phone firmly, a little above your head, and take short, springy steps. Keep your free arm bent and glance at the lens. Easier: march in place.",
     expression: "Act as if the first mile were always this easy.",
     capture: "Take several as the knee rises.",
     frame: "Aim at your chest so that the lanes and your shoes fit.",
@@ -22,12 +22,12 @@ export default [
     people: [
       {
         who: "kenji",
-        turn: 22,
+        turn: -36,
         stance: "walk",
         left: { hold: "kettlebell", upper: "down down down down out", fore: "down down down down out" },
-        right: { hold: "phone", at: [6, 4, 30], front: "back back left", top: "up" },
-        face: "confident",
-        flip: true,
+        right: { hold: "phone", at: [6, 4, 30], front: "back back right", top: "up" },
+        face: "smile",
+        flip: false,
       },
     ],
     body: "Walk toward the mirror with a kettlebell hanging from one hand and the phone at your chest.",
@@ -61,6 +61,7 @@ export default [
         face: "laugh",
       },
     ],
+    mood: "friends",
     body: "Walk off together under the lights. You hold the phone ahead while your friend carries the ball up on one palm.",
     recipe:
       "Phone holder: take an easy step and let your free arm swing. Friend: stride alongside, half a pace back, with the ball raised on your outer hand. Both look up at the lens. Easier: carry the ball under an arm.",
@@ -69,6 +70,5 @@ export default [
     frame: "Keep your feet and the court markings in.",
     mistake: "Night steps blur. Slow down under the brightest lamp.",
     keywords: "basketball, night game, ultra wide, friends, candid",
-    mood: "friends",
   },
 ];
