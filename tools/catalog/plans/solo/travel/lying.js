@@ -107,7 +107,7 @@ export default [
     variant: 1,
     seed: 2,
     things: { blanket: { width: 2, color: 6063272 } },
-    camera: { crop: "full", height: "knee", lens: 1 },
+    camera: { crop: "full", height: "knee", lens: 1, around: -10 },
     people: [
       {
         who: "theo",

@@ -75,7 +75,7 @@ export default [
         face: "soft",
       },
     ],
-    body: "Sit side-on, draw both knees up and wrap your arms round your shins. Turn your face to me.",
+    body: "Sit side-on, draw both knees up and wrap your arms around your shins. Turn your face to me.",
     recipe:
       "Slip off your shoes and sit on the blanket, feet a little way out. Hold your legs loosely just under the knees, lengthen your back and look over the near shoulder. Easier: hug one knee.",
     expression: "Think of the first sip of something warm.",
@@ -170,7 +170,7 @@ export default [
     set: "oldTown",
     light: "day",
     variant: 1,
-    things: { steps: { turn: -36, count: 4, width: 2 } },
+    things: { steps: { turn: -52, count: 4, width: 2 } },
     camera: { crop: "full" },
     people: [
       {
@@ -178,8 +178,8 @@ export default [
         wear: "dress",
         on: "steps.step2",
         stance: "sitLong",
-        leftLeg: { lift: 56, knee: 14 },
-        rightLeg: { lift: 63, knee: 16 },
+        leftLeg: { lift: 58, knee: 18, point: 30 },
+        rightLeg: { lift: 65, knee: 20, point: 30 },
         left: { on: "steps.step3", near: "hips", at: [34, 0, -18] },
         right: "thigh",
         face: "smile",
@@ -222,7 +222,7 @@ export default [
       "Sit near the front of the bench, angled a little, feet flat. Take one edge of the map in each hand and lean toward it before lifting your face. Easier: lay it on your knees.",
     expression: "Announce our next stop.",
     capture: "Shoot as the head lifts.",
-    frame: "Keep the whole map in, with the carriage behind.",
+    frame: "Keep the whole map in, with the train behind.",
     mistake: "A flat map catches glare. Tilt it up slightly.",
     keywords: "map, train, planning, bench, tourist, easy",
   },
@@ -290,7 +290,7 @@ export default [
     body: "Sit in the grass with one leg folded under a raised knee. Hang an arm over it and lean on the other hand.",
     recipe:
       "Find a bare patch beside the flowers. Lay one leg flat, stand the other foot beyond it and rest that wrist on the knee. Prop yourself sideways on a straight arm. Easier: stretch the lower leg out.",
-    expression: 'Try saying "wildflower" in your poshest voice.',
+    expression: 'Try saying "wildflower" in your fanciest voice.',
     capture: "Keep shooting until the laugh runs out.",
     frame: "Let the flowers make a band behind the shoulders.",
     mistake: "Tall stems can cross the face. Sit in front of them.",
