@@ -51,10 +51,10 @@ export default [
     ],
     body: "Pull both feet up to the step just below, knees together. Lay one arm across them and rest your cheek in the other hand.",
     recipe:
-      "Sit at an angle with your knees high and closed. Fold the far forearm over your lap, stand the near elbow on your thigh and tip your cheek onto the fingers. Easier: wrap both arms round your knees.",
+      "Sit at an angle with your knees high and closed. Fold the far forearm over your lap, stand the near elbow on your thigh and tip your cheek onto the fingers. Easier: wrap both arms around your knees.",
     expression: "Daydream about what's for dinner.",
     capture: "Wait until the face goes quiet.",
-    frame: "Keep the shoes in, with the shopfront above the steps.",
+    frame: "Keep the shoes in, with the storefront above the steps.",
     mistake: "Curling up can bury the neck. Grow tall before you tilt.",
     keywords: "stairs, stoop, hand on cheek, cute, shy, easy",
   },
@@ -153,7 +153,7 @@ export default [
     people: [{ who: "arjun", on: "ledge.top", stance: "oneKneeUp", turn: -52, face: "smile" }],
     body: "Sit lengthwise on the wall, one leg long and one knee up. Hang a wrist over the knee and prop yourself behind.",
     recipe:
-      "Pick a wide, low wall away from any drop. Stretch the near leg, bend the far one and rest that arm on it. Plant the near hand behind your hip and look round. Easier: let the near leg hang down.",
+      "Pick a wide, low wall away from any drop. Stretch the near leg, bend the far one and rest that arm on it. Plant the near hand behind your hip and look around. Easier: let the near leg hang down.",
     expression: "Think about how far you've walked today.",
     capture: "Shoot as the head turns from the water.",
     frame: "Put the bridge above the legs and leave plenty of sky.",
@@ -223,8 +223,8 @@ export default [
     light: "night",
     variant: 0,
     things: { rug: {} },
-    camera: { crop: "full" },
-    people: [{ who: "nia", on: "rug.top", stance: "sideSit", turn: 165, look: "forward", isFaceless: true }],
+    camera: { crop: "full", room: 1.2 },
+    people: [{ who: "nia", on: "rug.top", stance: "sideSit", turn: 215, look: "forward", isFaceless: true }],
     body: "Sit with your back to me and both legs folded to one side. Lean on one hand and watch the skyline.",
     recipe:
       "Drop onto one hip on the rug and sweep your feet the other way. Straighten the supporting arm, rest the free hand on your thigh and keep your spine long. Easier: sit cross-legged.",
