@@ -12,7 +12,7 @@ export default [
         stance: "anklesCrossed",
         tip: 4,
         right: { hold: "phone", at: [10, 2, 28], front: "back back back left", top: "up" },
-        left: { on: "barre.top", near: "hips", at: [46, 8, -16] },
+        left: { on: "barre.top", near: "hips", at: [52, 8, -4] },
         head: { tilt: 8 },
         turn: 18,
       },

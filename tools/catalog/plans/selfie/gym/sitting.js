@@ -87,7 +87,7 @@ export default [
     title: "Trackside cool-down selfie",
     set: "track",
     light: "backlight",
-    camera: { selfie: "right", room: 1.15, above: 8, eyeLine: 0.22, around: -5, place: "left" },
+    camera: { selfie: "right", room: 1.18, above: 8, eyeLine: 0.22, around: -8, place: "left" },
     people: [
       {
         who: "nia",
