@@ -6,10 +6,18 @@ export default [
     mood: "friends",
     camera: { crop: "full", height: "hip" },
     people: [
-      { who: "finn", at: [0.56, 0], turn: 85, stance: "stride", look: "forward", face: "calm", flip: true },
+      {
+        who: "finn",
+        at: [0.56, -0.3],
+        turn: 85,
+        stance: "stride",
+        look: "forward",
+        face: "smile",
+        flip: true,
+      },
       {
         who: "nia",
-        at: [-0.56, 0],
+        at: [-0.56, 0.25],
         turn: 85,
         stance: "stride",
         face: "grin",

@@ -132,7 +132,7 @@ export default [
         face: "confident",
       },
     ],
-    body: "Flank the plinth with your piece on top. One leans a forearm on its edge. The other stands tall, hand on hip.",
+    body: "Flank the plinth with your piece on top. One rests a hand on its edge. The other stands tall, hand on hip.",
     recipe:
       "Leaner, cross your ankles and pocket the spare hand. Partner, pop one knee and turn slightly inward. Both look at the lens. Easier: stand either side with hands behind you.",
     expression: "Someone just asked if it's for sale.",

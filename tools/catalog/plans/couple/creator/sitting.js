@@ -5,13 +5,12 @@ export default [
     light: "studio",
     mood: "friends",
     things: {
-      chair: { at: [-0.3, -0.55] },
-      chair2: { is: "chair", at: [0.3, -0.55] },
+      chair: { at: [-0.25, -0.55] },
+      chair2: { is: "chair", at: [0.25, -0.55] },
       desk: {},
-      mic: { is: "micStand", on: "desk.top", at: [-0.48, 0.05], height: 0.32 },
-      mic2: { is: "micStand", on: "desk.top", at: [0.48, 0.05], height: 0.32 },
+      mic: { is: "micStand", on: "desk.top", at: [0.03, -0.02], height: 0.32 },
     },
-    camera: { crop: "half", height: 1.45 },
+    camera: { crop: "chest", height: 1.3, room: 0.9 },
     people: [
       {
         who: "omar",
@@ -36,10 +35,10 @@ export default [
     ],
     body: "Sit close behind the desk in your headphones. One rests both forearms. The other props a chin on the outer hand.",
     recipe:
-      "Pull your chairs together, feet flat, and lean in from the hips. Push the mics to the outside and look between them. Easier: both fold your arms on the desk.",
+      "Pull your chairs together, feet flat, and lean in from the hips. Slide one mic into the middle and look past it. Easier: both fold your arms on the desk.",
     expression: "Tease the story you're saving for next week.",
     capture: "Shoot right after the tease.",
-    frame: "Let the microphones bracket the faces.",
+    frame: "Stand the microphone between the two faces.",
     mistake: "Mics in their working spots hide mouths. Slide them aside.",
     keywords: "podcast, cover art, microphone, headphones, hosts, easy",
   },
@@ -54,7 +53,7 @@ export default [
       desk: {},
       mic: { is: "micStand", on: "desk.top", at: [0, 0.1], height: 0.32 },
     },
-    camera: { crop: "half", height: 1.45 },
+    camera: { crop: "chest", height: 1.3, room: 0.9 },
     people: [
       {
         who: "mateo",
@@ -135,7 +134,7 @@ export default [
       desk: {},
       openBox: { on: "desk.top", at: [0, -0.1] },
     },
-    camera: { crop: "half", height: 1.35, keep: ["openBox"] },
+    camera: { crop: "chest", height: 1.3, room: 0.9 },
     people: [
       {
         who: "sofia",
@@ -271,11 +270,12 @@ export default [
       {
         who: "omar",
         at: [0.2, 0],
-        stance: "sitLong",
+        stance: "sit",
         on: "bench.seat",
         right: "priya.shoulderR",
         left: { hold: "mug", at: [12, -12, 26] },
         head: { tilt: -6 },
+        turn: 8,
       },
       {
         who: "priya",
@@ -289,9 +289,9 @@ export default [
         face: "soft",
       },
     ],
-    body: "Sit on the workshop bench with a mug each. One stretches out, an arm round the other, who lifts a mug to sip.",
+    body: "Sit on the workshop bench with a mug each. One puts an arm around the other, who lifts a mug to sip.",
     recipe:
-      "Hips together. Cross your ankles out in front and hold the far shoulder. Partner, slant your knees, lean in and pause the mug under your lip. Easier: keep the mugs in your laps.",
+      "Hips together. Plant your feet and hold the far shoulder. Partner, slant your knees, lean in and pause the mug under your lip. Easier: keep the mugs in your laps.",
     expression: "Enjoy the fact that everything is finally shipped.",
     capture: "Take it just ahead of the sip.",
     frame: "Let the shelves fill the background.",

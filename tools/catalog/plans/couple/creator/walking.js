@@ -4,7 +4,7 @@ export default [
     set: "backdrop",
     light: "studio",
     mood: "romantic",
-    camera: { crop: "full", height: "knee" },
+    camera: { crop: "full", height: "waist" },
     people: [
       {
         who: "nia",
@@ -23,11 +23,11 @@ export default [
         turn: -4,
         stance: "catwalk",
         flip: true,
-        left: "lapel",
-        face: "confident",
+        left: "pocket",
+        face: "smile",
       },
     ],
-    body: "Walk at me hand in hand, each foot crossing the center line. One hand goes to a hip, the other person's to the chest.",
+    body: "Walk at me hand in hand, each foot crossing the center line. One hand goes to a hip, the other person's into a pocket.",
     recipe:
       "Start at the back of the paper. Take slow, long steps with your shoulders down and joined hands low. Chins level. Easier: freeze with one foot ahead.",
     expression: "There's a front row, and they're all jealous.",

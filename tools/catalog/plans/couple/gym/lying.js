@@ -36,7 +36,7 @@ export default [
       },
       { who: "sofia", wear: "yoga", at: [0.34, -0.1], turn: 20, stance: "cobra", head: { tilt: -8 } },
     ],
-    body: "Lie on your fronts next to each other, then press up through your palms and tip your heads together.",
+    body: "Lie on your fronts next to each other, then press up through your palms and lift your chests toward me.",
     recipe:
       "Legs long, tops of the feet down, hands beneath the shoulders. Lift your chests, leave the hips low and lengthen your necks. Easier: stay down on your forearms.",
     expression: "Imagine warm sun landing on your faces.",

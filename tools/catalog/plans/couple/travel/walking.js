@@ -206,7 +206,7 @@ export default [
       },
       {
         who: "omar",
-        at: [-0.44, -0.3],
+        at: [-0.5, -0.75],
         turn: 58,
         stance: "stride",
         lean: 7,
