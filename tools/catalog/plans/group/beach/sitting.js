@@ -39,7 +39,7 @@ export default [
         head: { tilt: 14 },
       },
     ],
-    body: "Sit facing the sea, hips touching. Middle, an arm around each friend. Sides, tip your heads in, one propped on a hand.",
+    body: "Sit facing the sea, close together. Middle, an arm around each friend. Sides, tip your heads in, one propped on a hand.",
     recipe:
       "The middle person sits tall with knees up and holds both outer shoulders. One neighbor draws the knees in and rests hands on them; the other stretches both legs out and plants the outer palm in the sand. Watch the horizon. Easier: everyone leans back on their hands.",
     expression: "Stay quiet and count five waves together.",
@@ -70,8 +70,8 @@ export default [
         face: "grin",
       },
       { who: "ruth", at: [0, 0], stance: "sitLong", on: "chair2.seat", arms: "thigh", extras: ["sunhat"] },
-      { who: "kenji", at: [-0.2, 0.85], turn: -25, stance: "kneesUp", arms: "wristOnKnee", face: "grin" },
-      { who: "mei", at: [0.24, 0.85], turn: 30, stance: "kneesUp", arms: "hugKnees", face: "laugh" },
+      { who: "kenji", at: [-0.2, 0.85], turn: -45, stance: "kneesUp", arms: "wristOnKnee", face: "grin" },
+      { who: "mei", at: [0.2, 0.85], turn: 55, stance: "kneesUp", arms: "hugKnees", face: "laugh" },
     ],
     body: "Two take the deckchairs, either side of the pole. Two sit on the sand between them, shoulders together, knees up and pointing outward.",
     recipe:

@@ -42,7 +42,7 @@ export default [
       "Middle person, bend both elbows and bring your hands together at your waist. Outer two, thread your inner arm through and rest that hand on the forearm; let the other swing. Take small steps, hips close, and turn your heads toward whoever is speaking. Easier: link up and rock forward on one foot.",
     expression: "Take turns telling how you first met, and correct each other.",
     capture: "Walk backward with a burst running, and keep the biggest laugh.",
-    frame: "Keep the line centred, with pavement below their shoes.",
+    frame: "Keep the line centered, with the sidewalk below their shoes.",
     mistake: "The line stretches and elbows stick out. Stay close enough to bump hips.",
     keywords: "arm in arm, linked arms, best friends, girls trip, candid, laughing, three friends",
   },
@@ -59,12 +59,12 @@ export default [
     ],
     body: "Cross in single file with long matching strides. First and last look straight ahead; the middle one glances at me.",
     recipe:
-      "Wait for the green signal on a quiet street. Set off on the same foot, one stride apart, landing on your heels with your arms swinging loosely. Keep your backs tall. Easier: rehearse the rhythm on the pavement first.",
+      "Wait for the green signal on a quiet street. Set off on the same foot, one stride apart, landing on your heels with your arms swinging loosely. Keep your backs tall. Easier: rehearse the rhythm on the sidewalk first.",
     expression: "March like a famous band. Middle one, you've noticed the camera.",
     capture: "Burst from a traffic island and choose the frame where all legs make a V.",
     frame: "Put the stripes along the bottom and the avenue behind.",
     mistake: "Steps drift out of time. Have the leader count aloud.",
-    keywords: "zebra crossing, in a line, stride, side view, three friends",
+    keywords: "crosswalk, zebra crossing, in a line, stride, side view, three friends",
   },
   {
     title: "Slow-motion entrance",
@@ -73,7 +73,7 @@ export default [
     mood: "friends",
     camera: { crop: "full", height: "knee" },
     people: [
-      { who: "omar", at: [0, 0.7], turn: 8, stance: "walk", wear: "smart", arms: "cuff", face: "confident" },
+      { who: "omar", at: [0, 0.7], turn: 8, stance: "walk", wear: "smart", arms: "cuff", face: "smile" },
       {
         who: "priya",
         at: [-0.56, 0.15],
@@ -81,7 +81,7 @@ export default [
         stance: "catwalk",
         wear: "smart",
         right: "hip",
-        face: "confident",
+        face: "smile",
       },
       {
         who: "nia",
@@ -91,13 +91,13 @@ export default [
         wear: "smart",
         flip: true,
         left: "pocket",
-        face: "soft",
+        face: "smile",
       },
     ],
     body: "Walk at me in an arrowhead. Leader, adjust a cuff. Behind, one has a hand on a hip and one a hand in a pocket.",
     recipe:
       "Leader, go a step ahead with your chest high and fingers at your wrist. Wings, stay outside the leader's shoulders and place each foot in front of the other, inner arms loose. Move at half speed, eyes on the lens. Easier: freeze with one foot forward.",
-    expression: "Something is exploding behind you, and none of you will look.",
+    expression: "The doors swing open and the whole party turns to look. Enjoy it.",
     capture: "Shoot as the leader's heel touches down.",
     frame: "Use a street closed to traffic, and let both sides of it lead to the middle.",
     mistake: "The wings catch up and flatten the shape. Stay one full step back.",
@@ -132,7 +132,7 @@ export default [
     ],
     body: "Hold hands in a chain and stride along the platform. Leader, point the way and tow the other two.",
     recipe:
-      "Stay well back from the edge, on a quiet platform. Leader, take a long step, point with the front arm and reach the other behind you. Middle, give a hand to each neighbour. Last, trail at arm's length. Everyone turns to the camera. Easier: stand in a stride and lean.",
+      "Stay well back from the edge, on a quiet platform. Leader, take a long step, point with the front arm and reach the other behind you. Middle, give a hand to each neighbor. Last, trail at arm's length. Everyone turns to the camera. Easier: stand in a stride and lean.",
     expression: "Leader, insist that you know the way this time.",
     capture: "Press as the leader tugs and the others follow.",
     frame: "Keep a standing train behind them and room ahead of the pointing hand.",

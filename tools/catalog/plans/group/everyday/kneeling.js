@@ -1,6 +1,6 @@
 export default [
   {
-    title: "Back-garden team photo",
+    title: "Backyard team photo",
     set: "garden",
     light: "shade",
     mood: "family",
@@ -8,20 +8,20 @@ export default [
     people: [
       {
         who: "arjun",
-        at: [-0.3, 0.4],
-        turn: 12,
+        at: [-0.36, 0.4],
+        turn: 28,
         stance: "kneeLow",
-        left: "forearmOnKnee",
+        left: "knee",
         right: "thigh",
         face: "grin",
       },
       {
         who: "sofia",
-        at: [0.3, 0.4],
-        turn: -12,
+        at: [0.36, 0.4],
+        turn: -28,
         stance: "kneeLow",
         flip: true,
-        right: "forearmOnKnee",
+        right: "knee",
         left: "thigh",
         face: "grin",
       },
@@ -33,14 +33,7 @@ export default [
         left: "omar.lowerBack",
         right: "priya.lowerBack",
       },
-      {
-        who: "priya",
-        at: [-0.42, -0.2],
-        turn: 16,
-        stance: "relaxed",
-        left: "ruth.back",
-        right: "arjun.shoulderR",
-      },
+      { who: "priya", at: [-0.42, -0.2], turn: 16, stance: "relaxed", left: "ruth.back", right: "hang" },
       {
         who: "omar",
         at: [0.46, -0.24],
@@ -50,9 +43,9 @@ export default [
         left: "pocket",
       },
     ],
-    body: "Two drop to one knee in front, inner knees up. Three stand behind, close together, with arms round each other.",
+    body: "Two drop to one knee in front, inner knees up. Three stand behind, close together, with arms around each other.",
     recipe:
-      "Kneelers, sit low on the back heel, inner forearm over the raised knee and outer hand on your thigh. Back row, put the tallest at one end with an arm round the middle person and a hand in a pocket. Everyone looks into the lens. Easier: give the front two garden chairs.",
+      "Kneelers, sit low on the back heel, inner hand on the raised knee and outer hand on your thigh. Back row, put the tallest at one end with an arm around the middle person and a hand in a pocket. Everyone looks into the lens. Easier: give the front two lawn chairs.",
     expression: "You've just won the family cup. Show me.",
     capture: "Count to three aloud and shoot on two, three and four.",
     frame: "Line up the middle person with the gap between the kneelers.",
@@ -115,10 +108,10 @@ export default [
     light: "golden",
     mood: "friends",
     things: { rug: {} },
-    camera: { crop: "full", height: "chest" },
+    camera: { crop: "full", height: "eye" },
     people: [
       {
-        who: "zoe",
+        who: "mei",
         at: [0, 0.42],
         turn: 8,
         stance: "onHeels",

@@ -37,12 +37,12 @@ export default [
         head: { tilt: 6 },
       },
     ],
-    body: "Two lean on the worktop, shoulder to shoulder. The third stands in the gap behind, a hand on each back.",
+    body: "Two lean on the counter, shoulder to shoulder. The third stands in the gap behind, a hand on each back.",
     recipe:
       "Leaners, step your feet back and hinge until your forearms land; one stacks their hands, the other props a cheek on loose knuckles. Standing person, come close and stay tall between their heads. All eyes on the lens. Easier: sit the front two on stools.",
     expression: "Look at me as if I've just taken something good out of the oven.",
     capture: "Shoot once the elbows have settled.",
-    frame: "Let the worktop fill the bottom, with a fruit bowl between the leaners.",
+    frame: "Let the counter fill the bottom, with a fruit bowl between the leaners.",
     mistake: "Shoulders creep up to the ears. Press the forearms down and lengthen your neck.",
     keywords: "family, at home, cooking, dad, three people, easy",
   },
@@ -77,12 +77,12 @@ export default [
     ],
     body: "Two lean a shoulder on opposite sides of the trunk, ankles crossed. The third sits at its foot with knees up.",
     recipe:
-      "Leaners, stand a shoe's length out and tip in; one folds their arms, one puts the outer hand on a hip. Sitter, plant both feet, angle your legs a little and drape your arms over your knees. Chins level, eyes to the camera. Easier: the third stands in front, off centre.",
+      "Leaners, stand a shoe's length out and tip in; one folds their arms, one puts the outer hand on a hip. Sitter, plant both feet, angle your legs a little and drape your arms over your knees. Chins level, eyes to the camera. Easier: the third stands in front, off center.",
     expression: "You three own this tree, and you're pleased about it.",
     capture: "Take it when both leaners have stopped shuffling.",
     frame: "Run the trunk straight up the middle.",
     mistake: "Leaners slip behind the trunk into shadow. Keep both level with its front.",
-    keywords: "three friends, outdoors, autumn, arms crossed, band photo, relaxed",
+    keywords: "three friends, outdoors, fall, autumn, arms crossed, band photo, relaxed",
   },
   {
     title: "Over the back of the bench",
@@ -90,7 +90,7 @@ export default [
     light: "day",
     mood: "friends",
     things: { bench: {} },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "finn",

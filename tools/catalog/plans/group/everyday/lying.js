@@ -14,7 +14,7 @@ export default [
     ],
     body: "Lie on your backs with your heads almost touching in the middle and legs pointing outward, evenly spaced, hands on your stomachs.",
     recipe:
-      "Lie down one at a time round a marker, then take the marker away and wriggle in until your hair meets. Straighten your legs like spokes, fold your hands below your ribs and look straight up at the phone. Easier: three people make a star too, with knees bent.",
+      "Lie down one at a time around a marker, then take the marker away and wriggle in until your hair meets. Straighten your legs like spokes, fold your hands below your ribs and look straight up at the phone. Easier: three people make a star too, with knees bent.",
     expression: "Close your eyes, then open them on three and all say ha.",
     capture: "Shoot as the eyes open and the giggling spreads.",
     frame: "Hold the phone flat over the ring of heads, using a selfie stick or a timer.",
@@ -35,7 +35,7 @@ export default [
         turn: 0,
         stance: "anklesUp",
         on: "bed.top",
-        arms: { on: "jaw", elbowOn: "bed.top" },
+        arms: { do: "onForearm", fore: "heading heading in" },
         face: "grin",
       },
       {
@@ -60,14 +60,14 @@ export default [
         right: { do: "onForearm", fore: "heading in" },
       },
     ],
-    body: "Lie on your fronts across the bed, shoulders touching and feet kicked up. Middle, chin in both hands.",
+    body: "Lie on your fronts along the bed, shoulders touching and feet kicked up. One end, prop your cheek on a hand.",
     recipe:
-      "Prop yourselves on your elbows near the foot of the bed and bend your knees so that your feet wave behind. Middle person, cup your jaw. One neighbour rests on both forearms; the other props a cheek on one hand. Lift your eyes to the camera. Easier: tuck a pillow under each chest.",
+      "Prop yourselves on your elbows near the foot of the bed and bend your knees so that your feet wave behind. Two of you rest on both forearms, hands together; the third props a cheek on loose knuckles. Lift your eyes to the camera. Easier: tuck a pillow under each chest.",
     expression: "Who fell asleep first last time? Answer together.",
     capture: "Take it while the feet are still swinging.",
     frame: "Shoot from a corner of the bed so that the feet show behind the heads.",
     mistake: "Hands squash the cheeks. Let your back hold you up and barely touch.",
-    keywords: "sleepover, pyjama party, girls night, best friends, feet up, chin on hands",
+    keywords: "sleepover, pajama party, girls night, best friends, feet up, chin on hand",
   },
   {
     title: "Cloud spotting",
@@ -92,7 +92,7 @@ export default [
         who: "sofia",
         at: [0.44, 0.02],
         turn: 0,
-        stance: "backKneeUp",
+        stance: "back",
         on: "blanket.top",
         arms: "belly",
         head: { tilt: -12 },
@@ -113,7 +113,7 @@ export default [
     ],
     body: "Lie side by side on your backs. One on the end points at the sky; the other end tucks a hand behind their head.",
     recipe:
-      "Line up your shoulders on the blanket and tip your heads toward the middle. Pointer, use your outer arm so that it covers nobody. Middle person, fold both hands on your stomach. Spare arms relax, and all eyes go up to the phone. Easier: all hands down, with jumpers for pillows.",
+      "Line up your shoulders on the blanket and tip your heads toward the middle. Pointer, use your outer arm so that it covers nobody. Middle person, fold both hands on your stomach. Spare arms relax, and all eyes go up to the phone. Easier: all hands down, with sweaters for pillows.",
     expression: "Find a cloud that looks like one of us.",
     capture: "Shoot when somebody sees it.",
     frame: "Turn the phone so that the blanket's edge runs on a slant.",

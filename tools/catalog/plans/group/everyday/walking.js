@@ -123,7 +123,7 @@ export default [
     seed: 2,
     body: "Form a conga line and dance across the floor. Leader, punch the air; the others hold on to whoever is ahead.",
     recipe:
-      "Leader, lift one knee, raise the far fist and pump the other. Second, put both hands on the leader's shoulders. Third, hold the second's waist. Travel at a slant with small steps, faces swung toward the lens. Easier: sway on the spot.",
+      "Leader, step onto one foot, raise the far fist and pump the other. Second, put both hands on the leader's shoulders. Third, hold the second's waist. Travel at a slant with small steps, faces swung toward the lens. Easier: sway on the spot.",
     expression: "Put on the song that nobody admits to loving, and sing it.",
     capture: "Shoot on the beat, as the leader's fist goes up.",
     frame: "Take the line from its front corner so that the faces step back in order.",

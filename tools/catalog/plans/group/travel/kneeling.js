@@ -120,12 +120,13 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.45, 0.3],
+        at: [0.5, 0.25],
         turn: -48,
-        stance: "crouchSplit",
-        flip: true,
+        stance: "crouch",
         look: "map",
         face: "smile",
+        leftLeg: { out: 4 },
+        rightLeg: { out: 4 },
       },
       {
         who: "arjun",

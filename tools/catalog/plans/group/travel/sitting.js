@@ -67,9 +67,9 @@ export default [
     mood: "friends",
     things: {
       suitcase: { at: [-0.3, 0], turn: -25, handleHeight: 0.66 },
-      case2: { is: "suitcase", at: [0.64, -0.2], turn: -15, color: 0xe0a43a },
+      case2: { is: "suitcase", at: [0.64, -0.2], turn: -15, color: 0xe0a43a, handleHeight: 0.66 },
     },
-    camera: { crop: "full" },
+    camera: { crop: "full", around: -8 },
     people: [
       {
         who: "freya",
@@ -91,13 +91,14 @@ export default [
       },
       { who: "nia", at: [0.28, 0.5], turn: -42, stance: "kneesUp", arms: "hugKnees", face: "laugh" },
     ],
+    seed: 2,
     body: "One, perch on a suitcase with your legs out. One, stand behind with a hand on that shoulder. One, sit on the platform and hug your knees.",
     recipe:
       "Use a hard case with its wheels locked. The percher crosses ankles, hands on thighs. The stander pockets the free hand. The floor sitter turns side-on, feet flat and hands around the shins. All three look at the lens. Easier: swap the suitcase seat for a bench.",
     expression: "The train is two hours late. Tell me whose idea this was.",
     capture: "Take it on the groan that turns into a laugh.",
     frame: "Run the train across the background, well away from the platform edge.",
-    mistake: "Three heads at one height look like a queue. Keep one high, one middle and one low.",
+    mistake: "Three heads at one height look like a ticket line. Keep one high, one middle and one low.",
     keywords: "train, luggage, waiting, backpacking, platform, levels, three friends",
   },
   {
@@ -123,12 +124,14 @@ export default [
       {
         who: "kenji",
         at: [0.36, 0],
-        turn: -25,
-        stance: "sitForward",
+        turn: -18,
+        stance: "sit",
         on: "steps.step2",
-        left: { hold: "iceCream", at: [14, -8, 28] },
-        right: "forearmOnKnee",
+        left: { hold: "iceCream", at: [14, -14, 26] },
+        right: "knee",
         face: "grin",
+        leftLeg: { out: 3 },
+        rightLeg: { out: 3 },
       },
       {
         who: "zoe",
@@ -209,7 +212,7 @@ export default [
       {
         who: "finn",
         at: [-0.46, 0],
-        stance: "sitLong",
+        stance: "sit",
         on: "bench.seat",
         right: { hold: "cup", at: [14, -14, 26] },
         left: "thigh",
@@ -236,9 +239,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend leans in to see; the other stretches out with a coffee.",
+    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend leans in to see; the other sits back with a coffee.",
     recipe:
-      "The phone holder sits tall with the screen at chest height. The curious neighbor puts an arm around those shoulders and looks down at it, cup in the outer hand. The third slides both feet out, ankles crossed, and smiles at the lens. Easier: all feet flat.",
+      "The phone holder sits tall with the screen at chest height. The curious neighbor puts an arm around those shoulders and looks down at it, cup in the outer hand. The third plants both feet, hand on a thigh, and smiles at the lens. Easier: leave your legs uncrossed.",
     expression: "Find the worst photo of the trip so far and share it.",
     capture: "Click as the phone holder looks up laughing.",
     frame: "Include the suitcase and the big windows onto the runway.",

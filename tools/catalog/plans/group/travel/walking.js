@@ -8,7 +8,7 @@ export default [
       suitcase: { at: [-0.88, -0.22], turn: 15 },
       case2: { is: "suitcase", at: [0.86, -0.35], turn: 15, color: 0xd9694a },
     },
-    camera: { crop: "full" },
+    camera: { crop: "full", keep: ["suitcase", "case2"] },
     people: [
       {
         who: "nia",
