@@ -89,9 +89,9 @@ export default [
     people: [
       {
         who: "ruth",
-        at: [0.45, 0],
+        at: [0.5, 0],
         turn: 90,
-        stance: "walk",
+        stance: "stroll",
         wear: "dress",
         extras: ["sunhat"],
         right: { join: "walt.handL", upper: "down back", fore: "down back back" },
@@ -100,9 +100,9 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.45, 0.1],
+        at: [-0.5, 0.1],
         turn: 90,
-        stance: "walk",
+        stance: "stroll",
         flip: true,
         wear: "summer",
         left: { upper: "down forward", fore: "down forward forward" },
@@ -115,7 +115,7 @@ export default [
       "The leader trails the near arm and the follower reaches for it with the far one. Take long, slow steps and keep your faces pointing ahead. Easier: pause with your feet apart.",
     expression: "Hum the same tune and step to it.",
     capture: "Shoot when all four legs show separately.",
-    frame: "Keep the linked hands against the bright water.",
+    frame: "Keep the linked hands against the bright sky.",
     mistake: "Side by side, you merge into one shape. Stagger by a full step.",
     keywords: "silhouette, sunset, holding hands, older, profile, shy",
   },

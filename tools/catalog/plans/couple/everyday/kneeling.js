@@ -9,7 +9,7 @@ export default [
     people: [
       {
         who: "kenji",
-        at: [-0.46, 0],
+        at: [-0.52, 0],
         turn: 75,
         stance: "oneKnee",
         wear: "smart",
@@ -20,9 +20,9 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.46, 0],
+        at: [0.52, 0],
         turn: -60,
-        stance: "footForward",
+        stance: "stand",
         wear: "dress",
         left: "collar",
         look: "kenji",
@@ -31,7 +31,7 @@ export default [
     ],
     body: "Drop to one knee, take their hand and put your other hand on your heart. Partner, stand tall and enjoy the fuss.",
     recipe:
-      "Kneel side-on with the far knee up and your back long. Lift your partner's far hand to chest height. They stand a step away, one foot forward, free fingers at the collarbone, looking down. Easier: kneel on a folded jumper.",
+      "Kneel side-on with the far knee up and your back long. Take your partner's far hand at chest height. They stand a step away, free fingers at the collarbone, looking down. Easier: kneel on a folded sweater.",
     expression: "Ask for the next dance in your grandest period-drama voice.",
     capture: "Shoot as the answer comes.",
     frame: "Keep the joined hands in the middle and the back foot in.",
@@ -81,7 +81,7 @@ export default [
       "Sit back on your heels in a V that opens to the camera. The giver holds the box at rib height and watches the other's face. The receiver has one hand on their chest and one on a thigh. Easier: sit cross-legged.",
     expression: "Tell them it's the thing they mentioned once, months ago.",
     capture: "Shoot before the ribbon is touched.",
-    frame: "Centre the present, with the lamplit room behind.",
+    frame: "Center the present, with the lamplit room behind.",
     mistake: "Hunching over the box hides both faces. Sit tall and lift it.",
     keywords: "gift, present, birthday, christmas, brother and sister, surprise",
   },
@@ -95,8 +95,8 @@ export default [
     people: [
       {
         who: "finn",
-        at: [-0.23, -0.06],
-        turn: -10,
+        at: [-0.24, -0.1],
+        turn: -32,
         stance: "kneeLow",
         flip: true,
         wear: "street",
@@ -104,11 +104,20 @@ export default [
         left: "omar.shoulderL",
         face: "grin",
       },
-      { who: "omar", at: [0.23, 0.06], turn: 18, stance: "crouchSplit", wear: "street", face: "smile" },
+      {
+        who: "omar",
+        at: [0.22, 0.04],
+        turn: 44,
+        stance: "kneeLow",
+        wear: "street",
+        face: "smile",
+        left: "forearmOnKnee",
+        right: "thigh",
+      },
     ],
-    body: "Get down low, side by side, each with a forearm on your outer knee. One of you, sling an arm round the other's shoulders.",
+    body: "Each drop your inner knee to the grass and rest a hand on the raised one. One of you, sling an arm around the other's shoulders.",
     recipe:
-      "Angle your knees away from each other. One lowers the inner knee to the grass and holds the friend's shoulder. The other crouches with a hand on the lower thigh. Chests up, eyes to the lens. Easier: both put a knee down.",
+      "Angle your raised knees away from each other and sit low. One holds the friend's far shoulder. The other lays the inner hand on their thigh. Chests up, eyes to the lens. Easier: kneel on a folded jacket.",
     expression: "It's the team photo, and you two were the whole team.",
     capture: "Shoot within five seconds, before anyone wobbles.",
     frame: "Get down with them, so that the trees rise behind their heads.",

@@ -57,6 +57,8 @@ export default [
         right: "sofia.shoulderR",
         left: { hold: "cup", at: [12, -22, 24] },
         look: "right lens",
+        touch: ["hipR sofia.hipL"],
+        face: "grin",
       },
       {
         who: "sofia",
@@ -71,9 +73,9 @@ export default [
         tip: 3,
       },
     ],
-    body: "Walk hip to hip, one arm over the shoulders and one round the waist. Taller one, carry the coffee and look across.",
+    body: "Walk hip to hip, one arm over the shoulders and one around the waist. Taller one, carry the coffee and look across.",
     recipe:
-      "Lock together first, then set off slowly. The taller partner cups the far shoulder and holds a coffee at the ribs. The shorter one reaches round the back and lets the free arm swing. Easier: rock on the spot.",
+      "Lock together first, then set off slowly. The taller partner cups the far shoulder and holds a coffee at the ribs. The shorter one reaches around the back and lets the free arm swing. Easier: rock on the spot.",
     expression: "Try to bump each other off the path without letting go.",
     capture: "Shoot just after a bump.",
     frame: "Leave some ground in front to walk into.",
