@@ -79,6 +79,7 @@ for (const [changes, cause] of [
   [{ body: "Raise your left hand." }, /mirrored preview/],
   [{ frame: "Crop at the knee." }, /which the scene supplies/],
   [{ mistake: undefined }, /it has no mistake/],
+  [{ capture: "todo" }, /it has no capture/],
 ])
   test(`words are refused for ${cause.source}`, () => assert.match(faultsOf([copy("one", changes)]), cause));
 

@@ -14,6 +14,6 @@ export const samplePlan = (changes = {}, person = {}) => ({
   capture: "Shoot on the smile.",
   frame: "Keep the arch behind.",
   mistake: "The elbow closes in; push it out.",
-  keywords: "hip",
+  keywords: "hip, easy",
   ...changes,
 });

@@ -1,6 +1,7 @@
 // The words must be short enough to read aloud, and written for their own picture.
 import { WORD_FIELDS } from "../build/plans.js";
 
+const FEWEST_WORDS = 2;
 const LONGEST_STEP = 35;
 const RUN = { words: 8, plans: 5 };
 const MOST_SHARED = { composition: 12, light: 25, expression: 12, capture: 12, body: 1 };
@@ -13,7 +14,7 @@ const wordsIn = (text) => text.toLowerCase().match(/[\p{L}\d'’×-]+/gu) ?? [];
 
 /** Faults in one plan's words. `steps` are its five finished steps. */
 export function wordFaults(plan, steps) {
-  const missing = WORD_FIELDS.filter((field) => !plan[field]);
+  const missing = WORD_FIELDS.filter((field) => wordsIn(plan[field] ?? "").length < FEWEST_WORDS);
   if (missing.length) return [`it has no ${missing.join(", ")}`];
   const prose = WORD_FIELDS.map((field) => plan[field]).join(" ");
   return [

@@ -73,7 +73,7 @@ function shapeHands({ actors }, surfaces, toSolids) {
   }
 }
 
-/** Positive on the skin that stays in view: a tucked hand ends on a straight line, with its thumb outside. */
+/** Positive on the skin that stays in view: a tucked hand ends on a straight line, with its thumb outside a pocket. */
 function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
   const hand = influence(new RegExp(`^(hand|index.|middle.|ring.|little.)${side}$`));
   const thumb = influence(new RegExp(`^thumb.${side}$`));
@@ -81,6 +81,7 @@ function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
   if (!handShapeOf(arms[side]).isTucked) return [];
   const point = new Vector3();
   return (vertex) => {
+    if (arms[side].hidesThumb && thumb(bare, vertex) > 0.6) return -POCKET_MOUTH;
     if (hand(bare, vertex) < 0.25) return POCKET_MOUTH;
     point.fromArray(bare.positions, vertex * 3).sub(body.joints[`middle1${side}`]);
     return -POCKET_MOUTH - point.dot(skeleton.limbs[side].fingers);

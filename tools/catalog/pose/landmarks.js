@@ -28,7 +28,7 @@ export const LANDMARKS = {
   ribs: onTrunk(0.58, 0, [1, 0, 0]),
   underArm: {
     ...onTrunk(0.56, 0.03, [0.8, 0, 0.8]),
-    farHand: { with: "tucked", shape: "pocket", fingers: "in in back" },
+    farHand: { with: "tucked", shape: "pocket", fingers: "in in back", hidesThumb: true },
   },
   belly: onTrunk(0.3, 0.03, [0.1, 0, 1], { fingers: "in" }),
   chest: {

@@ -43,7 +43,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Rest one palm high on the punch bag, cross your ankles and put your other hand on your hip.",
+    body: "Rest one palm high on the punching bag, cross your ankles and put your other hand on your hip.",
     recipe:
       "Stand a bent arm from the bag with your weight on the nearer leg. Cross the other foot over, toe down. One palm lies on the leather and one hand takes your hip. Face the lens. Easier: keep your feet apart.",
     expression: "Introduce the bag as an old friend who always loses.",
@@ -67,18 +67,18 @@ export default [
         leftLeg: { lift: 88, knee: 36 },
         rightLeg: { lift: 40, knee: 14 },
         left: { on: "plyoBox.top", isStraight: true, fingers: "forward" },
-        right: { hold: "dumbbell", upper: "back back up", fore: "down", palm: "in" },
+        right: { hold: "dumbbell", upper: "back back back down", fore: "down", palm: "in" },
         look: "forward forward right down",
-        face: "focused",
+        face: "soft",
         extras: ["tiedBack"],
       },
     ],
     body: "Brace one hand on a tall box, hinge forward and pull the dumbbell up to your hip, elbow pointing behind you.",
     recipe:
       "Stagger your feet with the far leg forward and bent. Lock the far arm on the box and flatten your back. Draw the near elbow up past your ribs, eyes on the floor ahead. Easier: let the weight hang on a straight arm.",
-    expression: "Breathe out through the pull and think only of your elbow.",
+    expression: "Breathe out through the pull and notice how easy it has become.",
     capture: "Shoot when the elbow is at its highest.",
-    frame: "Stay on the dumbbell's side so that the box hides nothing.",
+    frame: "Stay on the dumbbell's side, with the box at one edge.",
     mistake: "The back rounds into a hill. Push your hips away and lengthen your neck.",
     keywords: "dumbbell, row, back day, weights, lifting, strength, workout",
   },
@@ -114,7 +114,7 @@ export default [
     title: "Runner's calf stretch",
     set: "track",
     light: "shade",
-    things: { railing: { at: [-0.35, 0.26], turn: -68, length: 1.4 } },
+    things: { railing: { at: [-0.48, 0.1], turn: -72, length: 0.9 } },
     camera: { crop: "full" },
     people: [
       {
@@ -157,7 +157,7 @@ export default [
         face: "soft",
       },
     ],
-    body: "Hold the barre with one hand, cross your ankles and curve the other arm overhead. Turn your face towards the barre hand.",
+    body: "Hold the barre with one hand, cross your ankles and curve the other arm overhead. Turn your face toward the barre hand.",
     recipe:
       "Stand just in front of the barre with one foot crossed over on its toes. Rest a hand out along the rail and round the free arm above you, bending gently that way. Gaze off to the side. Easier: keep both feet flat.",
     expression: "Hum a slow waltz to yourself.",
@@ -188,7 +188,7 @@ export default [
     body: "Prop one shoulder against the rack's upright and cross your legs. Hold your bottle at your waist and rub your neck with the free hand.",
     recipe:
       "Stand a small step from the post and tip until your shoulder meets it. Cross the outer foot over. The post-side hand holds your bottle while the other goes to the back of your neck. Look at the lens. Easier: leave your feet side by side.",
-    expression: "Explain that resting is a very important part of the programme.",
+    expression: "Explain that resting is a very important part of the program.",
     capture: "Shoot when the excuse makes them smile.",
     frame: "Keep the post upright along one side of the picture.",
     mistake: "Feet too near the post leave you bolt upright. Shuffle out until you tilt.",

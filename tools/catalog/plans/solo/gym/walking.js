@@ -22,7 +22,7 @@ export default [
     body: "Walk tall with a kettlebell hanging from each hand. Arms straight, shoulders back, eyes on the far wall.",
     recipe:
       "Pick up two matching weights and take short, even steps on a diagonal past the camera. Hold the bells just clear of your legs, with chest high and chin level. Easier: freeze in mid-step with lighter ones.",
-    expression: "All the shopping, one trip. You've got this.",
+    expression: "All the groceries, one trip. You've got this.",
     capture: "Shoot as the front heel touches the turf.",
     frame: "Keep both kettlebells visible, with floor ahead to walk into.",
     mistake: "The weights drag the shoulders forward. Roll them back before the first step.",
@@ -101,7 +101,7 @@ export default [
     body: "Stroll in barefoot with your rolled mat down by one hip and a bottle in the other hand. Glance over at me.",
     recipe:
       "Walk slowly across the room on a diagonal. Carry the mat level on a long near arm, and the bottle at waist height in the far hand. Shoulders easy, face to the lens. Easier: stand still with one foot ahead.",
-    expression: "Your favourite spot by the window is free.",
+    expression: "Your favorite spot by the window is free.",
     capture: "Shoot as the back heel peels off the floor.",
     frame: "Show the whole length of the mat and both feet.",
     mistake: "A mat pointed at the lens becomes a blob. Walk at an angle.",
@@ -128,7 +128,7 @@ export default [
     body: "Walk the ball up the court, knees bent, bouncing it beside your hip. Hold the other arm out and look at me.",
     recipe:
       "Take a long, low step with the far leg and lean over it. Spread the near hand on top of the ball and keep the free arm away from your side. Head up, eyes on the lens. Easier: dribble on the spot.",
-    expression: "You already know which way you're going round me.",
+    expression: "You already know which way you're going around me.",
     capture: "Use burst and choose the frame where ball meets hand.",
     frame: "Shoot from low down with the hoop behind one shoulder.",
     mistake: "Watching the ball hides the eyes. Bounce it slowly enough to look up.",
