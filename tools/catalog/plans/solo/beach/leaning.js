@@ -12,6 +12,7 @@ export default [
         at: [-0.02, 0],
         turn: -70,
         stance: "leanFootUp",
+        rightLeg: { lift: 46, knee: 116 },
         wear: "swim",
         touch: ["back palm.right"],
         left: { upper: "down down down back", fore: "down down back" },
@@ -81,7 +82,7 @@ export default [
       "Stand beside a post about as high as your ribs. Lay your forearm on it and let the hand hang. Cross the outer ankle over and hold that hip. Easier: pocket the outer hand.",
     expression: "Watch a gull make off with somebody's fries.",
     capture: "Shoot as the grin spreads.",
-    frame: "Let the railings lead in behind the post.",
+    frame: "Keep the whole post in, with the railing level behind it.",
     mistake: "A low post folds you sideways. Find one that meets your elbow.",
     keywords: "post, dock, hand on hip, men, looking away, casual",
   },
@@ -90,17 +91,17 @@ export default [
     set: "pier",
     light: "day",
     variant: 1,
-    things: { railing: { at: [0.06, -0.18], turn: -20, height: 0.95 } },
+    things: { railing: { at: [0.06, -0.18], turn: -10, height: 0.95 } },
     camera: { crop: "threeQuarter" },
     people: [
       {
         who: "nia",
         at: [0, 0.02],
-        turn: -20,
+        turn: -10,
         stance: "perch",
         wear: "dress",
         touch: ["hips railing.side"],
-        arms: { on: "railing.top", near: "hips", at: [48, 0, -14] },
+        arms: { on: "railing.top", near: "hips", at: [42, 0, -14], fingers: "forward out" },
         head: { tilt: 8 },
         face: "grin",
       },
@@ -110,7 +111,7 @@ export default [
       "Back up until the rail meets you, then walk your feet forward. Slide your hands out until the elbows are nearly straight. Keep your shoulders low and look at the lens. Easier: keep your hands close to your hips.",
     expression: "Take a big breath of sea air and review it.",
     capture: "Shoot on the breath out.",
-    frame: "Let the rail cross the picture on a slight slant.",
+    frame: "Let the rail run right across the picture, with the sea above it.",
     mistake: "Pushing down on the rail shrugs the shoulders. Rest your hands lightly.",
     keywords: "railing, sea view, open arms, breezy, easy",
   },
@@ -119,8 +120,8 @@ export default [
     set: "pier",
     light: "silhouette",
     variant: 0,
-    things: { railing: { at: [0.3, -0.5], turn: 90, length: 1.6, height: 1.1 } },
-    camera: { crop: "full", height: "hip" },
+    things: { railing: { at: [0.3, -0.3], turn: 90, length: 2, height: 1.1 } },
+    camera: { crop: "full", height: "hip", around: -16 },
     people: [
       {
         who: "theo",
@@ -148,7 +149,7 @@ export default [
     set: "beachHuts",
     light: "day",
     variant: 2,
-    things: { surfboard: { at: [0.26, 0.08] } },
+    things: { surfboard: { at: [0.36, 0.08], height: 1.85 } },
     camera: { crop: "full", keep: ["surfboard"] },
     people: [
       {
@@ -160,7 +161,7 @@ export default [
         isBarefoot: true,
         tip: -15,
         chest: { side: -16 },
-        left: { on: "surfboard.edge", shift: [0, 14, 0] },
+        left: { on: "surfboard.edge", at: [22, 0, 20], elbow: "down" },
         right: {
           near: "face",
           at: [28, -8, 8],
@@ -187,8 +188,8 @@ export default [
     set: "beachHuts",
     light: "shade",
     variant: 0,
-    things: { wall: { at: [-0.42, 0], turn: 72, length: 1.6 } },
-    camera: { crop: "half" },
+    things: { wall: { at: [-0.42, 0], turn: 72, length: 0.9 } },
+    camera: { crop: "threeQuarter", around: 8 },
     people: [
       {
         who: "omar",
@@ -203,12 +204,12 @@ export default [
         face: "smile",
       },
     ],
-    body: "Prop a shoulder on the painted boards, fold your arms and keep your sunglasses on.",
+    body: "Prop a shoulder on the hut's painted wall, fold your arms and keep your sunglasses on.",
     recipe:
       "Stand a foot from the hut and tip sideways until your shoulder lands. Cross your arms loosely with the fingers showing. Bring your head upright to face the lens. Easier: put your hands in your pockets.",
     expression: "Act as if you own the whole row.",
     capture: "Shoot once the shoulders drop.",
-    frame: "Let the boards fill one edge and the far huts the other.",
+    frame: "Let the wall fill one edge and the far huts the other.",
     mistake: "Tight arms look like a bouncer. Leave them slack.",
     keywords: "arms crossed, sunglasses, wall, men, easy, shy",
   },
@@ -218,6 +219,7 @@ export default [
     light: "golden",
     variant: 2,
     things: { rock: { at: [0.68, -0.05], length: 0.8, height: 0.82 } },
+    seed: 1,
     camera: { crop: "full" },
     people: [
       {
@@ -225,7 +227,7 @@ export default [
         at: [0, 0],
         turn: 0,
         stance: "anklesCrossed",
-        wear: "summer",
+        wear: "swim",
         isBarefoot: true,
         left: { on: "rock.top", isStraight: true },
         right: "hip",

@@ -88,11 +88,11 @@ export default [
     light: "shade",
     camera: { crop: "full", height: "knee" },
     people: [
-      { who: "finn", stance: "kneeLow", turn: -62, lean: 14, left: "foot", right: "shinFar", face: "smile" },
+      { who: "finn", stance: "kneeLow", turn: -62, lean: 14, left: "ankle", right: "footFar", face: "smile" },
     ],
     body: "Kneel on one knee, reach down to your front shoe as if checking the laces, and look up at me.",
     recipe:
-      "Put the far knee on the track and plant the near foot flat. Fold forward, one hand on the laces and the other on that shin. Lift your face to the lens. Easier: put the foot up on a bench.",
+      "Put the far knee on the track and plant the near foot flat. Fold forward, one hand on the laces and the other at that ankle. Lift your face to the lens. Easier: put the foot up on a bench.",
     expression: "Tell me to go ahead, because you'll catch me anyway.",
     capture: "Let them really tie it, then say their name.",
     frame: "Come down to their level and keep both shoes in.",

@@ -299,7 +299,7 @@ export default [
     keywords: "tennis, racket, racquet, pickleball, player, sports portrait, easy",
   },
   {
-    title: "Finish-line cheer",
+    title: "Personal-best cheer",
     set: "track",
     light: "backlight",
     camera: { crop: "threeQuarter", height: "waist" },
