@@ -18,7 +18,7 @@ const theme = {
   },
 };
 
-const form = { presentation: "fullScreenModal" };
+const fullScreen = { presentation: "fullScreenModal" };
 const sheet = {
   presentation: "transparentModal",
   animation: "fade",
@@ -27,12 +27,15 @@ const sheet = {
 };
 // A viewer animates itself, out of the thumbnail that opened it.
 const viewer = { ...sheet, animation: "none" };
+// A new custom pose opens above its shot's viewer, where iOS would turn a plain screen into a page sheet.
+const detail = ({ navigation }) =>
+  navigation.getState().routes.some(({ name }) => name === "ShotDetail") ? fullScreen : {};
 
 // Loaded on first use, so that launch pays for the camera alone.
 const screens = [
-  { name: "PoseDetail", load: () => require("../screens/PoseDetail") },
-  { name: "EditShot", load: () => require("../screens/EditShot"), options: form },
-  { name: "CustomPoseEditor", load: () => require("../screens/CustomPoseEditor"), options: form },
+  { name: "PoseDetail", load: () => require("../screens/PoseDetail"), options: detail },
+  { name: "EditShot", load: () => require("../screens/EditShot"), options: fullScreen },
+  { name: "CustomPoseEditor", load: () => require("../screens/CustomPoseEditor"), options: fullScreen },
   { name: "PosePicker", load: () => require("../screens/PosePicker"), options: sheet },
   { name: "PoseFilters", load: () => require("../screens/PoseFilters"), options: sheet },
   { name: "Recipe", load: () => require("../screens/Recipe"), options: sheet },

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderWithShots, stored, tap, typeInto, willAnswer } from "../testing/user";
+import { renderWithShots, stored, tap, tapId, typeInto, willAnswer } from "../testing/user";
 
 const open = (shot = {}) => renderWithShots([shot], "CustomPoseEditor");
 
@@ -82,4 +82,14 @@ test("a double tap on Save makes one pose", async () => {
     fireEvent.press(save);
   });
   expect(await stored(devices, "customPoses")).toHaveLength(1);
+});
+
+test("the saved pose fills the screen above its shot, not a page sheet", async () => {
+  const { shots } = await renderWithShots([{}]);
+  await tapId(`shot-tile-${shots[0].id}`);
+  await tap("Make custom pose");
+  await tap("Save");
+  let frame = await screen.findByTestId("pose-detail");
+  while (!frame.props.stackPresentation) frame = frame.parent;
+  expect(frame.props.stackPresentation).toBe("fullScreenModal");
 });
