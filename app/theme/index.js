@@ -41,7 +41,6 @@ export const captionFace = { fontFamily: fonts.medium, fontSize: 12, lineHeight:
 
 /** CSS fragments for styled-components. */
 export const type = {
-  countdown: face(fonts.bold, 160, 180),
   tabTitle: face(fonts.bold, 28, 34),
   title: face(fonts.bold, 22, 28),
   heading: face(fonts.semibold, 17, 22),

@@ -1,5 +1,5 @@
 import styled from "styled-components/native";
-import { colors, radii, space, type } from "../../theme";
+import { colors, fonts, radii, space } from "../../theme";
 import { plate } from "./Overlay";
 
 // Low on the screen, because someone posing alone is watching their own face.
@@ -7,13 +7,15 @@ export const Plate = styled.View`
   ${plate}
   pointer-events: none;
   align-self: center;
-  min-width: 180px;
+  min-width: ${({ $size }) => $size}px;
   padding: 0 ${space.md}px;
   align-items: center;
   border-radius: ${radii.shutter}px;
 `;
 
 export const Digits = styled.Text`
-  ${type.countdown}
+  font-family: ${fonts.bold};
+  font-size: ${({ $size }) => Math.round($size * 0.88)}px;
+  line-height: ${({ $size }) => Math.round($size)}px;
   color: ${colors.text};
 `;

@@ -42,7 +42,7 @@ export default function Hud({ pose, reference, controls, shooting, lowStorage })
             onEnlarge={reference.enlarge}
           />
         )}
-        {counting && <Countdown seconds={shooting.secondsLeft} />}
+        {counting && <Countdown seconds={shooting.secondsLeft} room={stage?.height} />}
         {showRuler && !counting && (
           <ExposureRuler
             value={controls.exposure}
