@@ -5,7 +5,7 @@ const UNTITLED = "Untitled";
 /** The id is also the file's name, and carries the time so that a file without a row can be dated. */
 export const newId = (prefix) => `${prefix}_${Date.now()}_${Math.random().toString(36).slice(2, 8)}`;
 
-export const timeOf = (id) => new Date(Number(/_(\d{1,15})_/.exec(id)?.[1] ?? Date.now())).toISOString();
+const timeOf = (id) => new Date(Number(/_(\d{1,15})_/.exec(id)?.[1] ?? Date.now())).toISOString();
 
 export const titleOrUntitled = (title) => title?.trim() || UNTITLED;
 

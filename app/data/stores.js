@@ -1,7 +1,6 @@
 import { createAlbum } from "./album";
 import { createDocument } from "./document";
 import { dropWhere, newCustomPose, newShot, patchWhere } from "./rows";
-import { createStore } from "./store";
 
 const HOLD = { hold: true };
 
@@ -9,7 +8,6 @@ const HOLD = { hold: true };
 export function createStores(devices, notify) {
   const { storage } = devices;
   const settings = createDocument({ storage, key: "settings", notify });
-  const settingsReady = createStore(false);
   const favorites = createDocument({ storage, key: "favorites", notify });
 
   const clearLinks = (album, field, id) =>
@@ -49,19 +47,12 @@ export function createStores(devices, notify) {
     devices,
     notify,
     settings,
-    settingsReady,
     favorites,
     shots,
     customPoses,
 
     /** Loads and recovers everything. Never rejects, and nothing has to wait for it. */
-    open: () =>
-      Promise.all([
-        settings.load().then(() => settingsReady.set(true)),
-        favorites.load(),
-        customPoses.open(),
-        shots.open(),
-      ]),
+    open: () => Promise.all([settings.load(), favorites.load(), customPoses.open(), shots.open()]),
 
     /** Follows what another browser tab writes, so that this one doesn't write over it. Returns a stop function. */
     watch: () => storage.watch((key) => reloads[key]?.()),

@@ -10,7 +10,6 @@ const useStore = (store, select = store.get) => useSyncExternalStore(store.subsc
 export const useDevices = () => useLibrary().devices;
 export const useActions = () => useLibrary().actions;
 export const useSettings = () => useStore(useLibrary().settings);
-export const useSettingsReady = () => useStore(useLibrary().settingsReady);
 export const useFavorites = () => useStore(useLibrary().favoriteIds);
 export const usePoses = () => useStore(useLibrary().poses);
 

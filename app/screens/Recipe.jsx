@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { useWindowDimensions } from "react-native";
 import Icon from "../components/common/Icon";
+import { Words } from "../components/common/Layout";
 import Sheet from "../components/common/Sheet";
 import { Body, Small } from "../components/common/Text";
 import PoseRecipe from "../components/poses/PoseRecipe";
@@ -8,7 +9,7 @@ import useKeys from "../hooks/useKeys";
 import { usePose, usePoseImage } from "../hooks/useStores";
 import useViewerOrigin from "../hooks/useViewerOrigin";
 import { colors } from "../theme";
-import { Scroll, Show, Thumbnail, Words } from "./Recipe.styles";
+import { Scroll, Show, Thumbnail } from "./Recipe.styles";
 
 const ORIGIN = "recipe";
 // Leaves the top of the live picture in view while the recipe is read out.

@@ -22,7 +22,3 @@ export const Thumbnail = styled.View`
   border-radius: ${radii.control}px;
   background-color: ${colors.emptyPicture};
 `;
-
-export const Words = styled.View`
-  flex: 1;
-`;

@@ -1,8 +1,8 @@
 import Animated from "react-native-reanimated";
 import styled from "styled-components/native";
 import { colors, radii, space } from "../../theme";
+import { fill } from "../common/Layout";
 import Tappable from "../common/Tappable";
-import { fill } from "./Overlay";
 
 export const Card = styled(Animated.View)`
   position: absolute;

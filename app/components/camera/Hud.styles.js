@@ -1,7 +1,7 @@
 import styled from "styled-components/native";
 import { space } from "../../theme";
-import { Column } from "../common/Layout";
-import { fill, plate, PLATE_SIZE, PlateCaption } from "./Overlay";
+import { Column, fill } from "../common/Layout";
+import { plate, PLATE_SIZE, PlateCaption } from "./Overlay";
 import { SHUTTER_ROW_HEIGHT } from "./ShutterRow.styles";
 
 const ROW = PLATE_SIZE + space.xs;

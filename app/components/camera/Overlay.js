@@ -7,8 +7,6 @@ import { Caption, Label } from "../common/Text";
 /** One touch target with a plate's border around it. */
 export const PLATE_SIZE = sizes.target + 2;
 
-export const fill = "position: absolute; top: 0; right: 0; bottom: 0; left: 0;";
-
 /** The backing of anything to read over the preview. */
 export const plate = `
   border-radius: ${radii.tile}px;

@@ -1,6 +1,7 @@
 import styled from "styled-components/native";
 import { colors } from "../../theme";
-import { fill, Mark } from "./Overlay";
+import { fill } from "../common/Layout";
+import { Mark } from "./Overlay";
 
 export const Surface = styled.View`
   ${fill}

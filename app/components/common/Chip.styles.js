@@ -10,11 +10,6 @@ export const Target = styled(Tappable)`
   justify-content: center;
 `;
 
-function pillFill({ $selected, $overPicture }) {
-  if ($overPicture) return colors.scrim;
-  return $selected ? colors.accentFill : colors.surface;
-}
-
 export const Pill = styled.View`
   min-height: ${sizes.target - space.sm}px;
   padding: ${space.xs}px ${space.md}px;
@@ -25,7 +20,7 @@ export const Pill = styled.View`
   border-radius: ${radii.chip}px;
   border-width: 1px;
   border-color: ${({ $selected }) => ($selected ? colors.accent : colors.border)};
-  background-color: ${pillFill};
+  background-color: ${({ $selected }) => ($selected ? colors.accentFill : colors.surface)};
 `;
 
 export const ChipLabel = styled.Text.attrs({ maxFontSizeMultiplier: 1.6 })`

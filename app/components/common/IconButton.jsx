@@ -2,7 +2,7 @@ import { colors } from "../../theme";
 import Icon from "./Icon";
 import { Frame } from "./IconButton.styles";
 
-/** `fill` is none, surface, or scrim for use over a picture. `selected` turns the icon amber. */
+/** `fill` is none or surface. `selected` turns the icon amber. */
 export default function IconButton({ icon, label, selected, fill = "none", color, size, ...props }) {
   return (
     <Frame aria-label={label} selected={selected} $fill={fill} {...props}>

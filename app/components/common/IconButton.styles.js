@@ -2,7 +2,7 @@ import styled from "styled-components/native";
 import { colors, radii, sizes } from "../../theme";
 import Tappable from "./Tappable";
 
-const fills = { none: colors.clear, surface: colors.surface, scrim: colors.scrim };
+const fills = { none: colors.clear, surface: colors.surface };
 
 export const Frame = styled(Tappable)`
   width: ${sizes.target}px;

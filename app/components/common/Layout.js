@@ -20,6 +20,8 @@ export const Column = styled.View`
   align-self: center;
 `;
 
+export const fill = "position: absolute; top: 0; right: 0; bottom: 0; left: 0;";
+
 export const card = `
   padding: ${space.md}px ${space.lg}px;
   border-radius: ${radii.row}px;

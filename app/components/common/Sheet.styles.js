@@ -1,6 +1,7 @@
 import Animated from "react-native-reanimated";
 import styled from "styled-components/native";
 import { colors, radii, sizes, space } from "../../theme";
+import { fill } from "./Layout";
 import { Title } from "./Text";
 
 export const Frame = styled.View`
@@ -11,11 +12,7 @@ export const Frame = styled.View`
 `;
 
 export const Backdrop = styled.Pressable`
-  position: absolute;
-  top: 0;
-  right: 0;
-  bottom: 0;
-  left: 0;
+  ${fill}
   background-color: ${colors.backdrop};
 `;
 

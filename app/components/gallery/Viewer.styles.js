@@ -1,10 +1,9 @@
 import Animated from "react-native-reanimated";
 import styled from "styled-components/native";
 import { colors, sizes, space } from "../../theme";
+import { fill } from "../common/Layout";
 import Tappable from "../common/Tappable";
 import { Caption } from "../common/Text";
-
-const fill = "position: absolute; top: 0; right: 0; bottom: 0; left: 0;";
 
 export const Frame = styled.View`
   flex: 1;
