@@ -4,11 +4,11 @@ export default [
     set: "court",
     light: "day",
     mood: "friends",
-    camera: { crop: "full" },
+    camera: { crop: "full", around: 7 },
     people: [
       {
         who: "kenji",
-        at: [-0.3, 0.45],
+        at: [-0.38, 0.45],
         turn: 25,
         stance: "oneKnee",
         right: { hold: "basketball", at: [0, -22, 28] },
@@ -17,7 +17,7 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.3, 0.45],
+        at: [0.38, 0.45],
         turn: -25,
         stance: "oneKnee",
         flip: true,

@@ -5,7 +5,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { gymBench: { length: 1.6, at: [0, 0.3] } },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full", around: -8 },
     people: [
       { who: "omar", at: [0, 0], turn: 0, stance: "sitForward", on: "gymBench.top", face: "grin" },
       {
@@ -14,7 +14,7 @@ export default [
         turn: -10,
         stance: "sit",
         on: "gymBench.top",
-        left: "omar.shoulderR",
+        left: "thigh",
         right: "thigh",
         head: { tilt: 8 },
         face: "laugh",
@@ -30,12 +30,12 @@ export default [
         face: "grin",
       },
     ],
-    body: "Share one bench. Middle, lean your forearms on your knees; one neighbor holds your shoulder while the other lifts a water bottle.",
+    body: "Share one bench. Middle, lean your forearms on your knees; one neighbor sits tall, hands on thighs, while the other lifts a water bottle.",
     recipe:
       "Sit on the front edge with feet flat. Middle, hinge forward and let your hands hang. Ends, stay tall and point your knees slightly outward, spare hand on your thigh. Everyone look up at me. Easier: all lean forward together.",
     expression: "Which of you skipped a set and thought nobody saw?",
     capture: "Catch the guilty laugh.",
-    frame: "Face the bench squarely, with the weights behind.",
+    frame: "Face the bench, with all six shoes in.",
     mistake: "Three straight backs look like a waiting room. Let the middle one drop low.",
     keywords: "bench, rest day, gym buddies, water bottle, candid, easy",
   },
@@ -90,7 +90,7 @@ export default [
     light: "studio",
     mood: "friends",
     things: { plyoBox: { at: [0, 0.25], height: 0.6 } },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       { who: "theo", at: [0, 0.06], turn: 12, stance: "sitForward", on: "plyoBox.top", face: "grin" },
       {

@@ -29,8 +29,8 @@ export default [
     body: "Front person, hands on hips. Back two, tuck in behind a shoulder each and flex your outside arm, so the group grows wings.",
     recipe:
       "Front, plant your feet wide and lift your chest. Back pair, hide the inner arm, raise the outer elbow to shoulder height and curl that fist toward your ear. Chins level, eyes on the lens. Easier: all three keep hands on hips.",
-    expression: "On three, give me your best strongman growl.",
-    capture: "Shoot when the growl breaks into laughter.",
+    expression: "Show me who carried the team today.",
+    capture: "Shoot when the boasting breaks into laughter.",
     frame: "Keep both elbows inside the frame, at the same height.",
     mistake: "Low elbows hide the muscle. Lift until the upper arm is level.",
     keywords: "flex, biceps, muscles, workout buddies, strong, three friends",
@@ -163,7 +163,7 @@ export default [
     mood: "family",
     camera: { crop: "half", height: "eye" },
     people: [
-      { who: "ruth", at: [-0.15, 0.14], turn: 12, stance: "stand", arms: "folded", face: "grin" },
+      { who: "ruth", at: [-0.15, 0.14], turn: 12, stance: "stand", right: "hip", left: "hang", face: "grin" },
       {
         who: "priya",
         at: [0.2, 0.14],
@@ -193,7 +193,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Squeeze into two rows. In front, one folds their arms and one holds a water bottle; behind, both give a thumbs up.",
+    body: "Squeeze into two rows. In front, one sets a hand on a hip and one holds a water bottle; behind, both give a thumbs up.",
     recipe:
       "Shorter pair, stand hip to hip and turn in. Taller pair, step up behind their outer shoulders. Hold the bottle and the thumbs at chest height, in your outside hands, and leave the inner arms low. Easier: skip the gestures and lean together.",
     expression: "Who's glad that was the last burpee?",
@@ -204,12 +204,12 @@ export default [
   },
   {
     title: "Doubles team with rackets",
-    set: "court",
+    set: "cityLawn",
     light: "day",
     mood: "friends",
     camera: { crop: "half" },
     people: [
-      { who: "zoe", at: [0, 0.18], turn: 0, stance: "relaxed", arms: "folded", face: "grin" },
+      { who: "zoe", at: [0, 0.18], turn: 0, stance: "relaxed", arms: "clasped", face: "grin" },
       {
         who: "finn",
         at: [-0.38, -0.08],
@@ -230,7 +230,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Coach in the middle, arms folded. Players, close in on either side and hold your rackets upright in your outside hands.",
+    body: "Coach in the middle, hands loosely clasped. Players, close in on either side and hold your rackets upright in your outside hands.",
     recipe:
       "Coach, stand half a step forward with your weight on one leg. Players, put the inner hand on the coach's back and grip the racket at rib height, tilted away from your face. Easier: let the rackets hang by your legs.",
     expression: "Coach, tell me which of these two has the better serve.",
