@@ -79,7 +79,7 @@ export default [
         arms: "pocket",
       },
     ],
-    body: "Rest back against the desk edge in a row, ankles crossed. Middle, fold your arms; one end holds a mug, the other pockets both hands.",
+    body: "Rest back against the desk edge in a row, legs stretched out. Middle, fold your arms; one end holds a mug, the other pockets both hands.",
     recipe:
       "Check that the desk won't slide. Walk your feet out a short step and let the edge take some weight. Ends, turn a little toward the middle. The mug holder's free hand goes behind their neighbor. Easier: stand just in front of it.",
     expression: "The meeting's been canceled. Enjoy it.",

@@ -99,7 +99,7 @@ export default [
     light: "studio",
     mood: "friends",
     things: { sofa: { length: 1.5 } },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "zoe",
@@ -111,10 +111,10 @@ export default [
         arms: "knee",
         face: "grin",
       },
-      { who: "walt", at: [0.25, 0], turn: -8, stance: "sitForward", wear: "smart", on: "sofa.seat" },
+      { who: "walt", at: [0.25, 0], turn: -8, stance: "sit", wear: "smart", on: "sofa.seat", arms: "knee" },
       {
         who: "kenji",
-        at: [-0.4, -0.68],
+        at: [-0.56, -0.68],
         turn: 12,
         stance: "stand",
         wear: "smart",
@@ -123,7 +123,7 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.36, -0.66],
+        at: [0.02, -0.66],
         turn: -12,
         stance: "relaxed",
         wear: "smart",
@@ -131,12 +131,12 @@ export default [
         left: "hip",
       },
     ],
-    body: "Two take the sofa, one crossing their legs, one leaning forward. Two stand behind it, with arms folded or a hand on the backrest.",
+    body: "Two take the sofa, one crossing their legs, both with hands on knees. Two stand behind it, with arms folded or a hand on the hip.",
     recipe:
-      "Sitters, stay near the front of the cushions: hands on your knees, or forearms on your thighs. Standers, come right up to the back and turn toward each other; the spare hand goes on a hip. Easier: both sitters keep feet flat.",
+      "Sitters, stay near the front of the cushions: backs tall, hands on your knees. Standers, come right up to the back and turn toward each other; the spare hand goes on a hip. Easier: both sitters keep feet flat.",
     expression: "Greet me like your favorite client.",
     capture: "Take several, checking four pairs of eyes.",
-    frame: "Hold the sofa level and the four faces in a loose square.",
+    frame: "Hold the sofa level, with the four faces in a zigzag.",
     mistake: "Deep cushions swallow people. Perch forward and sit tall.",
     keywords: "team page, agency, professional, sofa, colleagues, company photo",
   },
@@ -146,7 +146,7 @@ export default [
     light: "window",
     mood: "friends",
     things: { stool: { at: [0, 0.25], height: 0.62 } },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       { who: "finn", at: [0, 0], turn: 18, stance: "sit", on: "stool.seat", arms: "thigh", face: "grin" },
       {

@@ -249,8 +249,8 @@ export default [
         turn: 38,
         stance: "stand",
         lean: 8,
-        right: "handOnHeart",
-        left: "theo.back",
+        right: "hip",
+        left: "hang",
         face: "talking",
       },
       {
@@ -264,9 +264,9 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Middle, hold the microphone out in front. Sides, lean toward it and sing, one with a hand on the heart, one touching an ear.",
+    body: "Middle, hold the microphone out in front. Sides, lean toward it and sing, one with a hand on the hip, one touching an ear.",
     recipe:
-      "Mic holder, keep it below your chin with your elbow down. Singers, turn halfway in, put the inner hand on the holder's back and tip forward from the hips. Keep your eyes on me. Easier: just say hello into it.",
+      "Mic holder, keep it below your chin with your elbow down. Singers, turn halfway in, keep the inner arm low and tip forward from the hips. Keep your eyes on me. Easier: just say hello into it.",
     expression: "Give me the chorus that everybody knows.",
     capture: "Burst through the long note.",
     frame: "Put the microphone at the center of the three faces.",

@@ -78,7 +78,7 @@ export default [
       "Walk on a slant past the camera, a half pace apart. Hold the boxes at your stomach with your brand label facing out. Last in line, punch upward and swing your other arm. Faces toward me. Easier: stand with the boxes, one foot ahead.",
     expression: "That's the last order before the holidays!",
     capture: "Press mid-step, while the fist is up.",
-    frame: "Leave room on the side that they're walking toward.",
+    frame: "Keep both boxes and the raised fist in the picture.",
     mistake: "Customer addresses show. Turn that side to your body.",
     keywords: "shipping day, small business, packing orders, parcels, online shop, behind the scenes",
   },
@@ -123,7 +123,7 @@ export default [
     body: "Stride at me in a V. Leader, hands on hips and one foot crossing the other; behind, one holds a lapel and one carries a bag.",
     recipe:
       "Leader, walk an imaginary line with your shoulders still. Followers, start a pace later and aim slightly outward. The lapel holder pockets the other hand; the bag hangs from a long arm. Chins level. Easier: freeze with one foot forward.",
-    expression: "You're closing the show. Look through me.",
+    expression: "You're closing the show, and it went perfectly.",
     capture: "Shoot as the leader's front foot lands.",
     frame: "Keep every shoe in, with a strip of floor below.",
     mistake: "Followers slip behind the leader. Pick your own lane.",
