@@ -30,7 +30,7 @@ export default [
     title: "Wildflower kneel selfie",
     set: "meadow",
     light: "backlight",
-    camera: { selfie: "right", above: 7, room: 1.45, eyeLine: 0.3, around: -4 },
+    camera: { selfie: "right", above: 7, room: 1.45, eyeLine: 0.3, around: 4 },
     people: [
       {
         who: "ruth",

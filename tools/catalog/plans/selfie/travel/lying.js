@@ -47,7 +47,7 @@ export default [
     body: "Lie on your fronts, shoulder to shoulder, with the lake behind. Kick your feet up while your partner props their chin.",
     recipe:
       "Spread the blanket so your feet point at the water. Take your weight on the inner forearm and reach the phone forward with the other arm. Your partner rests one forearm flat and their jaw on the other hand. Easier: put a backpack under your chests.",
-    expression: "Pick which cabin across the water you would buy.",
+    expression: "Pick which of those peaks you would climb first.",
     capture: "Shoot when you both agree.",
     frame: "Hold the phone low enough to keep the mountains above you.",
     mistake: "Shoulders creep up to the ears. Press the blanket away with your forearms.",
@@ -58,12 +58,12 @@ export default [
     set: "desert",
     light: "golden",
     things: { blanket: { length: 2.4, width: 2 } },
-    camera: { selfie: "right", above: 8, room: 1.45, eyeLine: 0.15, around: -8, place: "right" },
+    camera: { selfie: "right", above: 8, room: 1.4, eyeLine: 0.15, around: 4, place: "right" },
     people: [
       {
         who: "mateo",
         on: "blanket.top",
-        turn: -20,
+        turn: -15,
         stance: "side",
         left: { do: "onForearm", fore: "forward forward down" },
         roll: 8,
@@ -74,7 +74,7 @@ export default [
       "Lie on one hip with the elbow right under your shoulder and that hand flat. Bend your top knee forward for balance. Lift your ribs off the ground and look into the lens, phone slightly above your eyes. Easier: lean on a rolled sleeping bag.",
     expression: "The driving is done for the day. Let your face know.",
     capture: "Go while the rocks still glow.",
-    frame: "Keep the mesas and a tall cactus above your shoulder line.",
+    frame: "Keep the mesas above your shoulder line.",
     mistake: "Sinking into the elbow swallows your neck. Push up out of it.",
     keywords: "desert, blanket, side lying, sunset, camping, relaxed, men",
   },

@@ -56,8 +56,8 @@ export default [
     set: "station",
     light: "shade",
     mood: "romantic",
-    things: { bench: { at: [0.3, 0], turn: 10 } },
-    camera: { selfie: "right", above: 8, room: 1.3, eyeLine: 0.2, around: -2 },
+    things: { bench: { at: [0.85, 0], turn: 10 } },
+    camera: { selfie: "right", above: 8, room: 1.4, eyeLine: 0.3, around: -2 },
     people: [
       {
         who: "theo",
@@ -97,7 +97,7 @@ export default [
     light: "day",
     mood: "friends",
     things: { steps: { count: 4, width: 1.6 } },
-    camera: { selfie: "left", above: 8, room: 1.4, eyeLine: 0.32, around: 6 },
+    camera: { selfie: "left", above: 8, room: 1.5, eyeLine: 0.4, around: 6 },
     people: [
       {
         who: "priya",
@@ -165,7 +165,7 @@ export default [
     title: "Cross-legged meadow selfie",
     set: "meadow",
     light: "golden",
-    camera: { selfie: "right", above: 9, room: 1.45, eyeLine: 0.33, around: -5 },
+    camera: { selfie: "right", above: 9, room: 1.45, eyeLine: 0.43, around: -5 },
     people: [
       {
         who: "nia",
@@ -215,7 +215,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two of you sit on the low wall, and the third leans in from behind with hands on the middle person's shoulders.",
+    body: "Two of you sit on the low wall, and the third leans in from behind with hands on your neighbor's shoulders.",
     recipe:
       "Choose a wall with solid ground behind it. Sit at the end and lean toward the phone, free hand on your knee. Your neighbor sits tall, hands on their lap. The third stands behind and bends into the gap. Easier: all three sit in a row.",
     expression: "Ask who complained most on the way up.",

@@ -71,14 +71,14 @@ export default [
     set: "oldTown",
     light: "shade",
     mood: "friends",
-    camera: { selfie: "right", above: 6, room: 1.45, eyeLine: 0.3, around: 6 },
+    camera: { selfie: "right", above: 14, room: 1.35, eyeLine: 0.06, around: 6 },
     people: [
       { who: "kenji", turn: 10, left: "pocket", face: "grin", head: { tilt: 8 }, lean: 6 },
       {
         who: "sofia",
-        at: [0.36, -0.1],
-        turn: -20,
-        left: { hold: "map", at: [0, -4, 30], top: "up up forward", front: "back" },
+        at: [0.42, -0.16],
+        turn: -12,
+        left: { hold: "map", at: [0, 0, 30] },
         right: "map",
         face: "laugh",
       },
@@ -164,12 +164,12 @@ export default [
     set: "station",
     light: "day",
     mood: "friends",
-    camera: { selfie: "left", above: 5, room: 1.35, eyeLine: 0.2, around: 0 },
+    camera: { selfie: "left", above: 5, room: 1.25, eyeLine: 0.12, around: 0 },
     people: [
-      { who: "omar", at: [0.25, 0.12], turn: -12, lean: 10, right: "pocket", face: "grin" },
+      { who: "omar", at: [1.65, 0.12], turn: -12, lean: 10, right: "pocket", face: "grin" },
       {
         who: "nia",
-        at: [-0.2, 0],
+        at: [1.2, 0],
         turn: 18,
         right: {
           near: "face",
@@ -182,7 +182,7 @@ export default [
         left: "hang",
         face: "grin",
       },
-      { who: "mateo", at: [0.03, -0.4], stance: "stand", face: "laugh" },
+      { who: "mateo", at: [1.43, -0.4], stance: "stand", face: "laugh" },
     ],
     body: "Lean in at the front with the train behind you. One friend waves from your side and the other fills the gap behind.",
     recipe:
@@ -224,7 +224,7 @@ export default [
     people: [
       {
         who: "sofia",
-        at: [-0.17, 0],
+        at: [-1.47, 0],
         turn: 10,
         stance: "kneePop",
         right: { hold: "phone", at: [14, 0, 28], front: "back", top: "up" },
@@ -233,7 +233,7 @@ export default [
       },
       {
         who: "nia",
-        at: [0.19, -0.03],
+        at: [-1.11, -0.03],
         turn: -14,
         touch: ["hipR sofia.hipL"],
         right: "sofia.shoulderFar",

@@ -20,7 +20,7 @@ export default [
     set: "meadow",
     light: "day",
     mood: "friends",
-    camera: { selfie: "right", above: 10, room: 1.4, eyeLine: 0.3, around: -8 },
+    camera: { selfie: "right", above: 10, room: 1.4, eyeLine: 0.3, around: -1 },
     people: [
       { who: "arjun", stance: "walk", turn: 8, left: "swingBack", face: "grin" },
       {
@@ -55,13 +55,13 @@ export default [
     set: "oldTown",
     light: "night",
     mood: "romantic",
-    camera: { selfie: "left", above: 12, room: 1.05, eyeLine: 0.3, lens: 0.5, around: -6 },
+    camera: { selfie: "left", above: 3, room: 1.4, eyeLine: 0.25, around: -4 },
     people: [
-      { who: "omar", turn: -20, stance: "walk", right: "priya.shoulderFar", face: "grin" },
+      { who: "omar", turn: -5, stance: "walk", right: "zoe.shoulderFar", face: "grin" },
       {
-        who: "priya",
-        at: [-0.36, -0.1],
-        turn: -12,
+        who: "zoe",
+        at: [-0.4, 0.06],
+        turn: 5,
         stance: "walk",
         flip: true,
         left: "omar.lowerBack",
@@ -69,13 +69,13 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Wander down the lit lane with your arm round your partner's shoulders, holding the phone high in your outer hand.",
+    body: "Wander down the lit lane with your arm round your partner's shoulders, holding the phone out in your outer hand.",
     recipe:
-      "Set the lens to 0.5× and match your steps. Your partner tucks in with an arm behind your waist and lets the other swing. Keep the strides short, tip your faces up and stay near a lamp. Easier: pause with one foot forward each.",
+      "Use the front camera and match your steps. Your partner tucks in with an arm behind your waist and lets the other swing. Keep the strides short, tip your faces up and stay near a lamp. Easier: pause with one foot forward each.",
     expression: "Argue about whether there is room for dessert.",
     capture: "Slow almost to a stop under the light, then shoot.",
-    frame: "Keep your shoes on the cobbles and the string lights along the top.",
+    frame: "Keep the cobbles behind you and the lit windows on both sides.",
     mistake: "Night shots smear at full pace. Walk at half speed.",
-    keywords: "couple, night, evening walk, 0.5, cobblestones, arm around, date",
+    keywords: "couple, night, evening walk, cobblestones, arm around, date",
   },
 ];
