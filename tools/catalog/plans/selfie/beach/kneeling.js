@@ -3,6 +3,7 @@ export default [
     title: "Kneeling in the sand selfie",
     set: "palmCove",
     light: "day",
+    seed: 2,
     camera: { selfie: "left", above: 12, room: 1.45, eyeLine: 0.42, around: 4 },
     people: [
       {
@@ -26,21 +27,21 @@ export default [
     title: "Tide line crouch selfie",
     set: "shore",
     light: "golden",
-    camera: { selfie: "right", above: 12, room: 1.5, eyeLine: 0.35, around: -4 },
+    camera: { selfie: "right", above: 10, room: 1.5, eyeLine: 0.42, around: -4 },
     people: [
       {
         who: "finn",
-        turn: 42,
+        turn: 55,
         stance: "kneeLow",
-        flip: true,
-        lean: 6,
-        left: { on: "floor", near: "hips", at: [28, 0, 30], with: "fingertips" },
+
+        lean: 0,
+        left: "forearmOnKnee",
         face: "grin",
       },
     ],
-    body: "Drop to one knee above the tide line and touch the sand with your free fingertips, as if you've found a shell.",
+    body: "Drop to one knee above the tide line and drape your free forearm over the raised knee.",
     recipe:
-      "Set one foot flat and lower the other knee. Lean forward over the raised leg until your fingers reach the ground. Hold the phone out to the side, slightly above your eyes, and look up to it. Easier: rest that hand on your knee.",
+      "Set one foot flat and lower the other knee. Point both knees along the shore and let your free hand hang loose. Hold the phone out to the side, slightly above your eyes, and look up to it. Easier: put both knees down.",
     expression: "You just found the best shell on the beach.",
     capture: "Time it with a wave breaking behind you.",
     frame: "Show your front foot and your hand, with surf behind your head.",

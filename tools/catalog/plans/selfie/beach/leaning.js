@@ -30,7 +30,7 @@ export default [
     set: "pier",
     light: "backlight",
     things: { railing: {} },
-    camera: { selfie: "right", above: 4, room: 1.3, eyeLine: 0.2, around: -10 },
+    camera: { selfie: "right", above: 4, room: 1.15, eyeLine: 0.12, around: -10 },
     people: [
       {
         who: "omar",
@@ -54,7 +54,7 @@ export default [
     light: "night",
     mood: "romantic",
     things: { post: { at: [0.62, -0.12] } },
-    camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.25, around: 0 },
+    camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.25, around: 4 },
     people: [
       {
         who: "freya",
@@ -80,7 +80,7 @@ export default [
       "They settle one shoulder against the post and pocket that hand. Stand just in front and tip sideways onto their chest, your own free hand in a pocket. Tilt your head to theirs and face the nearest lamp. Easier: both stand straight beside the post.",
     expression: "Decide who is too scared for the Ferris wheel.",
     capture: "Freeze for a full second after you tap.",
-    frame: "Keep the post at one edge and the lit wheel at the other.",
+    frame: "Keep the post at one edge and the lit pier behind you.",
     mistake: "A lamp behind you leaves both faces dark. Find one in front.",
     keywords: "couple, date night, pier, night, ferris wheel, cuddle, pockets",
   },

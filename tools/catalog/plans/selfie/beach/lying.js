@@ -4,6 +4,7 @@ export default [
     set: "shore",
     light: "day",
     things: { towel: { length: 0.8, width: 2 } },
+    seed: 3,
     camera: { selfie: "left", above: 78, room: 1.15, eyeLine: 0.28, around: -15 },
     people: [
       {
@@ -14,7 +15,7 @@ export default [
         right: { do: "peace", at: [17, -7, 6] },
         head: { tilt: -8 },
         face: "grin",
-        wear: "dress",
+        wear: "summer",
       },
     ],
     body: "Lie back on your towel in sunglasses and make a peace sign by your cheek. The phone goes straight up above your face.",
@@ -34,7 +35,7 @@ export default [
       towel: { length: 1.2, width: 2.4 },
       openBook: { on: "towel.top", at: [-0.2, 0.82], isFlat: true },
     },
-    camera: { selfie: "left", above: 10, room: 1.3, eyeLine: 0.2, around: 16 },
+    camera: { selfie: "left", above: 10, room: 1.3, eyeLine: 0.2, around: 11 },
     people: [
       { who: "arjun", stance: "front", on: "towel.top", turn: -12, right: { on: "jaw", elbowOn: "floor" } },
     ],
@@ -52,7 +53,8 @@ export default [
     set: "dunes",
     light: "day",
     mood: "romantic",
-    things: { towel: { length: 1.7, width: 2.3 } },
+    things: { towel: { length: 1.25, width: 1.9 } },
+    seed: 3,
     camera: { selfie: "left", above: 80, room: 1.45, eyeLine: 0.3 },
     people: [
       {
@@ -81,7 +83,7 @@ export default [
       "Both lie on your backs with shoulders touching. Rest your free hand on your stomach while they let their outer elbow fall wide. Hold the phone at full stretch over the gap between your faces. Easier: share a rolled towel as a pillow.",
     expression: "Ask who was snoring just now.",
     capture: "Count down with eyes shut, then open and shoot.",
-    frame: "Fill the background with stripes and keep the open elbow in.",
+    frame: "Keep the open elbow in, with a strip of sand past the towel.",
     mistake: "Held over you alone, the phone loses your partner. Move it to the middle.",
     keywords: "couple, sunbathing, overhead, towel, heads together, lazy day, laughing",
   },

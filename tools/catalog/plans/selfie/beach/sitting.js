@@ -31,17 +31,25 @@ export default [
     set: "shore",
     light: "day",
     things: { towel: { length: 2, width: 1.6 } },
-    camera: { selfie: "left", above: 16, room: 1.15, eyeLine: 0.42, lens: 0.5, around: -14, place: "right" },
+    camera: { selfie: "left", above: 16, room: 1.15, eyeLine: 0.42, lens: 0.5, around: 0, place: "right" },
     people: [
-      { who: "nia", on: "towel.top", turn: -30, stance: "legsOut", right: "propBehind", face: "grin" },
+      {
+        who: "nia",
+        on: "towel.top",
+        turn: -32,
+        stance: "oneKneeUp",
+        right: "wristOnKnee",
+        flip: true,
+        face: "grin",
+      },
     ],
-    body: "Sit on your towel with both legs stretched long and lean back on one straight arm. Lift the phone high on 0.5.",
+    body: "Sit on your towel with one leg long and the other bent, free hand resting on the long leg. Lift the phone high on 0.5.",
     recipe:
-      "Point your feet toward a corner of the picture, away from the water. Plant your free hand behind your hip, open your chest and soften one knee. Turn the rear camera to you and look up into it. Easier: bend both knees and sit upright.",
+      "Point your feet toward a corner of the picture, away from the water. Draw up the phone-side knee, let your free arm lie along the other leg and open your chest. Turn the rear camera to you and look up into it. Easier: bend both knees and sit upright.",
     expression: "Wiggle your toes and remember that it's a weekday.",
     capture: "Shoot a few as a wave rolls in.",
     frame: "Run your legs on a diagonal, with the sea across the top.",
-    mistake: "The propping shoulder rides up. Push the ground away.",
+    mistake: "A long leg makes you slump. Use the raised knee to sit tall.",
     keywords: "towel, 0.5, legs out, sunbathing, ocean, wide angle, tanning",
   },
   {
@@ -50,7 +58,7 @@ export default [
     light: "shade",
     mood: "romantic",
     things: { towel: { width: 1.7 } },
-    camera: { selfie: "right", above: 10, room: 1.5, eyeLine: 0.35, around: -6 },
+    camera: { selfie: "right", above: 10, room: 1.5, eyeLine: 0.45, around: 4 },
     people: [
       {
         who: "arjun",
@@ -118,7 +126,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { log: {} },
-    camera: { selfie: "left", above: 8, room: 1.5, eyeLine: 0.35, around: 14 },
+    camera: { selfie: "left", above: 8, room: 1.5, eyeLine: 0.46, around: 14 },
     people: [
       {
         who: "theo",
@@ -155,7 +163,7 @@ export default [
   {
     title: "Dune daydream selfie",
     set: "dunes",
-    light: "backlight",
+    light: "golden",
     camera: { selfie: "right", above: 8, room: 1.5, eyeLine: 0.32, around: -6, place: "left" },
     people: [
       {
@@ -166,14 +174,14 @@ export default [
         rightLeg: { out: 1 },
         lean: 14,
         left: { on: "jaw", elbowOn: "knee" },
-        face: "soft",
+        face: "smile",
       },
     ],
     body: "Sit side-on in the sand with your knees drawn up. Prop your far elbow on them and rest your jaw on that hand.",
     recipe:
       "Keep your knees together and slide your feet out until your legs make a low peak. Lean toward them, fingers curled lightly under your jaw. Reach the phone out sideways and turn only your head. Easier: wrap that arm round your shins.",
     expression: "Think about staying one more week.",
-    capture: "Wait for the sun to rim your hair.",
+    capture: "Wait for the low sun to warm your face.",
     frame: "Sit at one edge and let your legs stretch across the sand.",
     mistake: "Real weight on the hand squashes your cheek. Only touch it.",
     keywords: "dunes, sunset, knees up, chin on hand, dreamy, barefoot, quiet",
@@ -184,7 +192,7 @@ export default [
     light: "shade",
     mood: "family",
     things: { blanket: { width: 2 } },
-    camera: { selfie: "right", above: 10, room: 1.5, eyeLine: 0.25, around: -4 },
+    camera: { selfie: "right", above: 10, room: 1.5, eyeLine: 0.33, around: -4 },
     people: [
       {
         who: "zoe",
@@ -200,7 +208,7 @@ export default [
       {
         who: "ruth",
         on: "blanket.top",
-        at: [0.34, -0.25],
+        at: [0.4, -0.15],
         turn: -20,
         stance: "onHeels",
         flip: false,
@@ -211,16 +219,16 @@ export default [
       {
         who: "finn",
         on: "blanket.top",
-        at: [-0.12, -0.3],
+        at: [-0.02, -0.3],
         stance: "kneel",
         lean: 10,
-        right: "zoe.shoulderR",
+        right: "hang",
         left: "ruth.shoulderR",
       },
     ],
     body: "Sit at the front of the blanket, knees up. Two others kneel behind, one tall in the middle and one showing off the watermelon.",
     recipe:
-      "Sit side-on with your free hand on your shin. The middle person kneels upright with a hand on each of you. The third sits back on their heels and holds the slice at chest height, red side out. Easier: the eldest takes a beach chair.",
+      "Sit side-on with your free hand on your shin. The middle person kneels upright with a hand on their neighbor's shoulder. The third sits back on their heels and holds the slice at chest height, red side out. Easier: the eldest takes a beach chair.",
     expression: "Ask who can spit a seed the farthest.",
     capture: "Take it before the first bite.",
     frame: "Fit three heads at three heights, with the sea behind.",

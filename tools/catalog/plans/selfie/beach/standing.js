@@ -198,22 +198,28 @@ export default [
     title: "Beach ball pool selfie",
     set: "pool",
     light: "day",
-    camera: { selfie: "right", above: 3, room: 1.45, eyeLine: 0.3, around: 0, place: "left" },
+    camera: { selfie: "right", above: 3, room: 1.5, eyeLine: 0.15, around: 0, place: "left" },
     people: [
       {
         who: "theo",
-        left: { hold: "beachBall", grip: "palm", at: [24, -14, 22], palm: "sky", fingers: "forward out" },
+        left: {
+          hold: "beachBall",
+          grip: "palm",
+          upper: "down down down out",
+          fore: "up up out out forward",
+          palm: "sky",
+        },
         head: { tilt: -6 },
         face: "grin",
       },
     ],
-    body: "Balance a beach ball on your free palm at your side, like a waiter's tray, with the pool behind you.",
+    body: "Balance a beach ball on your free palm beside your shoulder, like a waiter's tray, with the pool behind you.",
     recipe:
-      "Stand a good step from the wet edge, weight on one leg. Tuck your elbow in and spread your fingers under the ball. Keep its top below your chin and the phone at eye height. Easier: clamp the ball under your arm.",
+      "Stand a good step from the wet edge, weight on one leg. Tuck your elbow in and spread your fingers under the ball. Keep it clear of your face and the phone at eye height. Easier: clamp the ball under your arm.",
     expression: "Challenge the phone to a game.",
     capture: "Shoot the second the ball sits still.",
-    frame: "Stand to one side so the ball has blue water behind it.",
-    mistake: "A ball near the lens looks bigger than you. Draw it back by your ribs.",
+    frame: "Stand to one side so the ball has room, with blue water below it.",
+    mistake: "A ball near the lens looks bigger than you. Draw it back in line with your shoulder.",
     keywords: "beach ball, pool party, resort, summer, playful, vacation, men",
   },
   {
@@ -221,7 +227,7 @@ export default [
     set: "pier",
     light: "golden",
     mood: "romantic",
-    camera: { selfie: "left", above: 3, room: 1.5, eyeLine: 0.2, around: 2 },
+    camera: { selfie: "left", above: 3, room: 1.45, eyeLine: 0.15, around: -4 },
     people: [
       { who: "walt", turn: -10, right: "ruth.lowerBack", head: { tilt: -5 } },
       {
@@ -234,7 +240,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Stand arm in arm on the pier. You hold the phone while your partner hangs on to their sun hat by the brim.",
+    body: "Stand close on the pier, an arm behind each other. You hold the phone while your partner hangs on to their sun hat by the brim.",
     recipe:
       "Put an arm behind each other's back and turn slightly inward. Your partner lifts the outer hand to the brim and eases the hat off their forehead. Stretch the phone out at your eye level and tilt your head their way. Easier: they hold the hat at their side.",
     expression: "Bring up the time a hat really did blow away.",
@@ -248,7 +254,7 @@ export default [
     set: "palmCove",
     light: "golden",
     mood: "friends",
-    camera: { selfie: "right", above: 14, room: 1, eyeLine: 0.15, lens: 0.5, around: -16 },
+    camera: { selfie: "right", above: 14, room: 1, eyeLine: 0.21, lens: 0.5, around: -13 },
     people: [
       { who: "omar", at: [-0.25, 0.15], lean: 8, left: "hang", face: "grin" },
       { who: "sofia", at: [1.25, -0.35], turn: -15, stance: "heelFlick", arms: "up", face: "laugh" },
