@@ -3,7 +3,7 @@ export default [
     title: "Floor unboxing selfie",
     set: "homeOffice",
     light: "window",
-    things: { rug: {}, openBox: { at: [0.45, 0.22] } },
+    things: { rug: {}, openBox: { at: [0.56, 0.22] } },
     camera: { selfie: "right", room: 1.5, above: 20, eyeLine: 0.4, around: 0, place: "left" },
     people: [
       {
@@ -11,7 +11,7 @@ export default [
         turn: 25,
         stance: "onHeels",
         lean: 10,
-        left: { hold: "jar", at: [16, 6, 24], elbow: "down" },
+        left: { do: "show", hold: "jar" },
         face: "grin",
       },
     ],

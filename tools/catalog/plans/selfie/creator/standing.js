@@ -132,20 +132,20 @@ export default [
     title: "Pass the mic selfie",
     set: "podcast",
     light: "night",
-    camera: { selfie: "left", room: 1.3, above: 2, eyeLine: 0.3 },
+    camera: { selfie: "left", room: 1.1, above: 0, eyeLine: 0.15 },
     people: [
       {
         who: "theo",
         extras: ["headphones"],
         turn: -12,
-        lean: 20,
-        right: { hold: "microphone", at: [14, 10, 46] },
+        lean: 14,
+        right: { hold: "microphone", at: [10, 6, 36] },
         head: { tilt: 6 },
         face: "grin",
         tip: 7,
       },
     ],
-    body: "With headphones on, lean in and stretch the microphone out in front of you, as if it is the viewer's turn to answer.",
+    body: "With headphones on, lean in and offer the microphone out in front of you, as if it is the viewer's turn to answer.",
     recipe:
       "Stand with the studio behind you and hinge forward. Reach the microphone out at chest height, upright. Keep the phone level with your eyes and tilt your head. Easier: hold the mic close to your chest.",
     expression: "Ask 'and what do you think?' in your best radio voice.",
@@ -208,7 +208,7 @@ export default [
     title: "Co-hosts on air selfie",
     set: "podcast",
     light: "studio",
-    camera: { selfie: "right", room: 1.3, above: 4, eyeLine: 0.28, around: 0 },
+    camera: { selfie: "right", room: 1.3, above: 4, eyeLine: 0.12, around: 0 },
     people: [
       {
         who: "omar",
