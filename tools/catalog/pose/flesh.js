@@ -6,6 +6,7 @@ import { clip } from "../mesh/mesh.js";
 import { footSurface } from "./bodyGoals.js";
 import { handShapeOf, shapeHand } from "./fingers.js";
 import { eyeDirection } from "./gaze.js";
+import { flexMuscles } from "./muscles.js";
 import { AREA_OF, mainBones } from "./surface.js";
 
 const HAND_REACH = 0.17;
@@ -125,6 +126,7 @@ export function fleshOut(stage) {
       surroundings,
     );
     const worn = surfaces.filter(({ owner }) => owner === actor).slice(1);
+    for (const mesh of [skin, ...worn.filter(({ garment }) => garment)]) flexMuscles(mesh, actor);
     return [{ ...skin, bones: mainBones(bare) }, ...worn].map((mesh) => ({ ...mesh, actor }));
   });
 }

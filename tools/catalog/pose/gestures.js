@@ -32,6 +32,7 @@ export const GESTURES = {
   reach: { upper: "forward forward down", fore: "forward", palm: "up in", shape: "soft" },
   wave: { upper: "out down forward", fore: "up up up out", palm: "forward", shape: "open" },
   flex: {
+    isFlexing: true,
     upper: "out out out out out forward",
     fore: "up up in",
     palm: "in in down",

@@ -93,14 +93,14 @@ export function gripOf(prop, side, name) {
 }
 
 /** Held high or out to the lens, a thing needs a grip that suits an upright forearm, or the elbow flies out. */
-function naturalGrip({ grips }, { near = "chest", at, fore = "" }) {
+function naturalGrip({ grips, hasLabel }, { near = "chest", at, fore = "" }) {
   const isHigh =
     ["face", "lips", "chin", "cheek"].includes(near) ||
     (near === "chest" && at?.[1] >= -12) ||
     fore.startsWith("up");
   const isHeldOut = near === "lens" || at?.[2] >= 34;
   if (grips.display && (isHigh || isHeldOut)) return "display";
-  return grips.raised && isHigh ? "raised" : undefined;
+  return grips.raised && (isHigh || (isHeldOut && hasLabel)) ? "raised" : undefined;
 }
 
 /** Puts a prop in a hand, where it then follows the wrist. */

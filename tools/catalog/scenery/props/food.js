@@ -35,7 +35,7 @@ export const mug = ({ color = 0xe8b04a }) => ({
     ring(0.024, 0.006, color, { at: [0.048, 0.052, 0] }),
   ],
   solids: upright(0.041, 0.095),
-  grips: aroundGrips(0.041, 0.04),
+  grips: aroundGrips(0.041, 0.036, 0.017),
   rim: 0.095,
 });
 

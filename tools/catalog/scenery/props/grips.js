@@ -17,17 +17,17 @@ export const onPalm = {
   top: "sky",
 };
 
-/** For cups, bottles and stems that stand on y = 0. */
-export const aroundGrips = (radius, y) => ({
+/** For cups, bottles and stems that stand on y = 0. `back` draws the hand back, so that the thumb clears a wide cup. */
+export const aroundGrips = (radius, y, back = 0) => ({
   around: {
-    at: [-radius - 0.002, y, -0.018],
+    at: [-radius - 0.002, y, -0.018 - back],
     palm: [1, 0, 0.2],
     fingers: [-0.2, 0.12, 1],
     shape: "grip",
     top: "sky",
   },
   raised: {
-    at: [-radius - 0.002, y - 0.022, -0.016],
+    at: [-radius - 0.002, y - 0.022, -0.016 - back],
     palm: [1, 0, 0.2],
     fingers: [-0.2, 0.95, 1],
     shape: "grip",

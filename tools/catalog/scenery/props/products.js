@@ -18,7 +18,7 @@ const labelled = (color, centre, halfWidth, halfHeight) => (x, y, z) => {
 const product = (meshes, radius, height, gripY) => ({
   meshes,
   solids: upright(radius, height),
-  grips: { ...aroundGrips(radius, gripY), display: displayGrip(radius) },
+  grips: aroundGrips(radius, gripY),
   facesLens: true,
   hasLabel: true,
 });

@@ -15,9 +15,9 @@ export default [
         face: "smile",
       },
     ],
-    body: "Sit with your legs crossed and make a peace sign beside your cheek, clear of your eyes. Or cross thumb and forefinger into a heart.",
+    body: "Sit with your knees angled away and make a peace sign beside your cheek, clear of your eyes. Or cross thumb and forefinger into a heart.",
     recipe:
-      "Sit tall, cross your legs and angle your knees away from the phone. With your elbow down, raise two fingers beside your cheek, palm out. Tip your head toward them and look up at the lens. Easier: hold the sign lower, by your shoulder.",
+      "Sit tall with your legs together and angle your knees away from the phone. With your elbow down, raise two fingers beside your cheek, palm out. Tip your head toward them and look up at the lens. Easier: hold the sign lower, by your shoulder.",
     expression: 'Say "cheeky" and hold the last sound.',
     capture: "Tap as your fingers arrive by your cheek.",
     frame: "Keep the sign and the chair in, with the café counter behind.",

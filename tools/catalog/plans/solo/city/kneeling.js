@@ -5,8 +5,18 @@ export default [
     light: "day",
     variant: 3,
     seed: 1,
-    camera: { crop: "full", height: "knee" },
-    people: [{ who: "kenji", wear: "casual", stance: "crouchSplit", turn: -35, face: "smile" }],
+    camera: { crop: "full", height: "hip" },
+    people: [
+      {
+        who: "kenji",
+        wear: "casual",
+        stance: "crouchSplit",
+        turn: -25,
+        face: "smile",
+        lean: 8,
+        left: { rest: "kneecap", fore: "forward forward in", palm: "down", fingers: "in down forward" },
+      },
+    ],
     body: "Drop onto your heels with one knee lower. Hang a forearm over the higher knee and look at me.",
     recipe:
       "Stagger your feet and sink until you're sitting on the back heel. The front foot stays flat, that forearm across its knee; the other hand rests on the low thigh. Chest up. Easier: put the low knee down.",
