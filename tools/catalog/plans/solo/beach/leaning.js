@@ -106,7 +106,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Rest back against the rail and spread a hand along it on each side. Tilt your head and smile at me.",
+    body: "Rest back against the rail and spread a hand along it on each side. Drop your shoulders and smile at me.",
     recipe:
       "Back up until the rail meets you, then walk your feet forward. Slide your hands out until the elbows are nearly straight. Keep your shoulders low and look at the lens. Easier: keep your hands close to your hips.",
     expression: "Take a big breath of sea air and review it.",

@@ -80,7 +80,7 @@ export default [
       "Walk exactly side-on with longer steps than usual. Swing the far arm forward and sweep the near arm back. Keep your chin up and eyes ahead. Easier: freeze with your feet wide apart.",
     expression: "Walk as though the closing credits are rolling.",
     capture: "Shoot when the legs make their widest triangle.",
-    frame: "Place the figure in the gap between the palms.",
+    frame: "Frame the walker with a palm on each side.",
     mistake: "Passing legs merge into one. Catch the heel as it lands.",
     keywords: "silhouette, sunset, sun hat, stride, profile, faceless",
   },
