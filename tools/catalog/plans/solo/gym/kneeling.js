@@ -32,7 +32,8 @@ export default [
     title: "Sprinter's start",
     set: "track",
     light: "golden",
-    camera: { crop: "full", height: "knee" },
+    variant: 2,
+    camera: { crop: "full", height: "knee", around: -16 },
     people: [
       {
         who: "theo",
@@ -51,7 +52,7 @@ export default [
       "Kneel on the nearer knee with the other foot tucked beside it. Tip forward onto straight arms, hands apart and fingers arched. Raise your head just enough to see ahead. Easier: rest a forearm on the high knee.",
     expression: "On your marks. Listen for the gun.",
     capture: "Shoot in the stillness after you say it.",
-    frame: "Get down at a front corner and keep both hands and the back shoe in.",
+    frame: "Get down beside the lane and keep both hands and the back shoe in.",
     mistake: "The head hangs and the face is lost. Look ten paces up the track.",
     keywords: "sprint, start line, crouch, athletics, runner, race, focused",
   },
@@ -150,7 +151,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Go down on one knee, lay your forearm across the other and lift the ball out to the side on your palm.",
+    body: "Go down on one knee, lay your forearm across the raised one and lift the ball out to the side on your palm.",
     recipe:
       "Kneel with the front foot flat and your body upright. Rest the near arm over the raised knee, hand loose. Carry the ball at shoulder height on the far hand and look at the lens. Easier: set the ball on the ground under that hand.",
     expression: "It's team photo day and you've just been made captain.",

@@ -5,8 +5,9 @@ export default [
     light: "golden",
     things: { mat: { turn: -26, length: 2.15 } },
     camera: { crop: "full", height: 0.3, lens: 1, room: 0.95 },
-    people: [{ who: "mateo", on: "mat.top", stance: "plank", turn: 64, face: "soft", look: "up up lens" }],
-    variant: 2,
+    people: [{ who: "mateo", on: "mat.top", stance: "plank", turn: 64, face: "smile", look: "up up lens" }],
+    variant: 1,
+    seed: 1,
     body: "Prop yourself on forearms and toes and make one straight line from head to heels. Look ahead, past your hands.",
     recipe:
       "Place your elbows under your shoulders with forearms flat on the mat. Step both feet back, tuck the toes and tighten stomach and seat. Keep your neck long and eyes ahead. Easier: lower your knees.",

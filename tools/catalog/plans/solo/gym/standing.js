@@ -9,16 +9,17 @@ export default [
     people: [
       {
         who: "theo",
-        stance: "footForward",
+        stance: "stand",
+        at: [-0.45, 0],
         turn: 4,
-        arms: { do: "flex", upper: "out out out out out out out out up forward", fore: "up in" },
+        arms: { do: "flex", upper: "out out out out out out up forward", fore: "up up in" },
         face: "grin",
       },
     ],
     sun: 65,
     body: "Lift both elbows to shoulder height, curl your fists in toward your ears and squeeze. Chest up, smile at me.",
     recipe:
-      "Set one foot a little ahead and sit your weight on the other. Raise the elbows level with your shoulders, close both fists and turn them in. Ribs lifted, chin level, eyes on the lens. Easier: flex one arm and let the other hang.",
+      "Stand square with your weight on both feet. Raise the elbows level with your shoulders, close both fists and turn them in. Ribs lifted, chin level, eyes on the lens. Easier: flex one arm and let the other hang.",
     expression: "You've just opened the jar that beat everyone else.",
     capture: "Count to three and shoot at the start of the squeeze, before the face strains.",
     frame: "Leave a hand's width beyond each elbow, with the light high and to one side.",
@@ -172,9 +173,10 @@ export default [
     people: [
       {
         who: "arjun",
+        at: [0.95, 0],
         stance: "wide",
-        turn: 38,
-        right: { hold: "dumbbell", upper: "down", fore: "forward up up", palm: "up back" },
+        turn: -24,
+        right: { hold: "dumbbell", upper: "down", fore: "forward forward forward up up", palm: "up back" },
         left: {
           upper: "down down down down down out",
           fore: "down down down down down out",
@@ -184,9 +186,9 @@ export default [
         face: "smile",
       },
     ],
-    body: "Curl one dumbbell up toward your shoulder and let the other hang by your thigh. Pin your elbow to your side and look over.",
+    body: "Curl one dumbbell up to chest height and let the other hang by your thigh. Pin your elbow to your side and look over.",
     recipe:
-      "Stand at an angle with feet wide and a light weight in each hand. Bend the nearer arm, palm up, and leave the far one long. Shoulders back, face turned to the lens. Easier: use a single dumbbell.",
+      "Stand at an angle with feet wide and a light weight in each hand. Bend the far arm, palm up, and leave the near one long. Shoulders back, face turned to the lens. Easier: use a single dumbbell.",
     expression: "Tell me that's rep one hundred, and try to keep a straight face.",
     capture: "Shoot just past halfway up, where the arm looks fullest.",
     frame: "Show both dumbbells, with the weight rack behind.",

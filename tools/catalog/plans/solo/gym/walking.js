@@ -154,7 +154,7 @@ export default [
       "Amble down a lane at an angle to the camera. Cup the back of your head in both hands, open the elbows and let your ribs lift. Your eyes go to the next bend. Easier: walk with hands on your hips.",
     expression: "The hard part is over, and the air is cool.",
     capture: "Shoot as they pass under a floodlight, feet apart.",
-    frame: "Keep both elbows in, with dark sky around them.",
+    frame: "Show both elbows, with dark sky around them.",
     mistake: "Hands pull the head forward. Lean it back into them instead.",
     keywords: "cool down, hands behind head, after run, runner, candid, looking away, easy",
   },
