@@ -3,7 +3,7 @@ export default [
     title: "Cafe chin on hand",
     set: "cafe",
     light: "window",
-    things: { chair: { at: [0, -0.5] }, table: {}, mug: { on: "table.top", at: [-0.1, 0.02] } },
+    things: { chair: { at: [0, -0.5] }, table: {} },
     camera: { crop: "half" },
     people: [
       {
@@ -12,7 +12,7 @@ export default [
         stance: "sit",
         lean: 18,
         left: { on: "jaw", with: "fingers", shape: "soft", elbowOn: "table.top" },
-        right: { on: "mug", rest: "table.top" },
+        right: { hold: "cup", elbowOn: "table.top", fore: "forward forward up" },
         face: "smile",
         head: { tilt: 7 },
       },
@@ -56,7 +56,7 @@ export default [
     title: "Arm along the park bench",
     set: "park",
     light: "golden",
-    things: { bench: { turn: -20 } },
+    things: { bench: { turn: 22 } },
     camera: { crop: "full" },
     people: [
       {
@@ -74,7 +74,7 @@ export default [
       "Sit toward one end and lean back. Lay the inner arm along the top rail. Cross an ankle over the other knee and drop your free hand on that raised leg. Face the lens. Easier: keep both feet on the grass.",
     expression: "You've got the whole afternoon and nowhere to be.",
     capture: "Shoot after a long breath out.",
-    frame: "Let the bench run out of the picture beyond the fingertips.",
+    frame: "Keep the length of the bench in, past the fingertips.",
     mistake: "A sole aimed at the lens steals the picture. Point it to the side.",
     keywords: "bench, relaxed, legs crossed, men, casual, outfit, easy",
   },
@@ -83,7 +83,7 @@ export default [
     set: "livingRoom",
     light: "night",
     things: { sofa: { length: 1.7 } },
-    camera: { crop: "full" },
+    camera: { crop: "full", around: 14 },
     people: [
       {
         who: "freya",

@@ -56,8 +56,16 @@ export default [
     title: "Hair tuck",
     set: "park",
     light: "shade",
-    camera: { crop: "chest", room: 1.1 },
-    people: [{ who: "sofia", turn: 30, left: "ear", head: { tilt: 6, nod: 6 }, face: "smile" }],
+    camera: { crop: "half", room: 1.05 },
+    people: [
+      {
+        who: "priya",
+        turn: 18,
+        left: { on: "ear", with: "fingertips", shape: "soft", shift: [0, 2, 0] },
+        head: { tilt: 6, nod: 6 },
+        face: "smile",
+      },
+    ],
     body: "Use your far hand to slide your hair behind your ear. Look down as you do it, then up at me.",
     recipe:
       "Angle your shoulders away from the camera. Raise the far hand, elbow low, and trace your fingertips around the ear. Tip your head into the hand, lower your eyes, then lift them to the lens. Easier: just rest your fingers by the ear.",
@@ -96,7 +104,7 @@ export default [
     title: "Hand behind the neck",
     set: "park",
     light: "shade",
-    camera: { crop: "half" },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "mateo",
@@ -201,11 +209,11 @@ export default [
     people: [
       {
         who: "arjun",
-        turn: -12,
+        turn: 0,
         stance: "stand",
         lean: 5,
-        right: { hold: "cake", at: [0, -6, 42] },
-        left: { on: "cake", shift: [0, 0, 0] },
+        right: { hold: "cake", at: [0, -14, 32] },
+        left: "cake",
         face: "laugh",
       },
     ],
@@ -257,7 +265,7 @@ export default [
         stance: "relaxed",
         face: "grin",
         left: "hip",
-        right: { hold: "phone", near: "ear", at: [3, -3, 3], front: "in", top: "up up back" },
+        right: { hold: "phone", near: "ear", at: [0, -3, 4], front: "in", top: "up up back" },
         look: "lens lens left",
       },
     ],
@@ -268,12 +276,14 @@ export default [
     capture: "Shoot while they're listening rather than talking.",
     frame: "Leave space in the direction of the gaze.",
     mistake: "The phone can cover the cheek. Hold it on the far side of the face.",
-    keywords: "phone call, candid, looking away, pockets, men, shy, easy",
+    keywords: "phone call, candid, looking away, hand on hip, men, shy, easy",
   },
   {
     title: "Laughing, hand on chest",
     set: "cafe",
-    light: "golden",
+    light: "window",
+    sun: -30,
+    seed: 2,
     camera: { crop: "half" },
     people: [
       {
@@ -350,12 +360,13 @@ export default [
     title: "Apple in the kitchen",
     set: "kitchen",
     light: "golden",
+    seed: 2,
     camera: { crop: "threeQuarter" },
     people: [
       {
         who: "walt",
         turn: -20,
-        stance: "wide",
+        stance: "relaxed",
         right: { hold: "apple", at: [22, -4, 28] },
         left: "pocket",
         face: "grin",
@@ -363,7 +374,7 @@ export default [
     ],
     body: "Hold an apple out on your palm as if about to toss it, with your other hand in a pocket.",
     recipe:
-      "Set your feet apart and turn slightly. Bend one elbow and cradle the apple out to the side, level with your chest. Tuck the other hand in a pocket and grin at the lens. Easier: hold it close, as if polishing it.",
+      "Rest on one leg and turn slightly. Bend one elbow and cradle the apple out to the side, level with your chest. Tuck the other hand in a pocket and grin at the lens. Easier: hold it close, as if polishing it.",
     expression: "Bet me you can catch it without looking.",
     capture: "Shoot just before the toss.",
     frame: "Keep the apple clear of the body, with the stove behind.",
