@@ -18,6 +18,8 @@ export const Input = styled.TextInput.attrs(({ multiline }) => ({
   placeholderTextColor: colors.textTertiary,
   selectionColor: colors.accent,
   keyboardAppearance: "dark",
+  // The field grows with its text, so on iOS it is the form that must follow the caret.
+  scrollEnabled: false,
   textAlignVertical: multiline ? "top" : "center",
 }))`
   ${type.input}

@@ -1,10 +1,14 @@
+import { Platform } from "react-native";
 import styled from "styled-components/native";
 import { colors, space } from "../../theme";
 import { Column, TitleRow } from "../common/Layout";
 import { Heading } from "../common/Text";
 
-// Android draws edge to edge, so the window no longer shrinks for the keyboard: both platforms need the padding.
-export const AboveKeyboard = styled.KeyboardAvoidingView.attrs({ behavior: "padding" })`
+// Android draws edge to edge, so the window does not shrink for the keyboard.
+export const AboveKeyboard = styled.KeyboardAvoidingView.attrs({
+  behavior: "padding",
+  enabled: Platform.OS === "android",
+})`
   flex: 1;
 `;
 
@@ -18,7 +22,11 @@ export const FormTitle = styled(Heading)`
   flex: 1;
 `;
 
-export const Scroller = styled.ScrollView.attrs({ keyboardShouldPersistTaps: "handled" })``;
+// On iOS, padding alone would leave a multiline field under the keyboard. This also scrolls to its caret.
+export const Scroller = styled.ScrollView.attrs({
+  keyboardShouldPersistTaps: "handled",
+  automaticallyAdjustKeyboardInsets: true,
+})``;
 
 export const Fields = styled(Column)`
   padding: ${space.lg}px ${space.lg}px ${({ $bottom }) => $bottom + space.xxl}px;
