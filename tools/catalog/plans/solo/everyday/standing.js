@@ -212,7 +212,7 @@ export default [
         turn: 0,
         stance: "stand",
         lean: 5,
-        right: { hold: "cake", at: [0, -14, 32] },
+        right: { hold: "cake", at: [0, -6, 42] },
         left: "cake",
         face: "laugh",
       },
