@@ -1,7 +1,5 @@
+const { shotTiles, stored } = require("./support/app");
 const { test, expect } = require("./support/test");
-
-const tiles = (page) => page.getByTestId(/^shot-tile-/);
-const storedShots = (page) => page.evaluate(() => JSON.parse(localStorage.getItem("shots"))?.data ?? []);
 
 /** The pixel size of each picture in IndexedDB, by path. */
 function storedPictures(page) {
@@ -38,7 +36,7 @@ test("the original is kept whole, and its tile shows a small copy, also after a 
   page,
 }) => {
   await shoot(page);
-  const [{ id, fileUri, width, height }] = await storedShots(page);
+  const [{ id, fileUri, width, height }] = await stored(page, "shots");
   expect(Math.min(width, height)).toBeGreaterThan(480);
   const small = [width, height].map((edge) => Math.round((edge * 480) / Math.min(width, height)));
   await expect
@@ -46,17 +44,17 @@ test("the original is kept whole, and its tile shows a small copy, also after a 
     .toEqual({ [fileUri]: [width, height], [`shots/${id}.thumb.jpg`]: small });
 
   await openShots(page);
-  await expect.poll(() => shownHeight(tiles(page))).toBe(small[1]);
+  await expect.poll(() => shownHeight(shotTiles(page))).toBe(small[1]);
 });
 
 test("a damaged index is set aside, and the photo comes back", async ({ page }) => {
   await shoot(page);
-  const [{ id, width, height }] = await storedShots(page);
+  const [{ id, width, height }] = await stored(page, "shots");
   await page.evaluate(() => localStorage.setItem("shots", '{"version":1,"da'));
 
   await openShots(page);
   await expect(page.getByTestId(`shot-tile-${id}`)).toBeVisible();
-  expect(await storedShots(page)).toMatchObject([{ id, width, height, title: "Untitled" }]);
+  expect(await stored(page, "shots")).toMatchObject([{ id, width, height, title: "Untitled" }]);
   expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"version":1,"da');
 });
 
@@ -71,10 +69,10 @@ test("a full disk gives no row and no file, and the next capture works", async (
   });
   await page.getByTestId("shutter").click();
   await expect(page.getByText("Couldn't save photo")).toBeVisible();
-  expect([await storedShots(page), await storedPictures(page)]).toEqual([[], {}]);
+  expect([await stored(page, "shots"), await storedPictures(page)]).toEqual([[], {}]);
 
   await shoot(page);
-  expect(await storedShots(page)).toHaveLength(1);
+  expect(await stored(page, "shots")).toHaveLength(1);
 });
 
 test("two tabs keep each other's shots", async ({ page, context }) => {
@@ -85,7 +83,7 @@ test("two tabs keep each other's shots", async ({ page, context }) => {
   await shoot(page);
 
   await page.getByTestId("tab-shots").click();
-  await expect(tiles(page)).toHaveCount(2);
-  await expect.poll(() => shownHeight(tiles(page).last())).toBeGreaterThan(0);
-  expect(await storedShots(page)).toHaveLength(2);
+  await expect(shotTiles(page)).toHaveCount(2);
+  await expect.poll(() => shownHeight(shotTiles(page).last())).toBeGreaterThan(0);
+  expect(await stored(page, "shots")).toHaveLength(2);
 });
