@@ -1,7 +1,8 @@
 // drawn.json says what each picture was drawn from, and what its scene measured. One line a plan keeps diffs small.
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 
 const FILE = new URL("../drawn.json", import.meta.url);
+const PARTIAL = new URL("../drawn.json.part", import.meta.url);
 export const ASSETS = new URL("../../../assets/poses/", import.meta.url);
 export const IMAGE_KINDS = ["reference", "thumbnail", "outline"];
 export const imagePath = (kind, id) => `${kind}/${id}.webp`;
@@ -14,5 +15,7 @@ export function writeRecords(records) {
   const lines = Object.keys(records)
     .sort()
     .map((id) => `${JSON.stringify(id)}:${JSON.stringify(records[id])}`);
-  writeFileSync(FILE, `{\n${lines.join(",\n")}\n}\n`);
+  // Written aside and renamed, so that a build stopped midway, or a draft beside it, never sees half a file.
+  writeFileSync(PARTIAL, `{\n${lines.join(",\n")}\n}\n`);
+  renameSync(PARTIAL, FILE);
 }

@@ -4,7 +4,7 @@ export default [
     set: "lake",
     light: "day",
     things: { log: { turn: 25 } },
-    camera: { selfie: "right", above: 8, room: 1.5, eyeLine: 0.48, around: -8 },
+    camera: { selfie: "right", above: 8, room: 1.4, eyeLine: 0.48, around: -14 },
     people: [
       {
         who: "arjun",
@@ -21,7 +21,7 @@ export default [
       "Put both feet flat and swing your legs about halfway to the side. Hinge forward from the hips, mug in the far hand above your knee. Reach the phone out from your near shoulder and turn your face to it. Easier: rest the mug on your thigh.",
     expression: "Think of the first hot sip on a cold morning.",
     capture: "Take it between sips, with the mug upright.",
-    frame: "Get your shoes in at the bottom and the far shore at the top.",
+    frame: "Keep the log under you and the water behind your head.",
     mistake: "Knees aimed at the phone look huge. Point them along the shore.",
     keywords: "camping, coffee, log, lake, outdoors, morning, men, easy",
   },

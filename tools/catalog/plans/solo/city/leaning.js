@@ -118,7 +118,7 @@ export default [
     ],
     body: "Hold the lamppost at arm's length and tip away from it. Fling the free arm wide and kick up a heel.",
     recipe:
-      "Stand on the foot nearer the post and grip it at shoulder level. Straighten that arm, lean out and open the other. Lift the outer heel behind you. Easier: keep both shoes on the pavement.",
+      "Stand on the foot nearer the post and grip it at shoulder level. Straighten that arm, lean out and open the other. Lift the outer heel behind you. Easier: keep both shoes on the sidewalk.",
     expression: "Sing the first line of any musical.",
     capture: "Fire a burst at the widest part of the swing.",
     frame: "Keep the post upright along one edge.",

@@ -287,7 +287,7 @@ export default [
     ],
     body: "Sit on the parked scooter with your near toes on the ground. Take the handlebar in one hand and look over at me.",
     recipe:
-      "Make sure the stand is down. Sit forward on the saddle with the near leg reaching to the pavement. Hold the near grip, rest the other hand on your thigh and turn your face. Easier: stand beside it.",
+      "Make sure the stand is down. Sit forward on the saddle with the near leg reaching to the sidewalk. Hold the near grip, rest the other hand on your thigh and turn your face. Easier: stand beside it.",
     expression: "Ask me if I want a ride.",
     capture: "Shoot right on the question.",
     frame: "Show the scooter from the side, in front of the shops.",
