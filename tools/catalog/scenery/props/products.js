@@ -1,4 +1,4 @@
-import { lighten, region } from "../../draw/color.js";
+import { darken, lighten, region } from "../../draw/color.js";
 import { ball, box, cylinder, group, lathe, rod, tube } from "../../mesh/shapes.js";
 import { aroundGrips, displayGrip, onPalm, sideGrip, upright } from "./grips.js";
 
@@ -132,14 +132,29 @@ export const brush = ({ color = 0xe8a090 }) => ({
   grips: aroundGrips(0.008, 0.035),
 });
 
+/** Four walls around a jar that stands in crumpled tissue. */
+const hollowBox = (color) => [
+  [-1, 1].map((side) => [
+    box([0.26, 0.1, 0.006], labelled(color, 0, 0.05, 0.03), { at: [0, 0.05, side * 0.092] }),
+    box([0.006, 0.1, 0.19], color, { at: [side * 0.127, 0.05, 0] }),
+    [-1, 1].map((end) =>
+      ball(0.042, 0xf8d0d0, {
+        at: [side * 0.082, 0.068, end * 0.042],
+        turn: [20 * end, 40, 25 * side],
+        sides: 5,
+      }),
+    ),
+  ]),
+  box([0.25, 0.05, 0.18], darken(color, 0.45), { at: [0, 0.025, 0] }),
+  group(jar({ color: 0x4f9a8c }).meshes, { at: [0, 0.06, 0] }),
+];
+
 /** A parcel. With `open`, its lid is hinged that many degrees up, over tissue and a jar. */
 export const parcel = ({ color = 0xd9a066, open = 0 }) => ({
   meshes: [
-    box([0.26, 0.1, 0.19], labelled(color, 0, 0.05, 0.03), { at: [0, 0.05, 0] }),
-    open > 0 && [
-      box([0.245, 0.004, 0.175], 0xf8d0d0, { at: [0, 0.101, 0] }),
-      group(jar({ color: 0x4f9a8c }).meshes, { at: [0, 0.07, 0] }),
-    ],
+    open > 0
+      ? hollowBox(color)
+      : box([0.26, 0.1, 0.19], labelled(color, 0, 0.05, 0.03), { at: [0, 0.05, 0] }),
     group(box([0.268, 0.022, 0.198], lighten(color, 0.2), { at: [0, 0.008, 0.099] }), {
       at: [0, 0.1, -0.099],
       turn: [-open, 0, 0],
@@ -167,7 +182,7 @@ export const lid = ({ color = 0xd9a066 }) => ({
 
 export const openBox = ({ color = 0xd9a066 }) => {
   const model = parcel({ color, open: 1 });
-  return { ...model, meshes: model.meshes.slice(0, 2) };
+  return { ...model, meshes: model.meshes.slice(0, 1) };
 };
 
 export const gift = ({ color = 0xd8504a }) => ({
