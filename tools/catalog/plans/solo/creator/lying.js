@@ -78,7 +78,7 @@ export default [
       "Lie on your back and settle the headphones evenly. Slide one hand under your head, elbow out, and let the other rest on your middle. Roll your face slightly so an ear cup shows. Easier: keep both hands on your stomach.",
     expression: "Play the track you'd never skip, and wait for the chorus.",
     capture: "Shoot when the smile arrives by itself.",
-    frame: "Run the body corner to corner, with a book beside it.",
+    frame: "Run the body on a slight diagonal, with a book beside it.",
     mistake: "The band slips back when you lie down. Reseat it last.",
     keywords: "headphones, music, overhead, product, listening, playlist cover, relaxed",
   },
@@ -100,7 +100,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Lie on your front, ankles up, and stand the bottle next to your face with your elbow on the rug.",
+    body: "Lie on your front, ankles up, and hold the bottle next to your face with your elbow on the rug.",
     recipe:
       "Lie facing the camera and rise onto your elbows. Lay one forearm across in front. Lift the other, holding the bottle low with its label clear, and kick your feet up behind. Easier: stand the bottle on the floor.",
     expression: "Share it like a secret at a sleepover.",

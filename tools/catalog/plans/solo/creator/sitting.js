@@ -77,7 +77,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Rest both forearms on the desk, lay one hand over the other, and lean toward me.",
+    body: "Rest both forearms on the desk, lay one hand over the other and smile at me.",
     recipe:
       "Sit on the front half of the chair with your feet flat. Hinge forward until your forearms take a little weight, elbows wide and hands stacked loosely. Tilt your head slightly and meet the lens. Easier: hold a pen between your hands.",
     expression: 'Ask me, "So, how can I help?"',

@@ -155,7 +155,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Walk on with the microphone at your chest and wave high with your free hand.",
+    body: "Walk on with the microphone at your chest and wave with your free hand.",
     recipe:
       "Come in on a diagonal with relaxed steps. Hold the microphone upright below your collar in the near hand. Lift the far one, palm open and elbow bent, and greet the lens. Easier: wave from a standstill.",
     expression: "The room is full, and they're all here for you.",

@@ -43,7 +43,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Lie on your front behind an open map, feet in the air. Prop your chin on one hand and look up.",
+    body: "Lie on your front behind an open map, feet in the air. Prop your chin on one hand and look at me.",
     recipe:
       "Lie on a diagonal with your head nearest the camera. Stand one elbow under your jaw and slide the other forearm toward the map. Bend both knees and let the ankles meet. Easier: leave your legs down.",
     expression: "Pick tomorrow's adventure and sell it to me.",
@@ -88,9 +88,7 @@ export default [
     variant: 0,
     things: { blanket: { width: 2.2, length: 2.4 } },
     camera: { crop: "full", height: "knee" },
-    people: [
-      { who: "zoe", stance: "side", turn: -48, right: "outerThigh", face: "smile", left: "onForearm" },
-    ],
+    people: [{ who: "zoe", stance: "side", turn: -28, right: "thigh", face: "smile", left: "onForearm" }],
     body: "Stretch out on one hip, propped on your forearm, and lay the top hand along your thigh.",
     recipe:
       "Lie diagonally on the blanket with your head closest to the camera. Stack your shoulder over the lower elbow, bring the top knee forward and lift your face. Easier: tuck a bag under your ribs.",

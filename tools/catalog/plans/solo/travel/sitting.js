@@ -75,7 +75,7 @@ export default [
         face: "soft",
       },
     ],
-    body: "Sit side-on, draw both knees up and wrap your arms around your shins. Turn your face to me.",
+    body: "Sit side-on, draw both knees up and wrap your arms around them. Turn your face to me.",
     recipe:
       "Slip off your shoes and sit on the blanket, feet a little way out. Hold your legs loosely just under the knees, lengthen your back and look over the near shoulder. Easier: hug one knee.",
     expression: "Think of the first sip of something warm.",
@@ -93,7 +93,7 @@ export default [
       bench: { at: [-0.5, -0.2], turn: 48 },
       suitcase: { at: [0.42, 0.1], turn: 48, handleHeight: 0.66 },
     },
-    camera: { crop: "full" },
+    camera: { crop: "full", keep: ["suitcase"] },
     people: [
       {
         who: "finn",
@@ -109,7 +109,7 @@ export default [
     ],
     body: "Put your feet up on your suitcase, lean back and lace your hands behind your head.",
     recipe:
-      "Sit deep in the seat with the case a leg's length away. Rest your heels on top, ankles crossed, and open both elbows. Roll your face toward the lens. Easier: fold your arms instead.",
+      "Sit deep in the seat with the case a leg's length away. Rest your heels on top, side by side, and open both elbows. Roll your face toward the lens. Easier: fold your arms instead.",
     expression: "Your out-of-office reply just switched on.",
     capture: "Catch the most satisfied moment.",
     frame: "Show the legs from the side, under the big window.",
@@ -137,7 +137,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Sit on the log and lean one forearm across your knee. Lift your mug in the other hand.",
+    body: "Sit on the log and reach one arm across your lap to the far knee. Lift your mug in the other hand.",
     recipe:
       "Plant both feet with your knees angled past the camera. Hinge forward, let the near hand hang and hold the mug in front of your far shoulder. Look at the lens. Easier: cup it in both hands.",
     expression: "Tell me how well you slept out here.",
@@ -276,7 +276,7 @@ export default [
       "Sit tall with both feet down and your knees angled toward the building. Lift that side's arm, elbow bent, and aim at the dome. Rest the other hand on your knee. Easier: point with a thumb.",
     expression: 'Say "look what I found."',
     capture: 'Snap on "found."',
-    frame: "Move until the fingertip meets the dome.",
+    frame: "Move until the raised hand overlaps the monument.",
     mistake: "A straight arm covers the building. Keep the elbow bent and low.",
     keywords: "pointing, monument, tourist, fun, easy",
   },

@@ -122,7 +122,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Stroll along the shore, hat dangling from the near hand, and smooth your hair with the other.",
+    body: "Stroll along the shore, hat dangling from the near hand, and rest the other on top of your head.",
     recipe:
       "Take short steps on a diagonal toward the camera. Hold the hat by its brim with the crown facing out. Lift the far hand to your hair and look over. Easier: let that hand swing.",
     expression: "Think of the best lunch of this trip.",
@@ -147,7 +147,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Amble past with your hands behind your back, gazing up at the architecture.",
+    body: "Amble past with your hands behind your back, chin lifted to take in the square.",
     recipe:
       "Cross the square slowly, heel first. Link your hands at your lower back, which opens the chest. Raise your chin and look above the camera to one side. Easier: stop and look up.",
     expression: "Find the oddest detail on the roofline.",
