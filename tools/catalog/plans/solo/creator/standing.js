@@ -95,19 +95,19 @@ export default [
     people: [
       {
         who: "arjun",
-        turn: -20,
+        turn: -5,
         extras: ["glasses"],
         left: { on: "chin" },
-        right: "hang",
+        right: "hip",
         face: "smile",
         lean: 8,
         stance: "stand",
         head: { nod: 4 },
       },
     ],
-    body: "Bring a loose fist up under your chin, let the other arm hang and look at me as if you're listening.",
+    body: "Bring a loose fist up under your chin, set the other hand on your hip and look at me as if you're listening.",
     recipe:
-      "Turn slightly and stand tall. Leave one arm loose, then raise the other hand until the knuckles brush your chin. Keep the head's weight off it and look into the lens. Easier: do it seated, elbow on a desk.",
+      "Turn slightly and stand tall. Put one hand on your hip, then raise the other until the knuckles brush your chin. Keep the head's weight off it and look into the lens. Easier: do it seated, elbow on a desk.",
     expression: "Someone has just pitched you a really good idea.",
     capture: "Shoot as the interest turns into a smile.",
     frame: "Include the raised hand and its cuff below the face.",
