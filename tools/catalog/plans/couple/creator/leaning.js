@@ -65,9 +65,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Perch on the front of the desk with your ankles crossed. One holds a mug and leans on a hand. One folds arms.",
+    body: "Perch on the front of the desk, side by side. One holds a mug and leans on a hand. One folds arms.",
     recipe:
-      "Walk your feet out a step and let the edge take your hips. Stay long through the back, turned slightly inward, eyes on me. Easier: keep your feet side by side.",
+      "Walk your feet out a step and let the edge take your hips. Stay long through the back, turned slightly inward, eyes on me. Easier: stand just in front of it.",
     expression: "The meeting you both dreaded just got canceled.",
     capture: "Catch the relief.",
     frame: "Keep the desk edge level.",

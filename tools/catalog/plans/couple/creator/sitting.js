@@ -153,7 +153,7 @@ export default [
       "Sit forward with your shoulders nearly touching. Raise the lid in the outer hand. Partner, palms together at your chest. Both look up at me. Turn mirroring off. Easier: peek inside together.",
     expression: "Pretend it's the thing that sold out everywhere.",
     capture: "Shoot as the lid clears.",
-    frame: "Keep the open box at the bottom center.",
+    frame: "Keep the box and its lid below both faces.",
     mistake: "The lid ends up over a face. Move it outward.",
     keywords: "unboxing, haul, reaction, product, thumbnail",
   },
@@ -199,7 +199,7 @@ export default [
     set: "backdrop",
     light: "window",
     mood: "friends",
-    things: { crate: { at: [0.25, -0.2], turn: -20 } },
+    things: { crate: { at: [0.28, -0.15], turn: 15 } },
     camera: { crop: "full", height: "waist" },
     people: [
       { who: "arjun", wear: "street", stance: "sitForward", on: "crate.top", face: "confident" },
@@ -219,7 +219,7 @@ export default [
     expression: "It's your album cover. Act like it went gold.",
     capture: "Shoot when you've both gone still.",
     frame: "Build a triangle from heads and feet.",
-    mistake: "Spread apart, you become two portraits. Overlap a knee.",
+    mistake: "Spread apart, you become two portraits. Stay within arm's reach.",
     keywords: "band photo, duo, editorial, men, album cover",
   },
   {

@@ -123,9 +123,9 @@ export default [
         rightLeg: { out: -4 },
       },
     ],
-    body: "Lie side by side below the pillows, heads tipped together. One smiles up with both hands resting on their front; the other shuts their eyes.",
+    body: "Lie side by side below the pillows, elbows touching. One smiles up with both hands resting on their front; the other shuts their eyes.",
     recipe:
-      "Both lie flat with your shoulders touching. One rests a hand on their ribs and one on their stomach, and looks at the lens. The other lays the outer hand on their middle and pretends to doze. Easier: pull the covers up and both close your eyes.",
+      "Both lie flat and close together. One rests a hand on their ribs and one on their stomach, and looks at the lens. The other lays the outer hand on their middle and pretends to doze. Easier: pull the covers up and both close your eyes.",
     expression: "Sleeper, keep pretending. The other, try to catch them smiling.",
     capture: "Shoot when the sleeper's mouth gives them away.",
     frame: "Look straight down and fill the background with bedding.",

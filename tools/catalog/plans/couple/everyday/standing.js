@@ -374,7 +374,7 @@ export default [
         wear: "smart",
       },
     ],
-    body: "Supporter, step forward and hold their waist and back. Partner, hold on, point your front toe and arch gently away.",
+    body: "Supporter, step forward and hold their waist and back. Partner, hold on, soften your knees and arch gently away.",
     recipe:
       "Start face to face. The supporter bends the front knee, one palm between the shoulder blades and one at the waist. The partner keeps their weight on the standing leg, holds shoulder and arm, and tips back. Easier: lean only from the ribs.",
     expression: "Pretend it's the last bar of the dance and the judges are watching.",

@@ -30,7 +30,7 @@ export default [
         head: { tilt: -6 },
       },
     ],
-    body: "Stand behind the racked bar, elbow to elbow, and fold your forearms along it. Tip your heads toward each other.",
+    body: "Stand behind the racked bar, side by side, and fold your forearms along it. Both smile at me.",
     recipe:
       "Set the bar just under chest level and tip into it. Stack your forearms, let your shoulders drop and look at me. One of you crosses the ankles. Easier: just hold the bar.",
     expression: "Ask how many sets they have left, as a pickup line.",

@@ -6,12 +6,12 @@ export default [
     mood: "friends",
     camera: { crop: "full", height: "knee" },
     people: [
-      { who: "zoe", at: [-0.36, 0], turn: -16, stance: "plank", face: "grin" },
-      { who: "theo", at: [0.36, 0], turn: -16, stance: "plank", face: "confident" },
+      { who: "zoe", at: [-0.42, -0.05], turn: -28, stance: "plank", face: "grin" },
+      { who: "theo", at: [0.42, 0.05], turn: -28, stance: "plank", face: "confident" },
     ],
     body: "Line up in forearm planks with your heads toward me. Hold your hips level and lift just your eyes and chins.",
     recipe:
-      "Set elbows under shoulders, a hand's width from your partner's. Step back onto your toes and make one long line. Easier: lower your knees.",
+      "Set elbows under shoulders, a forearm's length from your partner's. Step back onto your toes and make one long line. Easier: lower your knees.",
     expression: "First one to drop does the dishes.",
     capture: "Shoot in the first five seconds.",
     frame: "Get down low, slightly off to one side.",

@@ -228,13 +228,13 @@ export default [
     set: "boxingGym",
     light: "window",
     mood: "friends",
-    things: { plyoBox: { at: [-0.2, 0.1], turn: 35 } },
+    things: { plyoBox: { at: [-0.15, 0], turn: -20 } },
     camera: { crop: "full" },
     people: [
       { who: "omar", stance: "sitForward", on: "plyoBox.top", face: "confident" },
       {
         who: "walt",
-        at: [0.28, -0.22],
+        at: [0.42, -0.2],
         turn: -20,
         stance: "relaxed",
         lean: 8,
