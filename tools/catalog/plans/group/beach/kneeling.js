@@ -148,7 +148,7 @@ export default [
       "Keep knees close together and backs long. The side pair lift their outer hands to the brims and rest the inner ones on thighs. The middle stays up off the heels, elbow out. Push the hats back until your eyebrows show. Easier: sit with legs folded to one side.",
     expression: "Here comes a gust of wind. Hold on to your hats!",
     capture: "Click as the hands land on the brims.",
-    frame: "Set the tallest hat between two hut roofs.",
+    frame: "Set the tallest hat in front of the painted huts.",
     mistake: "Low brims black out the eyes. Tip them up and let the sand light the faces.",
     keywords: "sun hats, matching, girls trip, beach towel, bachelorette, colorful, three friends",
   },

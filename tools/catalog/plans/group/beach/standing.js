@@ -102,7 +102,7 @@ export default [
     set: "palmCove",
     light: "day",
     mood: "friends",
-    camera: { crop: "half", room: 0.92 },
+    camera: { crop: "threeQuarter", room: 1.12, height: "eye" },
     people: [
       {
         who: "priya",
@@ -139,7 +139,7 @@ export default [
       "The middle person faces front; the side two turn halfway in and use their camera-side hands. Cup each coconut from below, level with the chest, straws upright. Relax onto one leg and keep chins clear of the drinks. Easier: hold them still at your waists.",
     expression: "Toast to never checking email again.",
     capture: "Press just as the shells touch.",
-    frame: "Let palm fronds hang into both top corners.",
+    frame: "Frame them with a palm on each side.",
     mistake: "A high toast blocks the middle face. Clink below the shoulders.",
     keywords: "cheers, coconut, tropical, drinks, island, sun hat, three friends, easy",
   },
@@ -153,19 +153,19 @@ export default [
       {
         who: "omar",
         at: [-0.36, 0.1],
-        turn: 28,
+        turn: 36,
         stance: "stand",
         lean: 14,
         leftLeg: { lift: 12, knee: 18 },
         rightLeg: { lift: 12, knee: 18 },
-        left: "mei.kneeL",
-        right: "mei.kneeR",
+        left: "mei.underThighL",
+        right: "mei.underThighR",
         face: "grin",
       },
       {
         who: "mei",
         at: [-0.56, -0.14],
-        turn: 28,
+        turn: 36,
         stance: "piggyback",
         chest: { side: -14 },
         touch: ["chest omar.back"],
@@ -197,7 +197,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two carriers, stand side by side and hold your riders by the knees. Riders, peek over the outer shoulders, and one of you punch the air.",
+    body: "Two carriers, stand side by side and hold your riders by the legs. Riders, peek over the outer shoulders, and one of you punch the air.",
     recipe:
       "Carriers plant feet hip-width apart, soften the knees and tip forward a little. Riders hop up high, rest their hands on the chest in front and bring their heads to the outside. Raise a fist only once you feel steady. Easier: riders stay on the ground and hug from behind.",
     expression: "It's a race to the water. Riders, tell the other team they've already lost.",
@@ -258,7 +258,7 @@ export default [
     set: "pier",
     light: "golden",
     mood: "family",
-    camera: { crop: "half", height: "eye", room: 0.92 },
+    camera: { crop: "threeQuarter", height: "eye", room: 1.1 },
     people: [
       {
         who: "ruth",

@@ -8,8 +8,8 @@ export default [
     people: [
       {
         who: "arjun",
-        at: [-0.36, 0.4],
-        turn: 28,
+        at: [-0.48, 0.4],
+        turn: 44,
         stance: "kneeLow",
         left: "knee",
         right: "thigh",
@@ -17,8 +17,8 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.36, 0.4],
-        turn: -28,
+        at: [0.48, 0.4],
+        turn: -44,
         stance: "kneeLow",
         flip: true,
         right: "knee",
@@ -72,12 +72,12 @@ export default [
       },
       {
         who: "kenji",
-        at: [0.42, 0.2],
+        at: [0.46, 0.2],
         turn: -45,
         stance: "onHeels",
         on: "rug.top",
         left: "thigh",
-        right: "present",
+        right: "thigh",
         look: "gift",
         face: "grin",
         lean: 6,
@@ -93,9 +93,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two sit back on their heels, one holding the present, one offering a hand toward it. The third kneels up behind and claps.",
+    body: "Two sit back on their heels, one holding the present, one watching with hands on thighs. The third kneels up behind and claps.",
     recipe:
-      "Front two, angle your knees together. Receiver, take the box by both sides and laugh toward the camera. Giver, lean in a little, eyes on the box, near hand on your thigh. Back person, rise tall on your knees with palms together. Easier: sit cross-legged on cushions.",
+      "Front two, angle your knees together. Receiver, take the box by both sides and laugh toward the camera. Giver, lean in a little, eyes on the box, hands on your thighs. Back person, rise tall on your knees with palms together. Easier: sit cross-legged on cushions.",
     expression: "Shake the box and make a ridiculous guess.",
     capture: "Shoot before the ribbon comes off.",
     frame: "Put the present in the middle of the three faces.",

@@ -60,7 +60,7 @@ export default [
         right: { do: "onForearm", fore: "heading in" },
       },
     ],
-    body: "Lie on your fronts along the bed, shoulders touching and feet kicked up. One end, prop your cheek on a hand.",
+    body: "Lie on your fronts along the bed, shoulders touching and feet kicked up. One end, prop your chin on a hand.",
     recipe:
       "Prop yourselves on your elbows near the foot of the bed and bend your knees so that your feet wave behind. Two of you rest on both forearms, hands together; the third props a cheek on loose knuckles. Lift your eyes to the camera. Easier: tuck a pillow under each chest.",
     expression: "Who fell asleep first last time? Answer together.",
@@ -111,7 +111,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Lie side by side on your backs. One on the end points at the sky; the other end tucks a hand behind their head.",
+    body: "Lie side by side on your backs. One on the end points up at a cloud; the other end tucks a hand behind their head.",
     recipe:
       "Line up your shoulders on the blanket and tip your heads toward the middle. Pointer, use your outer arm so that it covers nobody. Middle person, fold both hands on your stomach. Spare arms relax, and all eyes go up to the phone. Easier: all hands down, with sweaters for pillows.",
     expression: "Find a cloud that looks like one of us.",

@@ -79,7 +79,7 @@ export default [
       },
       { who: "arjun", at: [0.26, 0.2], turn: 48, stance: "kneesUp", on: "rug.top", arms: "hugKnees" },
     ],
-    body: "Three on the sofa, two on the rug in front. Floor people, shuffle until your heads sit in the gaps.",
+    body: "Three on the sofa, two on the rug in front. Floor people, shuffle until every face behind you shows.",
     recipe:
       "Middle of the sofa, put an arm around one neighbor, who crosses their legs; the other sits tall, hands on thighs. On the rug, one sits cross-legged holding their shins and one hugs their knees. Everyone faces the lens. Easier: put the front two on low stools.",
     expression: "Everybody say who really controls the remote.",

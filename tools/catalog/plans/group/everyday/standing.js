@@ -76,9 +76,9 @@ export default [
     ],
     body: "Make a horseshoe that opens toward me and bring your three mugs together in front of the middle person.",
     recipe:
-      "Middle person, face the camera half a step back, mug at your chest. Outer two, turn halfway in and reach across with the camera-side hand until the mugs meet. Spare arms hang, chins stay up. Easier: each hold your own mug close and lean together.",
+      "Middle person, face the camera half a step back, mug at your chest. Outer two, turn halfway in and reach across with the camera-side hand until the mugs nearly touch. Spare arms hang, chins stay up. Easier: each hold your own mug close and lean together.",
     expression: "Propose a toast to whoever is doing the dishes.",
-    capture: "Catch the clink, before anyone drinks.",
+    capture: "Catch the toast, before anyone drinks.",
     frame: "Keep the mugs below the middle person's chin.",
     mistake: "The ring closes and shows only backs. Leave the camera's side open.",
     keywords: "cheers, coffee, tea, roommates, brunch, three friends, candid",
@@ -122,9 +122,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Middle, pull a friend in on each side. Outer two, wrap your inner arms behind the middle person and tip your heads in close.",
+    body: "Middle, pull a friend in on each side. Outer two, wrap your inner arms behind the middle person and tilt your heads a little toward them.",
     recipe:
-      "Middle person, stand square with your feet close and a hand on each friend's back. Outer two, angle inward and squeeze with the inner arm; the outer hand goes on a hip or in a pocket. All three heads draw together, facing the lens. Easier: stand shoulder to shoulder, heads upright.",
+      "Middle person, stand square with your feet close and a hand on each friend's back. Outer two, angle inward and squeeze with the inner arm; the outer hand goes on a hip or in a pocket. All three face the lens. Easier: stand shoulder to shoulder, heads upright.",
     expression: "Squeeze on three, a little harder than they expect.",
     capture: "Shoot just after the squeeze, when the middle one laughs.",
     frame: "Center the three faces between the trees, with sky above.",
@@ -207,7 +207,7 @@ export default [
     mood: "friends",
     camera: { crop: "threeQuarter" },
     people: [
-      { who: "kenji", at: [0, 0.08], turn: 5, stance: "wide", arms: "folded", face: "grin" },
+      { who: "kenji", at: [0, 0.08], turn: 5, stance: "stand", arms: "folded", face: "grin" },
       {
         who: "theo",
         at: [-0.5, -0.04],
@@ -219,7 +219,7 @@ export default [
       },
       {
         who: "finn",
-        at: [0.46, -0.1],
+        at: [0.52, -0.1],
         turn: -25,
         stance: "relaxed",
         flip: true,
@@ -228,7 +228,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Middle, feet wide and arms folded. One friend parks a forearm on your shoulder; the other turns in, hands in pockets.",
+    body: "Middle, feet planted and arms folded. One friend parks a forearm on your shoulder; the other turns in, hands in pockets.",
     recipe:
       "Middle person, stand square and solid half a step ahead. Taller friend, cross your ankles, rest the inner forearm on that shoulder and pocket the other hand. Third, pocket both hands and look across at them. Easier: swap the forearm for a hand on the shoulder.",
     expression: "Ask the middle one how long they've worked as furniture.",

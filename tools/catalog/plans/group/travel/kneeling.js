@@ -56,7 +56,7 @@ export default [
     people: [
       {
         who: "kenji",
-        at: [-0.52, 0.5],
+        at: [-0.6, 0.5],
         turn: 45,
         stance: "kneeLow",
         right: "thigh",
@@ -65,7 +65,7 @@ export default [
       },
       {
         who: "mei",
-        at: [0.52, 0.5],
+        at: [0.6, 0.5],
         turn: -45,
         stance: "kneeLow",
         flip: true,
@@ -75,7 +75,7 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.76, 0.05],
+        at: [-0.8, 0.05],
         turn: 22,
         stance: "stand",
         right: "pocket",
@@ -84,7 +84,7 @@ export default [
       },
       {
         who: "zoe",
-        at: [0.74, 0.05],
+        at: [0.78, 0.05],
         turn: -22,
         stance: "relaxed",
         left: "hip",
@@ -110,8 +110,8 @@ export default [
     people: [
       {
         who: "finn",
-        at: [-0.25, 0.3],
-        turn: 25,
+        at: [-0.36, 0.3],
+        turn: 42,
         stance: "kneeLow",
         right: { hold: "map", at: [0, -10, 36] },
         left: "map",
@@ -120,7 +120,7 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.5, 0.25],
+        at: [0.56, 0.25],
         turn: -48,
         stance: "crouch",
         look: "map",
@@ -140,7 +140,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "One, take a knee and open the map. One, crouch alongside and read it. Third, bend over them from behind, a hand on each.",
+    body: "One, take a knee and open the map. One, crouch alongside and read it. Third, lean in from behind, a hand on each.",
     recipe:
       "The map holder rests it above the raised knee and looks up at the lens. The reader crouches side-on with forearms on thighs, eyes on the route. The one behind hinges at the hips until that face sits above the gap. Easier: gather on a bench.",
     expression: "Reader, pronounce the name of the next stop as best you can.",

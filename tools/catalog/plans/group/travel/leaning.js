@@ -29,7 +29,7 @@ export default [
       },
       { who: "kenji", at: [0.52, 0.05], turn: -8, stance: "perch", arms: "pocket", face: "grin" },
     ],
-    body: "Line up along the car. One rests a forearm on the roof, the middle folds arms, and the third sits back by the hood, hands in pockets.",
+    body: "Line up along the car. One rests an arm along the roof, the middle folds arms, and the third leans back by the hood, hands in pockets.",
     recipe:
       "Park safely off the road. The roof leaner crosses ankles and pockets the free hand. The other two settle back toward the bodywork with their feet a shoe's length out. Keep shoulders loose and faces to the lens. Easier: all three lean back with hands in pockets.",
     expression: "Name the person who said we had plenty of gas.",

@@ -239,7 +239,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend leans in to see; the other sits back with a coffee.",
+    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend leans in to see; the other holds a coffee and looks at me.",
     recipe:
       "The phone holder sits tall with the screen at chest height. The curious neighbor puts an arm around those shoulders and looks down at it, cup in the outer hand. The third plants both feet, hand on a thigh, and smiles at the lens. Easier: leave your legs uncrossed.",
     expression: "Find the worst photo of the trip so far and share it.",

@@ -94,9 +94,9 @@ export default [
     people: [
       {
         who: "mateo",
-        at: [0.5, 0.45],
+        at: [0.68, 0.45],
         turn: 42,
-        stance: "stride",
+        stance: "walk",
         left: { upper: "forward forward up", fore: "forward forward up", shape: "point" },
         look: "forward",
         face: "grin",
@@ -113,7 +113,7 @@ export default [
       },
       {
         who: "finn",
-        at: [-0.62, -0.15],
+        at: [-0.7, -0.15],
         turn: 42,
         stance: "walk",
         right: { do: "hang", hold: "bottle" },
@@ -122,7 +122,7 @@ export default [
     ],
     body: "Cross in front of me in single file. Leader, stride out and point ahead. Second, carry the open map. Last, bring the water.",
     recipe:
-      "Walk on a slant toward the camera, an arm's length apart. The leader takes a long step and points with the far arm, eyes following. The map stays at the ribs in both hands. The two followers look at the lens. Easier: hold one step still.",
+      "Walk on a slant toward the camera, an arm's length apart. The leader steps out and points with the far arm, eyes following. The map stays at the ribs in both hands. The two followers look at the lens. Easier: hold one step still.",
     expression: "Leader, promise it's only five more minutes. Everyone else, react.",
     capture: "Catch the leader's heel just as it strikes.",
     frame: "Leave space ahead of the pointing finger and peaks behind the line.",
