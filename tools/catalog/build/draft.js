@@ -65,9 +65,11 @@ mkdirSync(cached("sheets"), { recursive: true });
 // Someone else's half-written file must not stop this draft.
 const loaded = await Promise.all(
   planFiles().map((file) =>
-    loadFile(file).catch((error) =>
-      isNamed({ file }) ? Promise.reject(new Error(`${file}: ${error}`)) : [],
-    ),
+    loadFile(file).catch((error) => {
+      console.log(`${file} was skipped: ${error}`);
+      process.exitCode = 1;
+      return [];
+    }),
   ),
 );
 const drawn = readRecords();
