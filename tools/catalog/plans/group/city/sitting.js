@@ -99,7 +99,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Sit hip to hip on the wall and let your feet dangle. Two hold ice creams; the third tips their head toward the middle.",
+    body: "Sit hip to hip on the wall and let your feet dangle. Two hold ice creams; the third rests a hand on their thigh.",
     recipe:
       "Choose a low, wide wall with solid ground behind it. Sit well back and swing one foot forward. Middle and one end, hold a cone at your chest; that end puts the spare arm behind the middle. Other end, rest a hand on your thigh. Easier: use a bench, feet down.",
     expression: "Argue over who picked the best flavor.",
@@ -199,11 +199,12 @@ export default [
     light: "day",
     mood: "friends",
     things: { stool: { at: [0.05, -0.4], turn: -10 }, crate: { at: [-0.45, 0.1], turn: 25 } },
+    seed: 2,
     camera: { crop: "full" },
     people: [
       { who: "arjun", at: [0, 0], stance: "sitForward", on: "crate.top", face: "smile" },
       { who: "freya", at: [0, 0], stance: "dangle", on: "stool.seat", arms: "thigh", face: "soft" },
-      { who: "zoe", at: [0.35, 0.5], turn: -35, stance: "halfCrossed", face: "smile" },
+      { who: "zoe", at: [0.52, 0.55], turn: -28, stance: "halfCrossed", face: "smile" },
       { who: "theo", at: [0.56, -0.45], turn: -20, stance: "anklesCrossed", arms: "pocket", face: "smile" },
     ],
     body: "Take four levels: one on the floor, one on a crate, one on a tall stool and one standing, hands in pockets.",

@@ -49,7 +49,7 @@ export default [
       { who: "mateo", at: [-0.32, -0.15], turn: -58, stance: "relaxed", arms: "folded", face: "smile" },
       { who: "arjun", at: [0.32, -0.15], turn: 58, stance: "relaxed", flip: true, arms: "folded" },
     ],
-    body: "Shortest in front, hands on hips. The other two stand back to back behind, fold their arms and turn their heads to the lens.",
+    body: "Shortest in front, hands on hips. The other two angle outward behind, fold their arms and turn their heads to the lens.",
     recipe:
       "Back pair, face away from each other with your weight on one leg. Front person, step into the gap and set both hands on your hips. Folded arms stay loose, some fingers showing, and chins stay level. Easier: stand in a shallow V with hands in pockets.",
     expression: "You're a detective agency, and you've just cracked the case.",

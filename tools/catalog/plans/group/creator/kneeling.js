@@ -27,7 +27,7 @@ export default [
         face: "surprised",
       },
     ],
-    body: "Kneel around the open box. Middle, rise up and show the first jar; sides, sit on your heels, one clapping, one with a hand to the cheek.",
+    body: "Kneel around the delivery box. Middle, rise up and show the first jar; sides, sit on your heels, one clapping, one with a hand to the cheek.",
     recipe:
       "Middle, stay tall on your knees and hold the jar beside your face. Friends, angle toward the box and give your reactions to the lens. Turn mirroring off if a logo shows. Easier: sit around a coffee table.",
     expression: "React as if it's the last one in the world.",

@@ -32,7 +32,7 @@ export default [
       },
       { who: "ruth", at: [0.42, -0.42], turn: -18, stance: "stand", arms: "folded" },
     ],
-    body: "Middle, lean your forearms on the bench behind your finished pieces. One partner rests a hand on your back; the other folds their arms.",
+    body: "Middle, lean your forearms on the bench behind your finished pieces. One partner rests a hand on the benchtop; the other folds their arms.",
     recipe:
       "Leaner, step back and hinge with a flat spine. Partners, stay upright and close, hips near the edge. Whoever touches the leaner puts the spare palm on the benchtop. Look up at the lens. Easier: all stand with hands on the bench.",
     expression: "Remember the very first thing you made here?",

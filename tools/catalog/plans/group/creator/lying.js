@@ -57,7 +57,7 @@ export default [
       {
         who: "arjun",
         at: [0, 0],
-        turn: 0,
+        turn: -14,
         stance: "front",
         arms: { do: "onForearm", fore: "heading heading in" },
         extras: ["glasses"],
@@ -74,8 +74,8 @@ export default [
       },
       {
         who: "mei",
-        at: [0.42, -0.05],
-        turn: -10,
+        at: [0.56, 0.15],
+        turn: -30,
         stance: "onHeels",
         left: { hold: "mug", at: [4, -14, 26] },
         right: "thigh",

@@ -84,9 +84,9 @@ export default [
       },
       { who: "freya", at: [0.42, -0.52], turn: -22, stance: "stand", lean: 18, arms: "clap", face: "laugh" },
     ],
-    body: "One sits at the laptop, forearms on the desk. Two bend in from behind, one pumping a fist and one clapping.",
+    body: "One sits at the laptop, forearms on the desk. Two stand close behind and cheer toward me, one pumping a fist and one clapping.",
     recipe:
-      "Sitter, draw the chair in and keep your back long. Standers, take a side each and hinge from the hips. The fist pumper rests the other hand on the sitter's shoulder. Read the screen, then all glance up at me. Easier: just lean in and smile.",
+      "Sitter, draw the chair in and keep your back long. Standers, take a side each, right by the chair. The fist pumper rests the other hand on the sitter's shoulder. Read the screen, then all glance up at me. Easier: just stand close and smile.",
     expression: "The first order has just come in!",
     capture: "Shoot on the cheer.",
     frame: "Look over the laptop lid, keeping it below the sitter's chin.",
@@ -184,6 +184,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { rug: { length: 2.4, width: 2 } },
+    seed: 2,
     camera: { crop: "full", height: "waist" },
     people: [
       {

@@ -128,7 +128,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Hold one product each. Sides, lift yours beside your outer cheek; middle, present the jar at your chest. Labels to me.",
+    body: "Hold one product each. Sides, lift yours above your outer shoulder; middle, present the jar at your chest. Labels to me.",
     recipe:
       "Stand close, the sides a little behind with their inner hands on the middle person's back. Hold each product low down in your fingertips and tip your heads together. Turn mirroring off so that labels read. Easier: all hold them at chest height.",
     expression: "Each say why yours is the step that matters.",
@@ -217,7 +217,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Middle, hold a wrapped box in both hands. Sides, lean in behind and open your outer palms to show off the shop.",
+    body: "Middle, hold a wrapped box in both hands. Sides, stand just behind and open your outer palms to show off the shop.",
     recipe:
       "Box holder, stand square with elbows tucked. Partners, rest your inner hands on that person's back. Keep the outer elbow low and spread the fingers at chest height. Lift your chins and look at the lens. Easier: wave instead.",
     expression: "All together: we're open!",
@@ -264,9 +264,9 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Middle, hold the microphone out in front. Sides, lean toward it and sing, one with a hand on the hip, one touching an ear.",
+    body: "Middle, hold the microphone under your chin. Sides, stand close and sing along, one with a hand on the hip, one touching an ear.",
     recipe:
-      "Mic holder, keep it below your chin with your elbow down. Singers, turn halfway in, keep the inner arm low and tip forward from the hips. Keep your eyes on me. Easier: just say hello into it.",
+      "Mic holder, keep it below your chin with your elbow down. Singers, turn halfway in and keep the inner arm low. Keep your eyes on me. Easier: just say hello into it.",
     expression: "Give me the chorus that everybody knows.",
     capture: "Burst through the long note.",
     frame: "Put the microphone at the center of the three faces.",

@@ -8,8 +8,8 @@ export default [
     people: [
       {
         who: "kenji",
-        at: [-0.38, 0.45],
-        turn: 25,
+        at: [-0.54, 0.45],
+        turn: 36,
         stance: "oneKnee",
         right: { hold: "basketball", at: [0, -22, 28] },
         left: "basketball",
@@ -17,8 +17,8 @@ export default [
       },
       {
         who: "sofia",
-        at: [0.38, 0.45],
-        turn: -25,
+        at: [0.46, 0.45],
+        turn: -20,
         stance: "oneKnee",
         flip: true,
         right: "thigh",
@@ -43,6 +43,7 @@ export default [
     set: "yogaStudio",
     light: "golden",
     mood: "friends",
+    seed: 2,
     camera: { crop: "full" },
     people: [
       { who: "mei", at: [0.05, 0.6], turn: 50, stance: "lowLunge", wear: "yoga", arms: "prayer" },
@@ -79,7 +80,8 @@ export default [
     set: "boxingGym",
     light: "studio",
     mood: "friends",
-    camera: { crop: "half", height: "waist" },
+    seed: 3,
+    camera: { crop: "full", height: "waist" },
     people: [
       { who: "zoe", at: [0, 0.25], turn: 20, stance: "oneKnee", right: "flex", left: "thigh", face: "laugh" },
       { who: "omar", at: [-0.3, -0.4], turn: 10, stance: "halfSquat", arms: "thigh", face: "grin" },
@@ -93,7 +95,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Front, drop to one knee and flex an arm. Back two, bend in over the shoulders with hands on thighs; one gives a thumbs up.",
+    body: "Front, drop to one knee and flex an arm. Back two, dip your knees behind a shoulder each, a hand on your thigh; one gives a thumbs up.",
     recipe:
       "Kneeler, stay tall, rest a hand on the raised leg and lift the other elbow level with your shoulder. Friends, push your hips back and bend your knees until your heads are just above the kneeler's. Easier: the front person sits on a box.",
     expression: "You two, admire that biceps out loud.",

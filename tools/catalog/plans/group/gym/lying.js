@@ -4,13 +4,13 @@ export default [
     set: "turfGym",
     light: "window",
     mood: "friends",
-    camera: { crop: "full", height: 0.6, around: 14 },
+    camera: { crop: "full", height: 0.6, around: 30 },
     people: [
-      { who: "mei", at: [0, 0.45], stance: "plank", face: "grin" },
-      { who: "theo", at: [-0.55, -0.1], stance: "highPlank", face: "grin" },
-      { who: "finn", at: [0.5, -0.35], stance: "highPlank", face: "laugh" },
+      { who: "mei", at: [0, 0.15], stance: "plank", face: "grin" },
+      { who: "theo", at: [-0.75, 0.1], stance: "highPlank", face: "grin" },
+      { who: "finn", at: [0.68, -0.05], stance: "highPlank", face: "laugh" },
     ],
-    body: "Line up in planks, heads toward me. Middle, edge ahead on your forearms; sides, press up on straight arms.",
+    body: "Line up in planks, heads toward me. Middle, rest on your forearms; sides, press up on straight arms.",
     recipe:
       "Set elbows or hands under your shoulders. Tuck your toes, lift your knees and make one line from head to heel. Raise your faces just enough to see me. Easier: lower your knees to the floor.",
     expression: "First one to drop buys the smoothies.",

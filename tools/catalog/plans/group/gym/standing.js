@@ -40,7 +40,7 @@ export default [
     set: "court",
     light: "golden",
     mood: "friends",
-    camera: { crop: "half", height: "eye" },
+    camera: { crop: "full", height: "eye" },
     people: [
       {
         who: "arjun",
@@ -48,7 +48,7 @@ export default [
         turn: 15,
         stance: "stand",
         lean: 12,
-        right: { at: [-4, -18, 46], palm: "down", fingers: "forward", shape: "flat" },
+        right: { at: [-8, -18, 50], palm: "down", fingers: "forward", shape: "flat" },
         left: "hang",
         face: "laugh",
       },
@@ -64,7 +64,7 @@ export default [
       },
       {
         who: "mei",
-        at: [-0.52, 0.12],
+        at: [-0.52, 0.2],
         turn: 68,
         stance: "stand",
         lean: 8,
@@ -74,7 +74,7 @@ export default [
       },
       {
         who: "finn",
-        at: [0.52, 0.14],
+        at: [0.52, 0.22],
         turn: -62,
         stance: "stand",
         lean: 8,
@@ -83,7 +83,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Make a horseshoe that opens toward me, bend in a little and stack one hand each in the middle.",
+    body: "Make a horseshoe that opens toward me, stand close and reach one hand each into the middle, palms down.",
     recipe:
       "Stand shoulder to shoulder with soft knees. One person lays a hand out at waist height, palm down, and the others pile on. Spare hands go on a neighbor's back. Lift your faces to the lens. Easier: stay upright and touch fists.",
     expression: "Shout your team name on three.",
@@ -97,13 +97,13 @@ export default [
     set: "boxingGym",
     light: "window",
     mood: "friends",
-    camera: { crop: "half" },
+    camera: { crop: "half", room: 0.9 },
     people: [
       { who: "priya", at: [0, 0.25], turn: -20, stance: "footForward", arms: "guard", face: "confident" },
-      { who: "theo", at: [-0.38, -0.15], turn: -25, stance: "footForward", arms: "guard", face: "smile" },
+      { who: "theo", at: [-0.33, -0.1], turn: -25, stance: "footForward", arms: "guard", face: "smile" },
       {
         who: "kenji",
-        at: [0.38, -0.15],
+        at: [0.33, -0.1],
         turn: 25,
         stance: "footForward",
         flip: true,

@@ -87,7 +87,7 @@ export default [
     set: "court",
     light: "shade",
     mood: "friends",
-    camera: { crop: "half" },
+    camera: { crop: "full" },
     people: [
       {
         who: "mateo",
@@ -100,7 +100,7 @@ export default [
       },
       {
         who: "finn",
-        at: [-0.4, -0.1],
+        at: [-0.43, -0.06],
         turn: 14,
         stance: "stroll",
         flip: true,
