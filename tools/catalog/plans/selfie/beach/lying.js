@@ -37,9 +37,15 @@ export default [
     },
     camera: { selfie: "left", above: 10, room: 1.3, eyeLine: 0.2, around: 11 },
     people: [
-      { who: "arjun", stance: "front", on: "towel.top", turn: -12, right: { on: "jaw", elbowOn: "floor" } },
+      {
+        who: "arjun",
+        stance: "anklesUp",
+        on: "towel.top",
+        turn: -12,
+        right: { on: "jaw", elbowOn: "floor" },
+      },
     ],
-    body: "Lie on your front with a book open on the towel. Prop your jaw on one hand and glance up at the phone.",
+    body: "Lie on your front with your feet up and a book open on the towel. Prop your jaw on one hand and glance up at the phone.",
     recipe:
       "Point your feet at the sea and put the book just ahead of your elbow. Curl that hand under your jaw and lift your chest. Reach the other arm forward and out, low to the ground. Easier: lay the propping forearm flat.",
     expression: "You've been interrupted at the good part, and you forgive it.",

@@ -99,7 +99,7 @@ export default [
     set: "pool",
     light: "golden",
     things: { lounger: { turn: 50 } },
-    camera: { selfie: "left", above: 10, room: 1.4, eyeLine: 0.4, around: 6 },
+    camera: { selfie: "left", above: 10, room: 1.25, eyeLine: 0.3, around: 6 },
     people: [
       {
         who: "priya",
@@ -126,7 +126,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { log: {} },
-    camera: { selfie: "left", above: 8, room: 1.5, eyeLine: 0.46, around: 14 },
+    camera: { selfie: "left", above: 8, room: 1.5, eyeLine: 0.52, around: 14 },
     people: [
       {
         who: "theo",
@@ -142,7 +142,10 @@ export default [
       {
         who: "mateo",
         on: "log.top",
-        at: [-0.25, 0],
+        at: [-0.28, 0],
+        turn: -14,
+        leftLeg: { out: 2 },
+        rightLeg: { out: 2 },
         stance: "sit",
         lean: 14,
         tip: 6,

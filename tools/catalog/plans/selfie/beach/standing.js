@@ -29,7 +29,7 @@ export default [
     set: "shore",
     light: "day",
     things: { surfboard: { at: [-0.62, -0.7] } },
-    camera: { selfie: "left", above: 3, room: 1.4, eyeLine: 0.25, around: 6 },
+    camera: { selfie: "left", above: 3, room: 1.3, eyeLine: 0.15, around: 6 },
     people: [{ who: "kenji", right: { do: "shaka", at: [16, 4, 24] }, face: "grin" }],
     body: "Stand your board in the sand behind one shoulder and throw a shaka in front of it, thumb and pinky out.",
     recipe:
@@ -45,7 +45,7 @@ export default [
     set: "palmCove",
     light: "day",
     mood: "friends",
-    camera: { selfie: "right", above: 5, room: 1.4, eyeLine: 0.28, around: -6 },
+    camera: { selfie: "right", above: 5, room: 1.2, eyeLine: 0.08, around: -6 },
     people: [
       {
         who: "nia",
@@ -144,7 +144,7 @@ export default [
     set: "shore",
     light: "golden",
     mood: "romantic",
-    camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.25, around: 0 },
+    camera: { selfie: "right", above: 4, room: 1.25, eyeLine: 0.15, around: 0 },
     people: [
       {
         who: "finn",
@@ -227,7 +227,7 @@ export default [
     set: "pier",
     light: "golden",
     mood: "romantic",
-    camera: { selfie: "left", above: 3, room: 1.45, eyeLine: 0.15, around: -4 },
+    camera: { selfie: "left", above: 3, room: 1.42, eyeLine: 0.03, around: 5 },
     people: [
       { who: "walt", turn: -10, right: "ruth.lowerBack", head: { tilt: -5 } },
       {
@@ -245,7 +245,7 @@ export default [
       "Put an arm behind each other's back and turn slightly inward. Your partner lifts the outer hand to the brim and eases the hat off their forehead. Stretch the phone out at your eye level and tilt your head their way. Easier: they hold the hat at their side.",
     expression: "Bring up the time a hat really did blow away.",
     capture: "Shoot when the next gust gets a laugh.",
-    frame: "Keep the lamps and Ferris wheel in the sky around you.",
+    frame: "Keep a lamp and the Ferris wheel in the sky around you.",
     mistake: "A wide brim pokes the taller face. Tip the hat outward.",
     keywords: "older couple, sun hat, pier, seaside, windy, anniversary, easy",
   },

@@ -32,10 +32,10 @@ export default [
     mood: "friends",
     camera: { selfie: "right", above: 10, room: 1.1, eyeLine: 0.25, lens: 0.5, around: 0 },
     people: [
-      { who: "mateo", turn: 45, stance: "stride", flip: true, face: "laugh", left: "pumpForward" },
-      { who: "arjun", at: [0.95, -0.5], turn: 35, stance: "run", face: "grin" },
+      { who: "mateo", turn: 45, stance: "stride", flip: true, face: "laugh", left: "fistUp" },
+      { who: "arjun", at: [1.1, -0.4], turn: 35, stance: "run", face: "grin" },
     ],
-    body: "Take off across the sand with the phone held wide, free arm pumping, while your friend sprints up behind you.",
+    body: "Take off across the sand with the phone held wide, free fist in the air, while your friend sprints up behind you.",
     recipe:
       "Pick soft, open sand and grip the phone hard. On 0.5×, take big strides diagonally past the lens with your face turned to it. Your friend runs a pace back and off to the side, looking over. Easier: act it out in slow motion.",
     expression: 'Shout "last one there buys lunch!" after you have started.',

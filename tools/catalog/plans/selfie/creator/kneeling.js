@@ -15,7 +15,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Kneel back on your heels beside the open box and hold the first jar up by your shoulder.",
+    body: "Kneel back on your heels beside the delivery box and hold the first jar up by your shoulder.",
     recipe:
       "Turn mirroring off for the label. Sit on your heels with your knees toward the box and lean in. Lift the jar, elbow bent, and hold the phone a little above your head. Easier: sit cross-legged.",
     expression: "It is even better than the photos.",
@@ -60,8 +60,8 @@ export default [
       {
         who: "mateo",
         wear: "street",
-        at: [-0.34, 0.25],
-        turn: 8,
+        at: [-0.44, 0.2],
+        turn: 38,
         stance: "oneKnee",
         right: { hold: "phone", at: [10, 2, 28], front: "back back left", top: "up" },
         left: "thigh",
@@ -70,8 +70,8 @@ export default [
       {
         who: "priya",
         wear: "street",
-        at: [0.34, 0.3],
-        turn: -30,
+        at: [0.46, 0.2],
+        turn: -48,
         stance: "onHeels",
         left: "peace",
         right: "thigh",

@@ -81,7 +81,7 @@ export default [
     title: "Shop counter partners selfie",
     set: "boutique",
     light: "window",
-    things: { counter: {}, gift: { on: "counter.top", at: [0.2, 0.02] } },
+    things: { counter: {}, gift: { on: "counter.top", at: [0.02, 0.2] } },
     camera: { selfie: "right", room: 1.35, above: 5, eyeLine: 0.15, around: -3 },
     people: [
       {

@@ -46,9 +46,9 @@ export default [
         head: { turn: -8, tilt: -6 },
       },
     ],
-    body: "Sit forward with your legs crossed and lift a makeup brush to the side of your face, as though you were halfway through your blush.",
+    body: "Sit forward with your legs to one side and lift a makeup brush beside your face, as though you were halfway through your blush.",
     recipe:
-      "Cross one knee over the other and lean in slightly. Hold the brush low on its handle, bristles by your cheekbone. Raise the phone just above your eyes and look into it. Easier: hold the brush by your shoulder.",
+      "Cross one knee over the other and lean in slightly. Hold the brush low on its handle, bristles level with your cheek. Raise the phone just above your eyes and look into it. Easier: hold the brush by your shoulder.",
     expression: "Smile to find the apples of your cheeks.",
     capture: "Pause between strokes and tap.",
     frame: "Keep the vanity lights behind your shoulder.",
@@ -163,7 +163,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Lean forward on the studio couch with the phone. Your guest sits back beside you and lifts a mug.",
+    body: "Sit at the front of the studio couch with the phone. Your guest sits back beside you and lifts a mug.",
     recipe:
       "Phone holder: sit near the edge with your free hand on your knee. Guest: rest one hand on your thigh, raise the mug to your chest and lean in a little. Both look at the lens. Easier: skip the mug.",
     expression: "Thank them for the story they nearly did not tell.",

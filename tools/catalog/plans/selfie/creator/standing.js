@@ -119,7 +119,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Stand your finished vase on your open palm, out beside your shoulder, and tip your head toward it.",
+    body: "Stand your finished vase on your open palm, out to the side at chest height, and look at the lens.",
     recipe:
       "Stand with your shelves behind you. Keep the free elbow near your ribs and the palm level under the piece. Reach the phone out on the other side and look at the lens. Easier: cradle the vase against your chest.",
     expression: "Say 'I made this' as though you still can't believe it.",
@@ -195,7 +195,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Stand beside your ring light, pop one knee and rest your free hand behind your head.",
+    body: "Stand beside your ring light, push one hip out and rest your free hand behind your head.",
     recipe:
       "Push one hip out and let the other knee bend. Cup the back of your head with the elbow wide. Hold the phone at your chest and tilt toward the raised arm. Easier: touch the back of your neck.",
     expression: "Think of how many takes that needed.",
@@ -252,7 +252,6 @@ export default [
         at: [-0.19, 0.05],
         turn: 12,
         stance: "footForward",
-        flip: true,
         right: { hold: "phone", at: [12, 2, 28], front: "back", top: "up" },
         left: "freya.lowerBack",
         head: { tilt: 6 },
@@ -260,7 +259,8 @@ export default [
       {
         who: "freya",
         wear: "smart",
-        at: [0.2, 0],
+        at: [0.22, 0],
+        flip: true,
         turn: -12,
         stance: "footForward",
         left: "hip",
@@ -269,7 +269,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Stand hip to hip, each with one foot forward and an arm behind the other. Your friend's outside hand goes to their waist.",
+    body: "Stand side by side, each with one foot forward and an arm behind the other. Your friend's outside hand goes to their waist.",
     recipe:
       "Both settle on your back legs and slide a foot toward the glass. Phone holder: use your outer hand, at chest height. Friend: make a triangle with your outer arm. Tilt your heads together. Easier: keep your feet level.",
     expression: "Ask who copied whom.",

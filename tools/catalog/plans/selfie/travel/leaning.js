@@ -87,7 +87,7 @@ export default [
       "Stand a shoe's length from the post and lean until your upper arm meets it. Cross your ankles, bend the post-side elbow and hold the camera against your middle. Let your head follow the lean. Easier: leave both feet flat and pocket that hand.",
     expression: "You have nowhere to be until dinner.",
     capture: "Wait for the lane behind you to empty.",
-    frame: "Run the post up one edge, with the bunting and tower beyond.",
+    frame: "Run the post up one side, with the bunting and tower beyond.",
     mistake: "A post right behind you grows out of your head. Keep it beside your shoulder.",
     keywords: "lamppost, camera, old town, older man, wandering, lean, relaxed",
   },

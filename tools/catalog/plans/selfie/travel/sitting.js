@@ -16,7 +16,7 @@ export default [
         left: { hold: "mug", at: [8, -4, 26] },
       },
     ],
-    body: "Sit on a log with your knees angled away from the phone. Lean forward and hold your mug out over them.",
+    body: "Sit on a log with your knees angled away from the phone. Lean forward and lift your mug in the far hand.",
     recipe:
       "Put both feet flat and swing your legs about halfway to the side. Hinge forward from the hips, mug in the far hand above your knee. Reach the phone out from your near shoulder and turn your face to it. Easier: rest the mug on your thigh.",
     expression: "Think of the first hot sip on a cold morning.",
@@ -71,6 +71,7 @@ export default [
       },
       {
         who: "freya",
+        wear: "dress",
         on: "bench.seat",
         at: [0.08, 0],
         stance: "sitSlant",
@@ -215,7 +216,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two of you sit on the low wall, and the third leans in from behind with hands on your neighbor's shoulders.",
+    body: "Two of you sit on the low wall, and the third stands close behind with hands on your neighbor's shoulders.",
     recipe:
       "Choose a wall with solid ground behind it. Sit at the end and lean toward the phone, free hand on your knee. Your neighbor sits tall, hands on their lap. The third stands behind and bends into the gap. Easier: all three sit in a row.",
     expression: "Ask who complained most on the way up.",

@@ -40,7 +40,7 @@ export default [
       "Hold the phone a little above your head and slip your free arm behind your partner's back. They stand half a step behind, one arm round your shoulders, the other thumb up at chest height. Tip your head their way. Easier: skip the thumb and just hug.",
     expression: "Say together how many years you talked about this trip.",
     capture: "Take it on the last word, while you both still beam.",
-    frame: "Keep both heads low, with the monument clear above them.",
+    frame: "Keep both heads low, with the monument clear to one side.",
     mistake: "Two heads easily hide the building. Shuffle sideways together until it shows.",
     keywords: "couple, older couple, thumbs up, monument, anniversary, sightseeing, retirement",
   },
@@ -83,7 +83,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Stop in the lane and tip your head toward your friend, who holds the open map out in front. Pocket your free hand.",
+    body: "Stop in the lane and stand just ahead of your friend, who holds the open map out in front. Pocket your free hand.",
     recipe:
       "Stand shoulder to shoulder, with you slightly ahead and leaning toward the phone. Your friend spreads the map in both hands, below chest height. Both look up from it to the lens. Easier: hold a folded map or a guidebook.",
     expression: "Ask whose idea the shortcut was.",
@@ -136,9 +136,9 @@ export default [
     set: "lake",
     light: "golden",
     mood: "romantic",
-    camera: { selfie: "right", above: 4, room: 1.15, eyeLine: 0.2, around: 0 },
+    camera: { selfie: "right", above: 4, room: 1.25, eyeLine: 0.3, around: 0 },
     people: [
-      { who: "mei", left: "arjun.handL", head: { tilt: 8 }, face: "laugh" },
+      { who: "mei", left: "hang", head: { tilt: 8 }, face: "laugh" },
       {
         who: "arjun",
         at: [0.2, -0.22],
@@ -150,12 +150,12 @@ export default [
         near: "mei",
       },
     ],
-    body: "Let your partner wrap your waist from behind and peek over your shoulder. Cover their hand with your free one.",
+    body: "Let your partner wrap your waist from behind and peek over your shoulder. Let your free arm hang loose.",
     recipe:
       "Stand in front with your back against their chest, on the shore with the water behind. They fold both arms round your middle and bend until your heads touch. Reach the phone out at eye level and lean your head into theirs. Easier: their hands rest on your shoulders.",
     expression: "Have them squeeze without warning on the count of two.",
     capture: "Shoot the instant you crack up.",
-    frame: "Put the far shore behind your heads and keep the joined hands in.",
+    frame: "Put the far shore behind your heads and keep their hands in.",
     mistake: "The back face disappears behind hair. Sweep yours to the other side first.",
     keywords: "hug from behind, couple, lake, mountains, honeymoon, romantic, cozy",
   },
@@ -184,7 +184,7 @@ export default [
       },
       { who: "mateo", at: [1.43, -0.4], stance: "stand", face: "laugh" },
     ],
-    body: "Lean in at the front with the train behind you. One friend waves from your side and the other fills the gap behind.",
+    body: "Stand at the front with the train behind you. One friend waves from your side and the other fills the gap behind.",
     recipe:
       "Gather well inside the platform's safety line. Take the phone in your outer hand, pocket the other and bend slightly forward. The friend beside you waves with their outer hand; the third stands a step back, between your heads. Easier: all three keep hands down.",
     expression: "Call out your destination like a conductor.",
@@ -258,7 +258,7 @@ export default [
     people: [
       { who: "mateo", left: { hold: "camera", at: [18, 10, 22] }, tip: -3, head: { tilt: 5 }, face: "grin" },
     ],
-    body: "Lift your camera beside your shoulder, its lens facing the phone, and tip your head toward it.",
+    body: "Lift your camera beside your shoulder, its lens facing the phone, and keep that elbow low.",
     recipe:
       "Stand in the middle of a quiet lane with your weight on one leg. Grip the camera by its side and hold it just under jaw height, elbow tucked down. Stretch the phone out level with your eyes. Easier: let the camera hang on its strap.",
     expression: "You just got the shot of the trip. Show it.",
