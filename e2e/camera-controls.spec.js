@@ -56,7 +56,7 @@ for (const viewport of [
 
     await button(page, "3× lens").click();
     await showing("zoom").toBe(3);
-    await touch.pinch([viewport.width / 2, viewport.height * 0.42], 160, 70);
+    await touch.pinch([viewport.width / 2, viewport.height * 0.37], 160, 70);
     await showing("zoom").toBeLessThan(2.5);
     await expect(button(page, "1× lens")).toHaveAttribute("aria-pressed", "true");
     await photograph("lenses");
