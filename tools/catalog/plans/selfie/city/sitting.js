@@ -96,9 +96,9 @@ export default [
         head: { tilt: -8 },
       },
     ],
-    body: "Sit side-on in the grass with both knees drawn up. Lay your free hand across them and turn your face to the phone.",
+    body: "Sit side-on in the grass with both knees drawn up. Lay your free hand on your thigh and turn your face to the phone.",
     recipe:
-      "Sit with your feet flat and knees together, pointing away from the lens. Rest your free hand on the nearer knee. Hold the phone out to the side, just above your eyes, and look over that shoulder. Easier: cross your legs instead.",
+      "Sit with your feet flat and knees together, pointing away from the lens. Rest your free hand just above the nearer knee. Hold the phone out to the side, just above your eyes, and look over that shoulder. Easier: cross your legs instead.",
     expression: "Notice how far away the traffic sounds from here.",
     capture: "Tap as your head finishes turning.",
     frame: "Sit to one side, knees toward the middle and towers above the trees.",
@@ -123,7 +123,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Perch side-saddle on your parked scooter, legs long and ankles crossed, with your free hand resting on your thigh.",
+    body: "Perch side-saddle on your parked scooter, legs stretched out, with your free hand resting on your thigh.",
     recipe:
       "Put the scooter on its stand. Sit on the edge of the seat with your feet on the ground, one ankle over the other. Lay your free hand on your thigh and hold the phone slightly high, face turned to it. Easier: stand beside it with a hand on the seat.",
     expression: "Ask the lens if it wants a ride.",
@@ -162,9 +162,9 @@ export default [
         left: "thigh",
       },
     ],
-    body: "Sit hip to hip on a low wall and cross your legs. Your partner wraps an arm around your shoulders and leans their head in.",
+    body: "Sit hip to hip on a low wall, knees to one side. Your partner wraps an arm around your shoulders and sits in close.",
     recipe:
-      "Sit with one leg over the other and your free hand on the top knee. Your partner slants their knees, holds your far shoulder and rests their other hand on their thigh. Bring your heads together and look at the lens. Easier: both keep your hands in your laps.",
+      "Sit with your legs together and your free hand on your knee. Your partner slants their knees, holds your far shoulder and rests their other hand on their thigh. Bring your heads together and look at the lens. Easier: both keep your hands in your laps.",
     expression: "Without speaking, both think of your best day in this city.",
     capture: "Tap when your heads are closest.",
     frame: "Keep your laps in and the square's big building behind you.",
@@ -180,7 +180,18 @@ export default [
     variant: 2,
     camera: { selfie: "right", above: 4, room: 1.35, eyeLine: 0.2, around: -2 },
     people: [
-      { who: "arjun", on: "steps.step2", at: [-0.22, 0], stance: "sit", lean: 8, left: "knee", face: "grin" },
+      {
+        who: "arjun",
+        on: "steps.step2",
+        at: [-0.22, 0],
+        stance: "sit",
+        turn: 14,
+        leftLeg: { out: -3 },
+        rightLeg: { out: -3 },
+        lean: 8,
+        left: "thigh",
+        face: "grin",
+      },
       {
         who: "mei",
         on: "steps.step3",
@@ -205,7 +216,7 @@ export default [
         rightLeg: { out: 2 },
       },
     ],
-    body: "Take the lowest step, hand on your knee. One friend sits a step up beside you with a peace sign, another higher up behind.",
+    body: "Take the lowest step, hand on your thigh. One friend sits a step up beside you with a peace sign, another higher up behind.",
     recipe:
       "Sit at the bottom and hold the phone at eye level. The second person sits one step higher, to your side, two fingers raised. The third sits two steps above that, forearms on knees, looking over your head. Easier: all rest your hands on your knees.",
     expression: "Ask the one at the top what the weather's like up there.",

@@ -108,7 +108,7 @@ export default [
       "Stand a few steps from the storefronts, shoulders loose. Take the hinge of your glasses between finger and thumb, elbow low and out. Hold the phone at eye level on the other side and keep your chin level. Easier: put them on slowly and shoot throughout.",
     expression: "Pretend you've been recognized, and you don't mind a bit.",
     capture: "Shoot just before your fingers let go.",
-    frame: "Keep the raised elbow in, with brickwork behind your head.",
+    frame: "Keep the raised hand in, with brickwork behind your head.",
     mistake: "A hand in front of the frames hides your face. Come in from the side.",
     keywords: "sunglasses, shades, cool, street style, jacket, easy",
   },
@@ -210,7 +210,7 @@ export default [
         extras: ["tiedBack"],
       },
     ],
-    body: "Draw your partner in under your free arm. They rest their head on your shoulder and lay a hand on your chest.",
+    body: "Draw your partner in under your free arm. They tip their head toward your shoulder and lay a hand on your chest.",
     recipe:
       "Stand with the river behind you and cup your partner's outer shoulder. They turn in, one arm behind your back and the other hand on your chest, head against you. Tilt your head toward theirs and both look at the lens. Easier: stand side by side, arms linked.",
     expression: "Agree, quietly, to take the long way home.",

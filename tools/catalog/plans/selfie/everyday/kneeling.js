@@ -25,15 +25,15 @@ export default [
       {
         who: "kenji",
         wear: "street",
-        turn: 35,
-        stance: "kneeLow",
+        turn: 52,
+        stance: "oneKnee",
         right: { hold: "phone", at: [12, 2, 28], front: "back back left", top: "up" },
         left: "forearmOnKnee",
       },
     ],
     body: "Go down on one knee at an angle to the mirror. Rest your free hand on the raised knee and show off that shoe.",
     recipe:
-      "Kneel on the mirror-side knee and sit toward that heel. Plant the other foot flat, side-on to the glass, and lay your wrist on its knee. Hold the phone at your breastbone and look at the lens. Easier: kneel on a folded towel.",
+      "Kneel on the mirror-side knee and stay tall. Plant the other foot flat, side-on to the glass, and lay your wrist on its knee. Hold the phone at your breastbone and look at the lens. Easier: kneel on a folded towel.",
     expression: "New shoes, first outing. Look quietly pleased.",
     capture: "Shoot once your back is straight and the phone is still.",
     frame: "Keep the front shoe whole, with a strip of rug beneath it.",

@@ -138,7 +138,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Turn side-on to the mirror, hand on your hip, and flick one heel up behind you so that the skirt swings.",
+    body: "Stand at an angle to the mirror, hand on your hip, and flick one heel up behind you so that the skirt swings.",
     recipe:
       "Turn halfway from the glass and balance on one leg. Bend the other knee to lift that heel behind you. The mirror-side hand goes on your hip; the other holds the phone at chest height. Turn your face to the mirror. Easier: keep the back toe on the floor.",
     expression: "Your taxi's outside and your favorite song is on.",

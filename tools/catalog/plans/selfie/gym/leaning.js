@@ -43,7 +43,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Prop your free palm on the heavy bag at shoulder height and tip your head toward it.",
+    body: "Prop your free palm on the heavy bag at shoulder height and let it take a little of your weight.",
     recipe:
       "Stand half a step from the bag with most of your weight on your feet. Lay your palm on its side, elbow bent and low. Reach the phone out on the open side and look at the lens. Easier: rest a shoulder on the bag.",
     expression: "You and the bag have called it a draw.",

@@ -244,14 +244,14 @@ export default [
     light: "golden",
     camera: { selfie: "right", room: 1.2, above: 6, eyeLine: 0.12, around: 2 },
     people: [
-      { who: "freya", wear: "yoga", at: [-0.28, 0.15], lean: 14, left: "thigh", face: "grin" },
+      { who: "freya", wear: "yoga", at: [-0.32, 0.15], lean: 14, left: "hip", face: "grin" },
       { who: "arjun", at: [0, -0.3], stance: "stand", left: "mei.shoulderL" },
       { who: "mei", wear: "yoga", at: [0.26, 0.05], turn: -18, arms: "prayer", head: { tilt: -8 } },
     ],
     mood: "friends",
     body: "Lean in at the front with the phone. One friend stands beside you with palms together, and the tallest fills the gap behind.",
     recipe:
-      "Phone holder: hinge forward, free hand on your thigh. Side person: press your palms together at your chest and tilt inward. Back person: stand tall with a hand on their shoulder. All eyes to the lens. Easier: everyone lets their arms hang.",
+      "Phone holder: hinge forward, free hand on your hip. Side person: press your palms together at your chest and tilt inward. Back person: stand tall with a hand on their shoulder. All eyes to the lens. Easier: everyone lets their arms hang.",
     expression: "Ask who nearly fell asleep at the end.",
     capture: "Take it while someone is confessing.",
     frame: "Make a triangle of three faces with the studio behind.",
@@ -276,9 +276,9 @@ export default [
       },
     ],
     mood: "romantic",
-    body: "Stand hip to hip on the track with your free arm around your partner's shoulders. They raise a water bottle.",
+    body: "Stand hip to hip on the track with your free arm around your partner's shoulders. They hold a water bottle at their side.",
     recipe:
-      "Phone holder: turn in slightly, inside hand on your partner's far shoulder. Partner: put a hand on their back, raise the bottle beside your shoulder and tip your head inward. Both look at the lens. Easier: let the bottle hang.",
+      "Phone holder: turn in slightly, inside hand on your partner's far shoulder. Partner: put a hand on their back, hold the bottle at waist height and tip your head inward. Both look at the lens. Easier: let the bottle hang.",
     expression: "Both claim to have set the pace.",
     capture: "Shoot straight after the last lap, while you are still glowing.",
     frame: "Show two faces and the bottle, with the lanes behind.",

@@ -4,7 +4,7 @@ export default [
     set: "track",
     light: "golden",
     camera: { selfie: "right", room: 1.2, above: 8, eyeLine: 0.3, lens: 0.5, around: 0 },
-    people: [{ who: "finn", turn: 45, stance: "run", left: "pumpForward", face: "grin", flip: true }],
+    people: [{ who: "finn", turn: 62, stance: "run", left: "pumpForward", face: "grin" }],
     body: "Jog slowly along an empty lane with the phone held out to the side. Drive one knee up and pump your free fist forward.",
     recipe:
       "Check that the lane is clear. Hold the phone firmly, a little above your head, and take short, springy steps. Keep your free arm bent and glance at the lens. Easier: march in place.",
