@@ -117,7 +117,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Kneel on a towel behind the ball and clap your far hands together overhead, as if you just won the point.",
+    body: "Kneel on a towel behind the ball and clasp your far hands together overhead, as if you just won the point.",
     recipe:
       "One kneels on both knees with a hand on the hip. The other takes one knee with a hand on the thigh. Meet high in the middle and hold the grip. Easier: do it sitting on your heels.",
     expression: "Celebrate as though the whole pool was watching.",

@@ -153,7 +153,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Leader, march ahead with your ice cream and pull them along. Follower, lean back and drag your heels.",
+    body: "Leader, march ahead with your ice cream and pull them along. Follower, trail a step behind.",
     recipe:
       "The leader strides on a diagonal, one arm trailing, and looks at the lens. The follower gives a hand, keeps their weight back and lets the free arm trail. Easier: hold the tug without moving.",
     expression: "Insist on the Ferris wheel. Follower, make excuses.",

@@ -26,7 +26,7 @@ export default [
         head: { tilt: 14 },
       },
     ],
-    body: "Lie shoulder to shoulder on the blanket, heads tipped together. One points out a cloud; the other laughs, hand on their stomach.",
+    body: "Lie shoulder to shoulder on the blanket, faces to the sky. One points out a cloud; the other laughs, hand on their stomach.",
     recipe:
       "Stretch out on your backs with the inner arms long between you. The spotter lifts the outer arm, elbow soft, and keeps it wide of both faces. Easier: leave both outer hands on your stomachs.",
     expression: "Insist that the cloud looks exactly like them.",

@@ -31,7 +31,7 @@ export default [
       "Spread a blanket at the end of the rows. Lying, put your elbows under your shoulders and lift your chest. Sitting, sweep your feet outward, hold a shin and tip your head in. Easier: both sit up.",
     expression: "Describe the cottage you would build right here.",
     capture: "Shoot when the plans get too grand.",
-    frame: "Crouch until the flowers fill the space behind both heads.",
+    frame: "Crouch until the flowers fill the space behind their shoulders.",
     mistake: "From standing height you get only grass. Come down to the sitter's level.",
     keywords: "blanket, grass, lazy, picnic, flower field, relaxed",
     things: { blanket: { length: 1.8, width: 2.4 } },

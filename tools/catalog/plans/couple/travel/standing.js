@@ -448,7 +448,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "One holds the camera at their chest and scrolls back. The other leans in to see, with an arm around their shoulders.",
+    body: "One holds the camera at their chest and scrolls back. The other puts an arm around their shoulders and laughs.",
     recipe:
       "The photographer cradles the camera in both hands, elbows down. The other stands just behind one shoulder, holds the far one and pockets the free hand. Both look at the screen with chins barely lowered. Easier: use a phone.",
     expression: "Find the worst picture of the day and show it proudly.",

@@ -53,8 +53,8 @@ export default [
       {
         who: "mei",
         at: [0.3, 0.05],
-        turn: 4,
-        stance: "catwalk",
+        turn: -6,
+        stance: "walk",
         flip: true,
         left: { do: "hang", hold: "bag" },
         face: "smile",
@@ -62,7 +62,7 @@ export default [
     ],
     body: "Walk toward me hand in hand. One wheels the suitcase and looks across; the other carries a bag and looks at me.",
     recipe:
-      "Keep the luggage in your outer hands so nothing comes between you. Roll the case upright beside your leg and let the bag hang. Take slow steps, each foot landing in front of the other. Easier: stand still with one foot forward.",
+      "Keep the luggage in your outer hands so nothing comes between you. Roll the case upright beside your leg and let the bag hang. Take slow steps and match your pace. Easier: stand still with one foot forward.",
     expression: "Take turns naming the first thing you'll do when you land.",
     capture: "Shoot a burst and keep a frame where the front heels land.",
     frame: "Keep the wheels in, with the gate sign overhead.",
