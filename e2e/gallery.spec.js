@@ -120,6 +120,8 @@ test("flinging through everything, no tile shows another pose's picture or heart
   }
   expect(seen.size).toBeGreaterThan(catalog.length / 2);
 
+  // A tap during a fling only stops the fling.
+  await restingBox(tileOf(page, catalog.at(-1)));
   await page.getByTestId("tab-poses").tap();
   await expect(tileOf(page, catalog[0])).toBeInViewport();
   await check();
