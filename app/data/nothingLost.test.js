@@ -1,20 +1,31 @@
 import assert from "node:assert/strict";
 import fc from "fast-check";
+import { guardIosStorage } from "../device/guardIosStorage";
 import { splitValues } from "../device/splitValues";
 import { createStandIns } from "../device/standIns";
 import { createAsyncStorageStandIn } from "../device/standIns/asyncStorage";
 import { createFaultyRun, FAULT_KINDS } from "../device/standIns/faults";
+import { createIosAsyncStorageStandIn, createIosDiskStandIn } from "../device/standIns/iosAsyncStorage";
 import { MESSAGES } from "./messages";
 import { PICTURE, settle, start } from "./testing";
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 1000);
-// Short parts, so that two shots already make a split value.
-const PART_LENGTH = 300;
+
+// Android's calls are transactions. On iOS each is several writes to disk, and a fault can fall between them.
+// Parts are short, so that a few shots make a split value, but on iOS long enough to get files of their own.
+const SYSTEMS = {
+  Android: { partLength: 300, createBackend: createAsyncStorageStandIn, open: (backend) => backend },
+  iOS: {
+    partLength: 1400,
+    createBackend: createIosDiskStandIn,
+    open: (disk) => guardIosStorage(createIosAsyncStorageStandIn(disk)),
+  },
+};
 
 /** A phone that outlives the app's runs, and a record of what the user was told had happened. */
-function createWorld() {
+function createWorld({ partLength, createBackend, open }) {
   const devices = createStandIns();
-  const backend = createAsyncStorageStandIn();
+  const backend = createBackend();
   const world = {
     devices,
     backend,
@@ -30,7 +41,7 @@ function createWorld() {
       if (world.run) world.run.killed = true;
       const run = (world.run = createFaultyRun());
       run.plan(fault);
-      const storage = splitValues(run.wrap(backend), PART_LENGTH);
+      const storage = splitValues(open(run.wrap(backend)), partLength);
       world.app = start({ ...devices, storage, files: run.wrap(devices.files) });
     },
 
@@ -101,8 +112,8 @@ function perform(world, { name, pick }) {
   if (ON_POSE[name] && pose) return ON_POSE[name](world, pose.id);
 }
 
-async function play(steps) {
-  const world = createWorld();
+async function play(system, steps) {
+  const world = createWorld(SYSTEMS[system]);
   const rejections = [];
   world.launch(null);
   await world.app.changeSettings({ locationEnabled: true });
@@ -166,12 +177,12 @@ const step = fc.record({
   fault: fc.option(fc.record({ kind: fc.constantFrom(...FAULT_KINDS), at: fc.nat(20) }), { freq: 3 }),
 });
 
-test(
-  `nothing is lost in ${SEQUENCES} sequences with a failure or a kill at any storage or file call`,
-  () =>
+test.each(Object.keys(SYSTEMS))(
+  `%s loses nothing in ${SEQUENCES} sequences with a failure or a kill at any storage or file call`,
+  (system) =>
     fc.assert(
       fc.asyncProperty(fc.array(step, { maxLength: 20, size: "max" }), async (steps) =>
-        checkNothingLost(await play(steps)),
+        checkNothingLost(await play(system, steps)),
       ),
       { seed: 2027, numRuns: SEQUENCES },
     ),
