@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { impactAsync } from "expo-haptics";
 import * as Location from "expo-location";
-import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { settle } from "../data/testing";
 import { haptics } from "./haptics";
 import { location } from "./location";
@@ -20,7 +21,11 @@ jest.mock("expo-location", () => ({
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
-jest.mock("expo-media-library", () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock("expo-media-library", () => ({
+  Asset: { create: jest.fn() },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const URI = "file:///app/Documents/shots/a.jpg";
@@ -35,9 +40,13 @@ test("storage keeps every AsyncStorage value far under Android's 2 MB", async ()
 });
 
 describe("photos", () => {
+  beforeEach(() => {
+    getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    Asset.create.mockResolvedValue({ id: "ph://1" });
+  });
+
   test("asks for add-only access and returns the new asset's id", async () => {
     requestPermissionsAsync.mockResolvedValue({ granted: true });
-    Asset.create.mockResolvedValue({ id: "ph://1" });
     await expect(photos.save(URI)).resolves.toBe("ph://1");
     expect([requestPermissionsAsync.mock.calls, Asset.create.mock.calls]).toEqual([[[true]], [[URI]]]);
   });
@@ -46,6 +55,15 @@ describe("photos", () => {
     requestPermissionsAsync.mockResolvedValue({ granted: false });
     await expect(photos.save(URI)).resolves.toBeNull();
     expect(Asset.create).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [{ granted: true, canAskAgain: true }, "ph://1"],
+    [{ granted: false, canAskAgain: false }, null],
+  ])("doesn't ask again once the answer is %j", async (answer, id) => {
+    getPermissionsAsync.mockResolvedValue(answer);
+    await expect(photos.save(URI)).resolves.toBe(id);
+    expect([getPermissionsAsync.mock.calls, requestPermissionsAsync.mock.calls]).toEqual([[[true]], []]);
   });
 });
 
@@ -58,11 +76,16 @@ describe("location", () => {
     });
   }
 
-  test("reads one fix without opening a dialog", async () => {
+  test.each([
+    ["ios", "Balanced"],
+    ["android", "High"],
+  ])("%s reads one fix at %s accuracy, without opening a dialog", async (system, accuracy) => {
+    jest.replaceProperty(Platform, "OS", system);
     answer({});
     await expect(location.read()).resolves.toEqual({ lat: 1.5, lon: -2.5, accuracyM: 30 });
     expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
-      accuracy: 3,
+      accuracy: Location.Accuracy[accuracy],
+      timeInterval: 15000,
       mayShowUserSettingsDialog: false,
     });
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
