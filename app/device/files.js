@@ -15,19 +15,29 @@ function destination(path) {
   return file;
 }
 
+function discard(file) {
+  if (file.exists) file.delete();
+}
+
 export const files = {
   uri,
   exists: async (path) => fileAt(path).exists,
-  adopt: async (sourceUri, path) => new File(sourceUri).move(destination(path), { overwrite: true }),
   copy: async (from, to) => fileAt(from).copy(destination(to), { overwrite: true }),
   rename: async (from, to) => fileAt(from).move(fileAt(to)),
+  remove: async (path) => discard(fileAt(path)),
   truncate: async (path) => fileAt(path).write(""),
   freeBytes: () => getFreeDiskStorageAsync(),
   usedBytes: async () => (await getInfoAsync(root)).size,
 
-  async remove(path) {
-    const file = fileAt(path);
-    if (file.exists) file.delete();
+  /** Moves a temporary file in. One that can't be moved is deleted, since nothing else knows of it. */
+  async adopt(sourceUri, path) {
+    const source = new File(sourceUri);
+    try {
+      await source.move(destination(path), { overwrite: true });
+    } catch (error) {
+      discard(source);
+      throw error;
+    }
   },
 
   async list(folder) {

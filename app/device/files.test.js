@@ -1,3 +1,4 @@
+import { Directory } from "expo-file-system";
 import { getInfoAsync, readDirectoryAsync } from "expo-file-system/legacy";
 import { ImageManipulator } from "expo-image-manipulator";
 import { Image } from "react-native";
@@ -95,6 +96,16 @@ test("a capture, a custom pose and a delete leave exactly the right files", asyn
     [`${ROOT}poses/${pose.id}.jpg`]: "photo",
     [`${ROOT}poses/${pose.id}.thumb.jpg`]: "small",
   });
+});
+
+test("a photo that can't be moved in doesn't stay behind in the cache", async () => {
+  mockDisk.set(PICTURE.uri, "photo");
+  jest.spyOn(Directory.prototype, "create").mockImplementationOnce(() => {
+    throw new Error("No space left on device");
+  });
+  const app = await launch(createStandIns({ files }));
+  await app.capture();
+  expect([app.toasts, [...mockDisk]]).toEqual([["Couldn't save photo"], []]);
 });
 
 test("a missing folder lists as empty, and removing a missing file is not an error", async () => {
