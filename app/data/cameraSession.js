@@ -1,3 +1,5 @@
+import { createStore } from "./store";
+
 export const OPEN_TIMEOUT_MS = 15_000;
 export const CAPTURE_TIMEOUT_MS = 8_000;
 
@@ -10,8 +12,11 @@ const sameSetup = (a, b) => a?.facing === b?.facing && a?.mirrored === b?.mirror
  * and in a browser would leave the stream running. So flipping or leaving takes effect after the taps before it.
  */
 export function createCameraSession() {
-  const listeners = new Set();
-  let state = { mount: null, live: false, failed: false, capabilities: null };
+  const {
+    get: state,
+    set,
+    subscribe,
+  } = createStore({ mount: null, live: false, failed: false, capabilities: null });
   let wanted = null;
   let taps = [];
   let mounts = 0;
@@ -20,12 +25,8 @@ export function createCameraSession() {
   let openTimer = null;
   let report = () => {};
 
-  function publish(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
-  }
-
-  const isOpening = () => state.mount !== null && !state.live;
+  const publish = (changes) => set({ ...state(), ...changes });
+  const isOpening = () => state().mount !== null && !state().live;
 
   function watchOpening() {
     clearTimeout(openTimer);
@@ -37,8 +38,10 @@ export function createCameraSession() {
     watchOpening();
   }
 
+  const reportFailure = (setup, reason) => report({ ...setup, picture: Promise.reject(new Error(reason)) });
+
   function dropTaps() {
-    if (taps.length > 0) report({ ...taps[0], picture: Promise.reject(new Error("The camera closed")) });
+    if (taps.length > 0) reportFailure(taps[0], "The camera closed");
     taps = [];
   }
 
@@ -55,42 +58,34 @@ export function createCameraSession() {
     open(taps[0] ?? wanted);
   }
 
+  // The time-out is reported apart from the picture, so one that turns up late is saved as of its exposure.
   function expose(setup) {
-    const taken = takePicture();
-    exposure = taken;
-    const picture = new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        reject(new Error("The capture timed out"));
-        if (exposure === taken) abandonExposure();
-        // A photo that turns up after all is still kept.
-        taken.then(
-          () => report({ ...setup, picture: taken }),
-          () => {},
-        );
-      }, CAPTURE_TIMEOUT_MS);
-      taken.then(resolve, reject).then(() => {
-        clearTimeout(timer);
-        if (exposure !== taken) return;
-        exposure = null;
-        advance();
-      });
-    });
+    const picture = takePicture();
+    exposure = picture;
+    const timer = setTimeout(() => {
+      reportFailure(setup, "The capture timed out");
+      if (exposure === picture) abandonExposure();
+    }, CAPTURE_TIMEOUT_MS);
+    function finish() {
+      clearTimeout(timer);
+      if (exposure !== picture) return;
+      exposure = null;
+      advance();
+    }
+    picture.then(finish, finish);
     report({ ...setup, picture });
   }
 
   function advance() {
     if (exposure || isOpening()) return;
     const next = taps[0] ?? wanted;
-    if (!sameSetup(next, state.mount)) open(next);
+    if (!sameSetup(next, state().mount)) open(next);
     else if (taps.length > 0) expose(taps.shift());
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: state,
+    subscribe,
     /** `listener({ facing, mirrored, picture })` runs at each exposure; `picture` is a promise. */
     onExposure(listener) {
       report = listener;
@@ -106,14 +101,14 @@ export function createCameraSession() {
     },
     retry: advance,
     opened(mount, capabilities, take) {
-      if (mount !== state.mount) return;
+      if (mount !== state().mount) return;
       takePicture = take;
       publish({ live: true, capabilities });
       watchOpening();
       advance();
     },
     broke(mount) {
-      if (mount === state.mount) fail();
+      if (mount === state().mount) fail();
     },
     /** Waiting taps must not fire minutes later, at whatever the phone then points at. */
     leftApp: dropTaps,

@@ -95,6 +95,22 @@ test("a photo that arrives after its time-out is still handed over", async () =>
   expect(session.results).toEqual(["failed", "back"]);
 });
 
+test("a late photo is reported only at its exposure, so it takes that moment's pose and settings", async () => {
+  const session = rig();
+  const saved = [];
+  let pose = "at the exposure";
+  session.onExposure(async ({ picture }) => {
+    const poseThen = pose;
+    if (await picture.catch(() => null)) saved.push(poseThen);
+  });
+  session.tap(BACK);
+  session.finishOpening();
+  pose = "later";
+  await jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS);
+  await session.finishExposure();
+  expect(saved).toEqual(["at the exposure"]);
+});
+
 test("leaving the app lets the exposure finish, and reports the taps behind it as failed", async () => {
   const session = exposingOneOf(3);
   session.leftApp();
