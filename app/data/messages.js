@@ -22,7 +22,7 @@ export const MESSAGES = {
   }),
   captured: success("Saved to Shots"),
   captureFailed: error("Couldn't save photo"),
-  detailsHeld: error("Photo kept, but not its details", "Free some space before you close the app."),
+  detailsHeld: error("Photo kept, but not its details", "Free some space, and your next photo saves them."),
   changeFailed: error("Couldn't save that change", TRY_AGAIN),
   shotDeleted: success("Shot deleted"),
   deleteFailed: error("Couldn't delete that", "Nothing was removed. Try again."),
