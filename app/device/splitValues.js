@@ -3,6 +3,7 @@ const PART_LENGTH = 64 * 1024;
 const HEAD = /^parts:([ab]+)\n/;
 
 const partKey = (key, index, slot) => `${key}#${index}${slot}`;
+const partKeys = (key, slots) => slots.map((slot, index) => partKey(key, index, slot));
 const startsSurrogatePair = (text, index) => (text.charCodeAt(index) & 0xfc00) === 0xd800;
 
 /** Cuts any piece that is too long, never inside an emoji: half of one would not survive the trip to UTF-8. */
@@ -31,11 +32,13 @@ export function splitValues(backend, partLength = PART_LENGTH) {
     const head = await backend.getItem(key);
     const [header = "", letters = ""] = HEAD.exec(head ?? "") ?? [];
     const slots = [...letters];
-    const keys = slots.map((slot, index) => partKey(key, index, slot));
+    const keys = partKeys(key, slots);
     const found = new Map(keys.length > 0 ? await backend.multiGet(keys) : []);
     // A missing part becomes a character that JSON forbids, so the value reads as damaged, never as shorter.
     const parts = keys.map((name) => found.get(name) ?? "\u0000");
-    layouts.set(key, { slots, parts });
+    // A write that was cut short may have left old text in any idle slot, or one past the end.
+    const occupied = ["a", "b"].flatMap((slot) => partKeys(key, Array(slots.length + 1).fill(slot)));
+    layouts.set(key, { slots, parts, occupied });
     return head === null ? null : parts.join("") + head.slice(header.length);
   }
 
@@ -54,11 +57,10 @@ export function splitValues(backend, partLength = PART_LENGTH) {
     });
     if (changed.length > 0) await backend.multiSet(changed);
     await writeHead(slots.length > 0 ? `parts:${slots.join("")}\n` : "");
-    layouts.set(key, { slots, parts });
+    const occupied = new Set(partKeys(key, slots));
+    layouts.set(key, { slots, parts, occupied });
 
-    const stale = old.slots.flatMap((slot, index) =>
-      slot === slots[index] ? [] : partKey(key, index, slot),
-    );
+    const stale = [...old.occupied].filter((name) => !occupied.has(name));
     if (stale.length > 0) await backend.multiRemove(stale).catch(() => {});
   }
 

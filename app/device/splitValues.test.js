@@ -50,6 +50,15 @@ test("failures and kills during writes never leave a mix of two values", () => {
   );
 });
 
+test("deleted text that a kill left in an idle slot goes with the next write", async () => {
+  await open().set("key", "38.7,-9.1 tail");
+  jest.spyOn(backend, "multiRemove").mockRejectedValueOnce(new Error("killed"));
+  await open().set("key", "no place, tail");
+  expect([...backend.rows.values()].join()).toContain("38.7");
+  await open().set("key", "no place, end");
+  expect([...backend.rows.values()].join()).not.toContain("38.7");
+});
+
 test("adding to the end of a large value rewrites only its tail", async () => {
   const storage = open();
   await storage.set("key", "x".repeat(81));
