@@ -81,6 +81,11 @@ describe.each([
     expect(phone.quality).toBe(1);
   });
 
+  test("gives the library no position or other tag to write into the file", async () => {
+    await (await open(adapter)).takePicture();
+    expect(phone.otherSettings).toEqual({});
+  });
+
   test.each([
     ["back", false],
     ["front", false],
