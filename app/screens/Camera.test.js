@@ -6,10 +6,8 @@ import { LEANING, openCamera, openCameraWithPose, pass, savedShots, setAppState 
 import { tap, tapId } from "../testing/user";
 
 beforeEach(() => {
-  jest.useFakeTimers();
   AppState.currentState = "active";
 });
-afterEach(() => jest.useRealTimers());
 
 const shoot = () => tapId("shutter");
 
