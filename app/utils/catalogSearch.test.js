@@ -42,10 +42,40 @@ test.each([
   ["family of 4", [says(/family/), ({ people }) => people === 4]],
   ["holding product", [is("creator"), says(/product/)]],
   ["  BEACH  Sittting ", [is("beach"), is("sitting")]],
+  ["bride and groom", [has("romantic")]],
+  ["valentine's day", [has("romantic")]],
+  ["30th birthday", [says(/birthday/)]],
+  ["xmas", [says(/christmas|gift|family/)]],
+  ["tinder profile", [says(/dating|headshot|profile picture/)]],
+  ["me and my fiancé", [is("couple")]],
+  ["grandmother", [says(/grand/)]],
+  ["3 girls", [({ people }) => people === 3, says(/women|girl/)]],
+  ["two guys", [({ people }) => people === 2, says(/\bmen\b|guys/)]],
+  ["group of 10", [({ people }) => people >= 5]],
+  ["how to hide a double chin", [says(/flattering|high angle|chin/)]],
+  ["plus size", [says(/flattering|confident|hands? on hip|weight shift|curvy|plus.size/)]],
+  ["camera shy", [says(/shy|no face/)]],
+  ["don’t look at the camera", [says(/look(ing)? (away|up|down)/)]],
+  ["i hate my smile", [not(has("smiling"))]],
+  ["goofy", [says(/funny|playful|silly|goofy/)]],
+  ["👫 🏖️", [is("couple"), is("beach")]],
+  [
+    "Hi! My boyfriend and I are going to Bali next week and we'd love some romantic photos on the beach at sunset.",
+    [({ people }) => people === 2, is("beach")],
+  ],
 ])("%j fills its first screen with the right poses", (query, rules) => {
   const shown = index.search(query).slice(0, FIRST_SCREEN);
   expect(shown).not.toEqual([]);
   expect(ids(shown.filter((pose) => !rules.every((rule) => rule(pose))))).toEqual([]);
+});
+
+test("a head count doesn't find three-quarter framing", () => {
+  expect(
+    index
+      .search("3 people")
+      .filter(is("solo"))
+      .filter(not(says(/\b(three|trio|3)\b(?!.quarter)/))),
+  ).toEqual([]);
 });
 
 test("three tags find exactly the poses that carry them all", () => {

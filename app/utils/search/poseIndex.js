@@ -5,10 +5,18 @@ import { isEmoji, splitWords } from "./words";
 
 const WEIGHT = { tag: 16, title: 6, keyword: 6, partOfKeyword: 4, indirect: 1, exactTitle: 1000 };
 const LONGEST_QUERY = 200;
+const ENOUGH_WORDS = 3 / 4;
 
 const facetByTerm = new Map(
   [SUBJECTS, SITUATIONS, BODY_POSITIONS].flatMap((tags, facet) => tags.map((tag) => [termOf(tag), facet])),
 );
+
+function namesTags(wanted) {
+  const facets = new Set(wanted.map(({ term }) => facetByTerm.get(term)));
+  return wanted.length > 1 && facets.size === wanted.length && !facets.has(undefined);
+}
+
+const reach = (weights) => weights.filter(Boolean).length;
 
 /** Search over titles, tags and keywords. Poses are added one by one, so that building can be spread out. */
 export function createPoseIndex() {
@@ -41,8 +49,10 @@ export function createPoseIndex() {
       const { all, only } = termsIn(keyword);
       for (const term of all) raise(term, term === only ? WEIGHT.keyword : WEIGHT.partOfKeyword);
     }
-    for (const tag of [pose.subject, pose.situation, pose.bodyPosition]) raise(termsIn(tag).only, WEIGHT.tag);
     for (const term of new Set(termsIn(pose.title).all)) raise(term, (weights.get(term) ?? 0) + WEIGHT.title);
+    for (const tag of [pose.subject, pose.situation, pose.bodyPosition]) raise(termsIn(tag).only, WEIGHT.tag);
+    // "5 friends" asks for five people before it asks for a high five.
+    if (pose.people > 1) raise(termsIn(String(pose.people)).only, WEIGHT.tag);
 
     weights.forEach((weight, term) => {
       if (!postings.has(term)) postings.set(term, new Map());
@@ -70,6 +80,7 @@ export function createPoseIndex() {
     }
 
     const [first, ...others] = partsOf(term);
+    if (others.length === 0) return weights;
     postings.get(first)?.forEach((_, number) => {
       if (others.every((part) => postings.get(part)?.has(number))) weights[number] += WEIGHT.indirect;
     });
@@ -84,7 +95,8 @@ export function createPoseIndex() {
     for (const each of terms) {
       if (isNegation(each.term)) negated = true;
       else if (!isFiller(each.term) && !(isEmoji(each.term) && uses(each.term) === 0)) {
-        (negated ? unwanted : wanted).push(each);
+        const side = negated ? unwanted : wanted;
+        if (!side.some(({ term }) => term === each.term)) side.push(each);
         negated = false;
       }
     }
@@ -94,44 +106,44 @@ export function createPoseIndex() {
     return { wanted: starting ? terms : wanted, unwanted };
   }
 
-  /** How many of the wanted words each pose has, and their total weight. */
-  function tally(wanted) {
-    const facets = new Set(wanted.map(({ term }) => facetByTerm.get(term)));
-    // "Couple beach sitting" names tags, so a standing pose with "sitting" in its title won't do.
-    const tagsOnly = wanted.length > 1 && facets.size === wanted.length && !facets.has(undefined);
-    const least = tagsOnly ? WEIGHT.tag : 1;
+  /** How many of the words each pose has, and their total weight. */
+  function tally(weighed, least = 1) {
     const hits = new Uint8Array(poses.length);
     const scores = new Uint16Array(poses.length);
     let most = 0;
-    for (const weights of wanted.map(weigh)) {
+    for (const weights of weighed) {
       for (let number = 0; number < weights.length; number += 1) {
         if (weights[number] < least) continue;
         scores[number] += weights[number];
         if (++hits[number] > most) most = hits[number];
       }
     }
-    return { hits, scores, most, tagsOnly };
+    return { hits, scores, most, needed: weighed.length };
   }
 
-  /** The poses that match, best first and otherwise in the order they were added. */
-  function search(query) {
+  function match(wanted) {
+    const weighed = wanted.map(weigh);
+    // "Couple beach sitting" names tags, so a standing pose with "sitting" in its title won't do.
+    if (namesTags(wanted)) return tally(weighed, WEIGHT.tag);
+    const found = tally(weighed);
+    if (found.most === found.needed) return found;
+    // "Engagement po" is on its way to "engagement poses".
+    if (spelling.completions(wanted.at(-1).word).some(isFiller)) return match(wanted.slice(0, -1));
+    if (found.most === 0) return found;
+    // A sentence has stray words, so the few poses with the very most of them aren't the only good ones.
+    if (found.most > 1) return { ...found, needed: Math.ceil(found.most * ENOUGH_WORDS), closest: true };
+    // No two words go together, and the rarest says the most.
+    const [rarest] = weighed.filter(reach).sort((a, b) => reach(a) - reach(b));
+    return { ...tally([rarest]), closest: true };
+  }
+
+  /** `found` is best first, and otherwise in the order of adding. `closest` means that none has every word. */
+  function lookUp(query) {
     const words = splitWords(query.slice(0, LONGEST_QUERY));
-    if (words.length === 0) return poses;
+    if (words.length === 0) return { found: poses, closest: false };
     const { wanted, unwanted } = readQuery(words);
-    let found = tally(wanted);
-    let needed = wanted.length;
+    const { hits, scores, needed, closest = false } = match(wanted);
 
-    if (found.most < needed && !found.tagsOnly) {
-      if (spelling.completions(wanted[needed - 1].word).some(isFiller)) {
-        // "Engagement po" is on its way to "engagement poses".
-        needed -= 1;
-        found = tally(wanted.slice(0, needed));
-      } else if (found.most > needed / 2) {
-        needed = found.most;
-      }
-    }
-
-    const { hits, scores } = found;
     const matches = hits.map((count) => count >= needed);
     for (const { term } of unwanted) postings.get(term)?.forEach((_, number) => (matches[number] = 0));
     for (const number of numbersByTitle.get(words.join(" ")) ?? []) {
@@ -140,9 +152,9 @@ export function createPoseIndex() {
     }
 
     const byScore = [];
-    matches.forEach((match, number) => match && (byScore[scores[number]] ??= []).push(poses[number]));
-    return [].concat(...Object.values(byScore).reverse());
+    matches.forEach((matched, number) => matched && (byScore[scores[number]] ??= []).push(poses[number]));
+    return { found: [].concat(...Object.values(byScore).reverse()), closest };
   }
 
-  return { add, search };
+  return { add, lookUp, search: (query) => lookUp(query).found };
 }

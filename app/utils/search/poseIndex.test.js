@@ -21,7 +21,7 @@ const poses = `
   Held out to the lens | solo creator standing | product
   Warrior two | solo gym standing | yoga
   Outfit check | selfie everyday standing | mirror
-  Закат 🌅 | solo gym lying | 海边`
+  Закат 🦩 | solo gym lying | 海边`
   .trim()
   .split("\n")
   .map((line) => {
@@ -66,9 +66,12 @@ test.each([
   ["the start of a synonym", "linked", ["Folded arms"]],
   ["the start of a filler", "yoga po", ["Warrior two"]],
   ["most of a long query", "family sitting in the rain", ["Tiered on steps", "Step forward"]],
-  ["another script", "закат", ["Закат 🌅"]],
-  ["an emoji in a title", "🌅", ["Закат 🌅"]],
-  ["nothing, for nonsense", "couple zzzz", []],
+  ["another script", "закат", ["Закат 🦩"]],
+  ["an emoji in a title", "🦩", ["Закат 🦩"]],
+  ["an emoji's word, whatever its skin tone", "🧘🏽‍♀️", ["Warrior two"]],
+  ["two typos in a long word", "proffesional", ["Folded arms"]],
+  ["nothing, for nonsense", "qqqq zzzz", []],
+  ["nothing, for a real word that is a letter from a filler", "snow", []],
   ["nothing, for tags that no pose has", "couple gym standing", []],
 ])("finds %s", (_, query, expected) => {
   expect(titles(query)).toEqual(expected);
@@ -81,6 +84,7 @@ test.each([
   ["head shot", "headshot"],
   ["full-body", "full body"],
   ["full length", "full body"],
+  ["without showing my face", "no face"],
   ["CAFÉ", "cafe"],
   ["holiday", "vacation"],
   ["  BEACH  Sittting ", "beach sitting"],
@@ -88,6 +92,19 @@ test.each([
 ])("%j finds the same as %j", (query, plain) => {
   expect(titles(plain)).not.toEqual([]);
   expect(titles(query)).toEqual(titles(plain));
+});
+
+test.each([
+  ["an unknown word", "yoga zzzz", ["Warrior two"]],
+  ["words that never meet, by the rarer", "couple yoga", ["Warrior two"]],
+  ["a sentence", "We'd like a romantic one sitting on the beach in Bali!", ["Towel for two"]],
+])("offers the closest poses for %s, and says so", (_, query, expected) => {
+  expect(titles(query)).toEqual(expected);
+  expect(index.lookUp(query).closest).toBe(true);
+});
+
+test.each(["yoga", "yoga po", "zzzz", ""])("%j is not answered with the closest poses", (query) => {
+  expect(index.lookUp(query).closest).toBe(false);
 });
 
 test("vacation finds the travel and beach poses", () => {

@@ -3,6 +3,7 @@ import { termOf, THESAURUS_WORDS } from "./terms";
 import { stem } from "./words";
 
 const SHORTEST_TYPO = 4;
+const SHORTEST_WITH_TWO_TYPOS = 9;
 const SHORTEST_HALF = 2;
 
 const swaps = (word) =>
@@ -31,6 +32,8 @@ export function createSpelling(uses) {
     // People rarely miss the first letter; after that, the commoner word is the likelier.
     const likelihood = (other) => (other[0] === word[0] ? 1e6 : 0) + uses(termOf(other));
     const near = [...termByWord.fuzzyGet(word, 1).keys(), ...swaps(word).filter(knows)];
+    if (near.length === 0 && word.length >= SHORTEST_WITH_TWO_TYPOS)
+      near.push(...termByWord.fuzzyGet(word, 2).keys());
     return near.sort((a, b) => likelihood(b) - likelihood(a))[0];
   }
 
@@ -42,7 +45,7 @@ export function createSpelling(uses) {
     return undefined;
   }
 
-  /** Joins "piggy back", splits "goldenhour" and fixes one typo a word. Known words and their starts stay. */
+  /** Joins "piggy back", splits "goldenhour" and fixes typos. Known words and their starts stay. */
   function mend(words) {
     const mended = [];
     for (let at = 0; at < words.length; at += 1) {
