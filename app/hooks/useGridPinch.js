@@ -29,17 +29,22 @@ export default function useGridPinch({ columns, onColumnsChange, recycler, tiles
       onColumnsChange(next);
       scale.set(1);
     }
-    return Gesture.Pinch()
-      .enabled(Boolean(onColumnsChange))
-      .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && scheduleOnRN(setTwoFingers, true))
-      .onFinalize(() => scheduleOnRN(setTwoFingers, false))
-      .onStart(({ focalX, focalY }) => scheduleOnRN(begin, focalX, focalY))
-      .onUpdate((event) => scale.set(clamp(event.scale, columns / MOST / GIVE, (columns / FEWEST) * GIVE)))
-      .onEnd(() => {
-        const next = clamp(Math.round(columns / scale.get()), FEWEST, MOST);
-        if (next === columns) scale.set(withTiming(1, { duration: motion.fade }));
-        else scheduleOnRN(snap, next);
-      });
+    return (
+      Gesture.Pinch()
+        .enabled(Boolean(onColumnsChange))
+        .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && scheduleOnRN(setTwoFingers, true))
+        // iOS doesn't finalize a pinch that never started.
+        .onTouchesUp(({ numberOfTouches }) => numberOfTouches === 0 && scheduleOnRN(setTwoFingers, false))
+        .onTouchesCancelled(() => scheduleOnRN(setTwoFingers, false))
+        .onFinalize(() => scheduleOnRN(setTwoFingers, false))
+        .onStart(({ focalX, focalY }) => scheduleOnRN(begin, focalX, focalY))
+        .onUpdate((event) => scale.set(clamp(event.scale, columns / MOST / GIVE, (columns / FEWEST) * GIVE)))
+        .onEnd(() => {
+          const next = clamp(Math.round(columns / scale.get()), FEWEST, MOST);
+          if (next === columns) scale.set(withTiming(1, { duration: motion.fade }));
+          else scheduleOnRN(snap, next);
+        })
+    );
   }, [centre, columns, haptics, onColumnsChange, recycler, scale, tilesTop]);
 
   const style = useAnimatedStyle(() => ({

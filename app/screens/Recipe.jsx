@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import { useWindowDimensions } from "react-native";
 import Icon from "../components/common/Icon";
 import { Words } from "../components/common/Layout";
 import Sheet from "../components/common/Sheet";
 import { Body, Small } from "../components/common/Text";
+import Picture from "../components/gallery/Picture";
 import PoseRecipe from "../components/poses/PoseRecipe";
 import useKeys from "../hooks/useKeys";
 import { usePose, usePoseImage } from "../hooks/useStores";
@@ -29,7 +29,7 @@ export default function Recipe({ navigation, route }) {
       <Scroll style={{ maxHeight: height * SHARE_OF_HEIGHT }}>
         <Show aria-label="Show the reference fullscreen" onPress={show}>
           <Thumbnail ref={origin} collapsable={false}>
-            <Image source={source} contentFit="contain" style={{ flex: 1 }} accessibilityLabel="" />
+            <Picture source={source} />
           </Thumbnail>
           <Words>
             <Body>Show the reference</Body>

@@ -1,6 +1,7 @@
 export const colors = {
   ground: "#000000",
   sheet: "#121212",
+  tile: "#1e1e1e",
   raised: "#262626",
   emptyPicture: "#151515",
   surface: "rgba(255, 255, 255, 0.06)",
@@ -8,8 +9,11 @@ export const colors = {
   border: "rgba(255, 255, 255, 0.12)",
   // Keeps white text at 4.5:1 over a white scene.
   scrim: "rgba(0, 0, 0, 0.72)",
+  // Keeps grey, amber and red text at 4.5:1 over a white picture.
+  viewerBar: "rgba(0, 0, 0, 0.88)",
   backdrop: "rgba(0, 0, 0, 0.6)",
   clear: "rgba(0, 0, 0, 0)",
+  almostClear: "rgba(0, 0, 0, 0.01)",
   accent: "#ffaa00",
   accentFill: "rgba(255, 170, 0, 0.18)",
   onAccent: "#000000",
@@ -59,7 +63,14 @@ export const radii = { control: 8, row: 12, chip: 14, tile: 18, sheet: 24, shutt
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
-export const sizes = { target: 44, icon: 24, smallIcon: 18, tabBar: 56, readableWidth: 640 };
+export const sizes = {
+  target: 44,
+  icon: 24,
+  smallIcon: 18,
+  tabBar: 56,
+  readableWidth: 640,
+  galleryWidth: 880,
+};
 
 export const opacity = { pressed: 0.6, disabled: 0.35 };
 

@@ -1,6 +1,6 @@
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { useAdjustable } from "../../hooks/useAdjustable";
+import { useGestureStart } from "../../hooks/useGestureStart";
 import { useDevices } from "../../hooks/useStores";
 import { EXPOSURE_LIMIT, exposureLabel } from "../../utils/viewfinder";
 import { Needle, NOTCH_GAP, Notch, Plate, Scale, Window } from "./ExposureRuler.styles";
@@ -19,7 +19,7 @@ export default function ExposureRuler({ value, unit, onChange }) {
   const { haptics } = useDevices();
   const text = unit ? `${exposureLabel(value)} ${unit}` : exposureLabel(value);
   const { moveTo, sliderProps } = useAdjustable({ label: "Exposure", text, value, range, onChange });
-  const start = useSharedValue(0);
+  const start = useGestureStart();
 
   const drag = Gesture.Pan()
     .withTestId("exposure-drag")

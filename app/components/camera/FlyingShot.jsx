@@ -44,7 +44,14 @@ export default function FlyingShot({ shot, screen }) {
   if (landed) return null;
   return (
     <Print style={[rectStyle(from), flight]} testID="flying-shot">
-      <Image source={source} style={{ flex: 1 }} cachePolicy="none" accessibilityLabel="" onLoad={fly} />
+      <Image
+        source={source}
+        style={{ flex: 1 }}
+        cachePolicy="none"
+        enforceEarlyResizing
+        accessibilityLabel=""
+        onLoad={fly}
+      />
     </Print>
   );
 }

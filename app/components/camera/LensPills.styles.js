@@ -9,9 +9,11 @@ export const Pills = styled.View`
   gap: ${space.sm}px;
 `;
 
+// Android's gestures pass through a view with no background, to the viewfinder behind it.
 export const Pill = styled(Tappable)`
   height: ${sizes.target}px;
   justify-content: flex-end;
+  background-color: ${colors.almostClear};
 `;
 
 export const Face = styled.View`

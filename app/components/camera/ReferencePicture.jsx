@@ -10,6 +10,8 @@ export default function ReferencePicture({ pose, kind, previewMirrored, opacity 
     <Image
       source={source}
       contentFit="contain"
+      // A copy in the disk cache would outlive a deleted pose.
+      cachePolicy="memory"
       style={[StyleSheet.absoluteFill, { opacity, transform: [{ scaleX: flipped ? -1 : 1 }] }]}
       accessibilityLabel=""
       testID={`pose-${kind}`}

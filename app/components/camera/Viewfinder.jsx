@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useGestureStart } from "../../hooks/useGestureStart";
 import { useDevices } from "../../hooks/useStores";
 import { motion } from "../../theme";
 import { clamp } from "../../utils/clamp";
@@ -17,7 +18,7 @@ export default function Viewfinder({ camera, controls, layout, shown }) {
   const { Preview } = useDevices().camera;
   const { capabilities, live, mount, previewProps } = camera;
   const [focusPoint, setFocusPoint] = useState(null);
-  const zoomAtPinch = useSharedValue(1);
+  const zoomAtPinch = useGestureStart();
 
   const { x, y, scale } = transformBetween(layout, shown);
   const placement = useAnimatedStyle(() => {

@@ -8,7 +8,8 @@ export const Lead = styled.View`
   gap: ${space.lg}px;
 `;
 
-export const Picture = styled(Image)`
+// A copy in the disk cache would outlive a deleted shot.
+export const Picture = styled(Image).attrs({ cachePolicy: "memory" })`
   width: 74px;
   height: 98px;
   border-radius: ${radii.row}px;
