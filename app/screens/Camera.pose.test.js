@@ -56,6 +56,15 @@ test("next and previous stay within the set, each from step 1, and never restart
   expect([screen.getByTestId("stand-in-preview") === preview, camera.mounted]).toEqual([true, 1]);
 });
 
+test("picking another pose starts from the chips that found this one", async () => {
+  await renderApp();
+  await tap("Pick a pose");
+  await tapId("picker-bodyPosition-leaning");
+  await tapId(`picker-tile-${LEANING.id}`);
+  await tap(`${LEANING.title}. Pick another pose`);
+  expect(screen.getByTestId("picker-bodyPosition-leaning")).toBeSelected();
+});
+
 test("the recipe opens over the live camera, and its reference opens fullscreen with the camera off", async () => {
   const { camera } = await openCameraWithPose();
   await tap("Recipe");

@@ -12,7 +12,7 @@ export default function PosePicker({ navigation, route }) {
   const [filters, setFilters] = useState(route.params?.filters ?? NO_FILTERS);
   const { results } = usePoseResults(filters);
   const shoot = useShootPose();
-  const pick = useCallback(({ poseId, poseIds }) => shoot(poseId, poseIds), [shoot]);
+  const pick = useCallback(({ poseId, poseIds }) => shoot(poseId, poseIds, filters), [filters, shoot]);
   useKeys({ back: navigation.goBack });
 
   return (

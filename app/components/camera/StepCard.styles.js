@@ -3,8 +3,8 @@ import { colors, radii, sizes, space, type } from "../../theme";
 import Tappable from "../common/Tappable";
 import { plate } from "./Overlay";
 
-// Five lines; longer steps and large text scroll.
-const TALLEST_TEXT = 100;
+// Five lines and a half, so that a longer step shows that it scrolls.
+const TALLEST_TEXT = 110;
 
 export const Card = styled.View`
   ${plate}

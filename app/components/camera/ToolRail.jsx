@@ -8,8 +8,8 @@ import { Rail, railHeight, ToolFrame } from "./ToolRail.styles";
 
 const after = (options, value) => options[(options.indexOf(value) + 1) % options.length];
 
-/** A tool that is on turns amber and shows its value under the icon. */
-function Tool({ icon, name, value, caption = value, onPress }) {
+/** A tool that is on has a `value`, and turns amber. */
+function Tool({ icon, name, value, caption, onPress }) {
   const { haptics } = useDevices();
   const ink = value ? colors.accent : colors.text;
   const press = () => {
@@ -18,8 +18,8 @@ function Tool({ icon, name, value, caption = value, onPress }) {
   };
   return (
     <ToolFrame aria-label={`${name}: ${value || "off"}`} onPress={press}>
-      <Icon name={icon} size={caption ? sizes.smallIcon : sizes.icon} color={ink} />
-      {caption && <PlateCaption $color={ink}>{caption}</PlateCaption>}
+      <Icon name={icon} size={sizes.smallIcon} color={ink} />
+      <PlateCaption $color={ink}>{caption}</PlateCaption>
     </ToolFrame>
   );
 }
@@ -32,18 +32,21 @@ export default function ToolRail({ controls, hasExposure, room, rulerOpen, onTog
       icon: "grid-outline",
       name: "Guide",
       value: guide !== "off" && labelOf(guide),
+      caption: guide === "off" ? "Guide" : labelOf(guide),
       onPress: () => controls.setGuide(after(GUIDES, guide)),
     },
     {
       icon: "timer-outline",
       name: "Countdown",
       value: countdown > 0 && `${countdown} s`,
+      caption: countdown === 0 ? "Timer" : `${countdown} s`,
       onPress: () => controls.setCountdown(after(COUNTDOWNS, countdown)),
     },
     hasExposure && {
       icon: "sunny-outline",
       name: "Adjust exposure",
       value: (rulerOpen || exposure !== 0) && exposureLabel(exposure),
+      caption: exposureLabel(exposure),
       onPress: onToggleRuler,
     },
     facing === "front" && {

@@ -17,7 +17,7 @@ export const Rail = styled.View`
 `;
 
 export const ToolFrame = styled(Tappable)`
-  min-width: ${sizes.target}px;
+  min-width: ${sizes.target + space.xs}px;
   height: ${TOOL_HEIGHT}px;
   align-items: center;
   justify-content: center;
