@@ -52,3 +52,12 @@ test("with the keyboard up, Save and the field at fault are in view, and leaving
   await button(page, "Keep editing").click();
   await expect(page.getByRole("textbox", { name: "For the subject" })).toHaveValue("Lean in");
 });
+
+test("a pose titled with one long word leaves the recipe's Close button on screen", async ({ page }) => {
+  await button(page, "Make custom pose").click();
+  await page.getByLabel("Title", { exact: true }).fill("#goldenhourrooftopportraitwiththewholefamily");
+  await button(page, "Save").click();
+  await page.getByTestId("shoot-pose").click();
+  await button(page, "Recipe").click();
+  await expect(button(page, "Close")).toBeInViewport({ ratio: 1 });
+});

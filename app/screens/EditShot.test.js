@@ -58,3 +58,11 @@ test("a failed save keeps what was typed, and a second try works", async () => {
   await tap("Save");
   expect((await stored(devices, "shots"))[0].title).toBe("Harbour");
 });
+
+test.each([
+  ["Untitled", true],
+  ["Pier at dusk", false],
+])("whether typing replaces the title %j: %s", async (title, replaces) => {
+  await renderWithShots([{ title }], "EditShot");
+  expect(screen.getByLabelText("Title")).toHaveProp("selectTextOnFocus", replaces);
+});

@@ -120,7 +120,7 @@ export default function PoseDetail({ navigation, route }) {
       </Styled.Scroll>
       <Styled.Footer $inset={insets.bottom}>
         <Column>
-          <Styled.Row>
+          <Styled.FooterRow>
             <IconButton
               label="Favorite"
               fill="surface"
@@ -134,7 +134,7 @@ export default function PoseDetail({ navigation, route }) {
               onPress={() => shoot(poseId, poseIds)}
               testID="shoot-pose"
             />
-          </Styled.Row>
+          </Styled.FooterRow>
         </Column>
       </Styled.Footer>
     </Screen>

@@ -41,9 +41,13 @@ export const Wide = styled(Button)`
 `;
 
 export const Footer = styled.View`
-  padding: ${space.md}px ${space.lg}px ${({ $inset }) => $inset + space.md}px;
+  padding: ${space.md}px 0 ${({ $inset }) => $inset + space.md}px;
   border-top-width: 1px;
   border-top-color: ${colors.border};
+`;
+
+export const FooterRow = styled(Row)`
+  padding: 0 ${space.lg}px;
 `;
 
 export const heart = { width: sizes.target + space.md, height: sizes.target + space.xs };

@@ -8,7 +8,7 @@ const LINE = 2;
 export const Plate = styled.View`
   ${plate}
   align-self: center;
-  width: 204px;
+  width: 196px;
   padding: ${space.xs}px ${space.md}px;
   align-items: center;
 `;

@@ -45,6 +45,7 @@ export const Grabber = styled.View`
 
 export const SheetTitle = styled(Title)`
   flex: 1;
+  min-width: 0;
 `;
 
 export const Content = styled.View`

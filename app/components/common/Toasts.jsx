@@ -8,7 +8,7 @@ import { Caption, Label } from "./Text";
 import { Bubble, Words } from "./Toasts.styles";
 
 function bubble(icon, color) {
-  return function ToastBubble({ text1, text2, isVisible, props: { onPress } }) {
+  return function ToastBubble({ type, text1, text2, isVisible, props: { onPress } }) {
     if (!text1) return null;
     return (
       <Bubble
@@ -17,6 +17,7 @@ function bubble(icon, color) {
         tabIndex={onPress && isVisible ? 0 : -1}
         aria-hidden={!isVisible}
         $tappable={onPress && isVisible}
+        $lowered={type !== "success"}
         testID="toast"
       >
         <Icon name={icon} size={sizes.smallIcon} color={color} />
@@ -24,6 +25,7 @@ function bubble(icon, color) {
           <Label $color={colors.text}>{text1}</Label>
           {text2 && <Caption>{text2}</Caption>}
         </Words>
+        {onPress && <Icon name="chevron-forward" size={sizes.smallIcon} color={colors.accent} />}
       </Bubble>
     );
   };
@@ -35,12 +37,10 @@ const config = {
   error: bubble("alert-circle", colors.destructive),
 };
 
-/** Toasts sit at the top, far from the shutter and below the top row of controls. */
+/** Toasts sit at the top, far from the shutter. */
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
-  const toasts = (
-    <Toast config={config} position="top" topOffset={top + sizes.target + space.lg} swipeable={false} />
-  );
+  const toasts = <Toast config={config} position="top" topOffset={top + space.sm} swipeable={false} />;
   if (Platform.OS !== "ios") return toasts;
   // iOS presents sheets above the root view, where they would hide the toast.
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toasts}</FullWindowOverlay>;

@@ -31,7 +31,7 @@ const Bar = styled(Animated.View)`
   position: absolute;
   right: 0;
   left: 0;
-  background-color: ${colors.scrim};
+  background-color: ${colors.viewerBar};
 `;
 
 export const Top = styled(Bar)`

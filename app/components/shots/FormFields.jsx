@@ -1,4 +1,5 @@
-import { useController } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
+import { titleOrUntitled } from "../../data/rows";
 import { BODY_POSITIONS, labelOf, SITUATIONS, SUBJECTS } from "../../utils/tags";
 import ChipRow from "../common/ChipRow";
 import Field from "../common/Field";
@@ -27,6 +28,7 @@ export function ToggleField({ name, ...props }) {
 }
 
 export function TitleField({ picture, pictureLabel, rule, placeholder }) {
+  const { defaultValues, dirtyFields } = useFormState({ name: "title" });
   return (
     <Lead>
       <Picture source={picture} accessibilityLabel={pictureLabel} />
@@ -36,6 +38,8 @@ export function TitleField({ picture, pictureLabel, rule, placeholder }) {
           label="Title"
           rule={rule}
           placeholder={placeholder}
+          // Typing replaces a title that nobody chose.
+          selectTextOnFocus={defaultValues.title === titleOrUntitled("") && !dirtyFields.title}
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"

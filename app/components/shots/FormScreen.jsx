@@ -7,7 +7,7 @@ import useDiscardGuard from "../../hooks/useDiscardGuard";
 import Button from "../common/Button";
 import confirm from "../common/confirm";
 import IconButton from "../common/IconButton";
-import { Screen } from "../common/Layout";
+import { Column, Screen } from "../common/Layout";
 import { AboveKeyboard, Fields, FormTitle, Header, Scroller } from "./FormScreen.styles";
 
 const DISCARD = {
@@ -48,11 +48,13 @@ export default function FormScreen({ title, defaultValues, onSave, onSaved, chil
   return (
     <Screen aria-modal>
       <AboveKeyboard>
-        <Header>
-          <IconButton icon="close" label="Cancel" onPress={() => navigation.goBack()} />
-          <FormTitle numberOfLines={1}>{title}</FormTitle>
-          <Button label="Save" onPress={() => form.handleSubmit(save, explainRefusal)()} />
-        </Header>
+        <Column>
+          <Header>
+            <IconButton icon="close" label="Cancel" onPress={() => navigation.goBack()} />
+            <FormTitle numberOfLines={1}>{title}</FormTitle>
+            <Button label="Save" onPress={() => form.handleSubmit(save, explainRefusal)()} />
+          </Header>
+        </Column>
         <Scroller>
           <FormProvider {...form}>
             <Fields $bottom={bottom}>{children}</Fields>
