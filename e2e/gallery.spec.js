@@ -30,6 +30,8 @@ test("acceptance check 2: couple + beach + sitting leaves exactly the poses with
   await expect(page.getByTestId("pose-count")).toHaveText(`${sitting.length} poses`);
   expect(await shownIds(page)).toEqual(sitting.map(({ id }) => id));
 
+  for (const name of ["Couple", "Beach", "Sitting"])
+    await expect(page.getByRole("button", { name: `Remove filter: ${name}` })).toBeInViewport({ ratio: 1 });
   await page.getByRole("button", { name: "Remove filter: Sitting" }).tap();
   await expect(page.getByTestId("pose-count")).toHaveText(`${couplesOnBeach.length} poses`);
 });
@@ -125,6 +127,12 @@ test("flinging through everything, no tile shows another pose's picture or heart
   await page.getByTestId("tab-poses").tap();
   await expect(tileOf(page, catalog[0])).toBeInViewport();
   await check();
+});
+
+test("a wide window shows two whole rows", async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openPoses(page);
+  await expect(tileOf(page, catalog[7])).toBeInViewport({ ratio: 1 });
 });
 
 for (const [width, height] of [

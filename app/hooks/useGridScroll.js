@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { registerOrigin } from "../context/viewerOrigins";
 import { PICTURE_SHAPE } from "../utils/gridLayout";
@@ -55,6 +55,9 @@ export default function useGridScroll(name, layout) {
     if (recycler.scrolled(0)) slots.current.redraw();
     jumpTo(0);
   }, [jumpTo, recycler]);
+
+  // As in the phone's own apps, a tap on the open tab goes back to the top.
+  useScrollToTop(useRef({ scrollToTop }));
 
   return { slots, recycler, viewport, scroller, scrollToTop, onScroll, onContentSizeChange };
 }

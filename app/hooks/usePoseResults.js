@@ -23,11 +23,14 @@ export default function usePoseResults(filters, query) {
   const poses = usePoses();
   const index = usePoseIndex(poses, query !== undefined);
   const searching = query?.trim() ? index : null;
-  const found = useMemo(() => searching?.search(query) ?? poses, [poses, query, searching]);
+  const { found, closest } = useMemo(
+    () => searching?.lookUp(query) ?? { found: poses },
+    [poses, query, searching],
+  );
 
   // Otherwise each heart would make a new list, and so redraw every tile.
   const allFavorites = useFavorites();
   const favorites = filters.favoritesOnly ? allFavorites : null;
   const results = useMemo(() => filterPoses(found, filters, favorites), [favorites, filters, found]);
-  return { found, results };
+  return { found, closest, results };
 }

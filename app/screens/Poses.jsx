@@ -1,7 +1,8 @@
 import { useCallback, useDeferredValue, useState } from "react";
 import { Keyboard } from "react-native";
+import Chip from "../components/common/Chip";
 import IconButton from "../components/common/IconButton";
-import { Screen, TitleRow } from "../components/common/Layout";
+import { GalleryScreen, TitleRow } from "../components/common/Layout";
 import { TabTitle } from "../components/common/Text";
 import FacetRows from "../components/poses/FacetRows";
 import PoseGrid from "../components/poses/PoseGrid";
@@ -18,7 +19,8 @@ export default function Poses({ navigation, route }) {
   const [typed, setTyped] = useState("");
   // A keystroke shows in the field before its results are drawn.
   const query = useDeferredValue(typed);
-  const { results } = usePoseResults(filters, query);
+  const { results, closest } = usePoseResults(filters, query);
+  const filtered = activeFilters(filters).length > 0;
 
   const openDetail = useCallback((params) => navigation.navigate("PoseDetail", params), [navigation]);
 
@@ -33,7 +35,7 @@ export default function Poses({ navigation, route }) {
   }
 
   return (
-    <Screen>
+    <GalleryScreen>
       <TitleRow>
         {/* The title gives its room to what is typed, which a narrow phone would otherwise cut off. */}
         {typed === "" && <TabTitle>Poses</TabTitle>}
@@ -42,7 +44,7 @@ export default function Poses({ navigation, route }) {
           icon="options-outline"
           label="Filters"
           fill="surface"
-          selected={activeFilters(filters).length > 0}
+          selected={filtered}
           onPress={() => openSheet("PoseFilters", { filters, query })}
           testID="open-filters"
         />
@@ -50,20 +52,24 @@ export default function Poses({ navigation, route }) {
       <PoseGrid
         idPrefix="pose"
         poses={results}
-        filtering={{ filters, query, setFilters, clear }}
+        filtering={{ filters, query, closest, setFilters, clear }}
         onOpen={openDetail}
         header={
           <FacetRows idPrefix="quick" facets={ONE_TAP_FACETS} filters={filters} setFilters={setFilters} />
         }
         action={
-          <IconButton
-            icon="camera-outline"
-            label="Pick a pose to shoot"
-            onPress={() => openSheet("PosePicker", { filters })}
-            testID="open-picker"
-          />
+          // Search and filters need the room, and whoever uses them is already picking.
+          !filtered &&
+          typed === "" && (
+            <Chip
+              icon="camera-outline"
+              label="Pick a pose"
+              onPress={() => openSheet("PosePicker")}
+              testID="open-picker"
+            />
+          )
         }
       />
-    </Screen>
+    </GalleryScreen>
   );
 }

@@ -105,3 +105,13 @@ test("a built-in pose shows its whole recipe, and can't be edited", async () => 
   expect(screen.queryByTestId("edit-pose")).toBeNull();
   expect(screen.queryByTestId("delete-pose")).toBeNull();
 });
+
+test("a search with a word that no pose has shows the closest matches, and says so", async () => {
+  await renderApp({ route: "Poses" });
+  await typeInto("Search poses", `${first.title} zzzz`);
+  await screen.findByText("Closest matches");
+  expect(shownPoseIds()).toContain(first.id);
+
+  await typeInto("Search poses", first.title);
+  expect(screen.queryByText("Closest matches")).toBeNull();
+});

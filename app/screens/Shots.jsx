@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from "react";
 import Chip from "../components/common/Chip";
 import EmptyState from "../components/common/EmptyState";
-import { Screen, TitleRow } from "../components/common/Layout";
+import { GalleryScreen, TitleRow } from "../components/common/Layout";
 import Segments from "../components/common/Segments";
 import { TabTitle } from "../components/common/Text";
 import PictureGrid from "../components/gallery/PictureGrid";
@@ -109,13 +109,13 @@ export default function Shots({ navigation }) {
   const { shots, ready } = useShots();
   if (shots.length > 0) {
     return (
-      <Screen>
+      <GalleryScreen>
         <ShotLibrary shots={shots} navigation={navigation} />
-      </Screen>
+      </GalleryScreen>
     );
   }
   return (
-    <Screen>
+    <GalleryScreen>
       <TitleRow>
         <TabTitle>Shots</TabTitle>
       </TitleRow>
@@ -128,6 +128,6 @@ export default function Shots({ navigation }) {
           onAction={() => navigation.navigate("Camera")}
         />
       )}
-    </Screen>
+    </GalleryScreen>
   );
 }

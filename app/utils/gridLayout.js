@@ -1,5 +1,7 @@
 export const COLUMN_CHOICES = [2, 3, 4];
 export const PICTURE_SHAPE = 3 / 4;
+// Any narrower, and most titles would be cut short.
+const NARROWEST_CAPTIONED = 90;
 
 /**
  * Where every tile and section title goes. Tiles are all one size, so this is arithmetic: nothing is measured,
@@ -7,7 +9,8 @@ export const PICTURE_SHAPE = 3 / 4;
  */
 export function layoutGrid(sections, { width, columns, margin, gap, captionHeight, titleHeight }) {
   const tileWidth = (width - 2 * margin - (columns - 1) * gap) / columns;
-  const rowHeight = tileWidth / PICTURE_SHAPE + captionHeight + gap;
+  const caption = tileWidth < NARROWEST_CAPTIONED ? 0 : captionHeight;
+  const rowHeight = tileWidth / PICTURE_SHAPE + caption + gap;
 
   let height = 0;
   const blocks = sections.map(({ title, items }) => {
@@ -43,5 +46,5 @@ export function layoutGrid(sections, { width, columns, margin, gap, captionHeigh
   const titles = blocks
     .filter(({ title }) => title)
     .map(({ title, top }) => ({ title, y: top - titleHeight }));
-  return { columns, tileWidth, rowHeight, height, titles, tilesBetween, tileOf };
+  return { columns, tileWidth, captionHeight: caption, rowHeight, height, titles, tilesBetween, tileOf };
 }

@@ -32,8 +32,10 @@ export function filterPoses(
 // "Beach", not "Beach/resort", so that several fit beside the result count.
 const shortLabel = (tag) => labelOf(tag).split("/")[0];
 
-/** `{ key, label }` for each filter that is on. */
+/** `{ key, label }` for each filter that is on. Those without a chip row in Poses come first, to stay in view. */
 export const activeFilters = (filters) => [
-  ...FACETS.filter(({ key }) => filters[key]).map(({ key }) => ({ key, label: shortLabel(filters[key]) })),
   ...SWITCHES.filter(({ key }) => filters[key]),
+  ...["bodyPosition", "subject", "situation"]
+    .filter((key) => filters[key])
+    .map((key) => ({ key, label: shortLabel(filters[key]) })),
 ];

@@ -2,7 +2,7 @@ import { colors, sizes } from "../../theme";
 import { ChipLabel, Count, Pill, Target } from "./Chip.styles";
 import Icon from "./Icon";
 
-export default function Chip({ label, selected = false, count, icon, trailingIcon, ...props }) {
+export default function Chip({ label, selected = false, count, icon, ...props }) {
   const ink = selected ? colors.accent : colors.text;
   return (
     <Target selected={selected} aria-label={count === undefined ? label : `${label}, ${count}`} {...props}>
@@ -10,7 +10,6 @@ export default function Chip({ label, selected = false, count, icon, trailingIco
         {icon && <Icon name={icon} size={sizes.smallIcon} color={ink} />}
         <ChipLabel $ink={ink}>{label}</ChipLabel>
         {count !== undefined && <Count $ink={selected ? ink : colors.textSecondary}>{count}</Count>}
-        {trailingIcon && <Icon name={trailingIcon} size={sizes.smallIcon} color={ink} />}
       </Pill>
     </Target>
   );

@@ -23,6 +23,15 @@ export const Pill = styled.View`
   background-color: ${({ $selected }) => ($selected ? colors.accentFill : colors.surface)};
 `;
 
+// Three of these fit beside a result count.
+export const SnugPill = styled.View`
+  padding: 5px ${space.xs}px 5px ${space.sm}px;
+  flex-direction: row;
+  align-items: center;
+  border-radius: ${radii.control}px;
+  background-color: ${colors.accentFill};
+`;
+
 export const ChipLabel = styled.Text.attrs({ maxFontSizeMultiplier: 1.6 })`
   ${type.chip}
   color: ${({ $ink }) => $ink};

@@ -13,6 +13,13 @@ export function Screen(props) {
   return <Ground $top={useSafeAreaInsets().top} {...props} />;
 }
 
+/** In a wide window, four columns across the whole of it would leave room for one row. */
+export const GalleryScreen = styled(Screen)`
+  width: 100%;
+  max-width: ${sizes.galleryWidth}px;
+  align-self: center;
+`;
+
 /** Keeps text and forms at a readable width on tablets. */
 export const Column = styled.View`
   width: 100%;

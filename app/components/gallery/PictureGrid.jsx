@@ -4,14 +4,15 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import useGridPinch from "../../hooks/useGridPinch";
 import useGridScroll from "../../hooks/useGridScroll";
+import { sizes } from "../../theme";
 import { layoutGrid } from "../../utils/gridLayout";
 import { SectionTitle, spacing, styles } from "./PictureGrid.styles";
-import { captionHeight } from "./Tile.styles";
+import { captionHeightAt } from "./Tile.styles";
 
 const STICKY_BAR = [1];
 
-const Slot = memo(function Slot({ item, x, y, width, renderTile }) {
-  return <View style={[styles.slot, { left: x, top: y }]}>{renderTile(item, width)}</View>;
+const Slot = memo(function Slot({ item, x, y, width, captionHeight, renderTile }) {
+  return <View style={[styles.slot, { left: x, top: y }]}>{renderTile(item, width, captionHeight)}</View>;
 });
 
 function Slots({ recycler, layout, frame, renderTile, ref }) {
@@ -19,7 +20,15 @@ function Slots({ recycler, layout, frame, renderTile, ref }) {
   useImperativeHandle(ref, () => ({ redraw }), []);
   return recycler
     .arrange(layout, frame)
-    .map(({ key, ...tile }) => <Slot key={key} {...tile} width={layout.tileWidth} renderTile={renderTile} />);
+    .map(({ key, ...tile }) => (
+      <Slot
+        key={key}
+        {...tile}
+        width={layout.tileWidth}
+        captionHeight={layout.captionHeight}
+        renderTile={renderTile}
+      />
+    ));
 }
 
 /**
@@ -39,8 +48,13 @@ export default function PictureGrid({
   ref,
 }) {
   const { width, height, fontScale } = useWindowDimensions();
-  const [frame, setFrame] = useState({ width, height, header: 0, bar: 0 });
-  const caption = captioned ? captionHeight(fontScale) : 0;
+  const [frame, setFrame] = useState({
+    width: Math.min(width, sizes.galleryWidth),
+    height,
+    header: 0,
+    bar: 0,
+  });
+  const caption = captioned ? captionHeightAt(fontScale) : 0;
   const layout = useMemo(
     () => layoutGrid(sections, { ...spacing, width: frame.width, columns, captionHeight: caption }),
     [sections, frame.width, columns, caption],

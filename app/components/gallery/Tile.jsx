@@ -5,17 +5,24 @@ import Picture from "./Picture";
 import { CAPTION_LINES, LARGEST_CAPTION, styles } from "./Tile.styles";
 
 const LONG_PRESS_MS = 350;
-const pressedLook = ({ pressed }) => pressed && styles.pressed;
 
-/** A 3:4 picture that opens something. Children lie over it, outside its button, and place themselves. */
-export default function Tile({ source, width, label, caption, tint, fit, children, ...props }) {
+/**
+ * A 3:4 picture that opens something, over its `label` if it has a `captionHeight`. Children lie over it, outside
+ * its button, and place themselves.
+ */
+export default function Tile({ source, width, label, captionHeight = 0, tint, fit, children, ...props }) {
+  const height = width / PICTURE_SHAPE;
   return (
     <>
       <Pressable
         role="button"
         aria-label={label}
         delayLongPress={LONG_PRESS_MS}
-        style={pressedLook}
+        style={({ pressed }) => [
+          styles.card,
+          { width, height: height + captionHeight },
+          pressed && styles.pressed,
+        ]}
         {...props}
       >
         <Picture
@@ -23,18 +30,14 @@ export default function Tile({ source, width, label, caption, tint, fit, childre
           fit={fit}
           style={{
             width,
-            height: width / PICTURE_SHAPE,
+            height,
             borderRadius: radii.tile,
             backgroundColor: tint ?? colors.emptyPicture,
           }}
         />
-        {caption && (
-          <Text
-            numberOfLines={CAPTION_LINES}
-            maxFontSizeMultiplier={LARGEST_CAPTION}
-            style={[styles.caption, { width }]}
-          >
-            {caption}
+        {captionHeight > 0 && (
+          <Text numberOfLines={CAPTION_LINES} maxFontSizeMultiplier={LARGEST_CAPTION} style={styles.caption}>
+            {label}
           </Text>
         )}
       </Pressable>

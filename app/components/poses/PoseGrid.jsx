@@ -10,7 +10,7 @@ import ResultBar from "./ResultBar";
 
 /**
  * The grid that Poses and the picker share. `onOpen({ poseId, poseIds, origin })` is a tap on a tile, and a long
- * press opens the viewer. `filtering` is `{ filters, query?, setFilters, clear }`.
+ * press opens the viewer. `filtering` is `{ filters, query?, closest?, setFilters, clear }`.
  */
 export default function PoseGrid({ idPrefix, poses, filtering, onOpen, header, action, ground }) {
   const navigation = useNavigation();
@@ -22,11 +22,6 @@ export default function PoseGrid({ idPrefix, poses, filtering, onOpen, header, a
 
   const { filters, query } = filtering;
   useEffect(() => grid.current.scrollToTop(), [filters, query]);
-  // As in the phone's own apps, a tap on the open tab goes back to the top.
-  useEffect(
-    () => navigation.addListener("tabPress", () => navigation.isFocused() && grid.current.scrollToTop()),
-    [navigation],
-  );
 
   const renderTile = useMemo(() => {
     function leaveFor(poseId) {
@@ -38,8 +33,17 @@ export default function PoseGrid({ idPrefix, poses, filtering, onOpen, header, a
       haptics.tap();
       navigation.navigate("PoseViewer", leaveFor(poseId));
     }
-    return function poseTile(pose, width) {
-      return <PoseTile pose={pose} width={width} idPrefix={idPrefix} onOpen={open} onView={view} />;
+    return function poseTile(pose, width, captionHeight) {
+      return (
+        <PoseTile
+          pose={pose}
+          width={width}
+          captionHeight={captionHeight}
+          idPrefix={idPrefix}
+          onOpen={open}
+          onView={view}
+        />
+      );
     };
   }, [haptics, idPrefix, name, navigation, onOpen, poses]);
 

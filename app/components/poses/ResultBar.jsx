@@ -1,8 +1,8 @@
 import { countOf } from "../../utils/format";
 import { COLUMN_CHOICES } from "../../utils/gridLayout";
 import { activeFilters } from "../../utils/poseFilters";
-import Chip from "../common/Chip";
-import { ActiveChips, Bar, ColumnMark, ColumnsButton, Count } from "./ResultBar.styles";
+import FilterChip from "../common/FilterChip";
+import { ActiveChips, Bar, ColumnMark, ColumnMarks, ColumnsButton, Count, Note } from "./ResultBar.styles";
 
 export default function ResultBar({ idPrefix, count, filtering, columns, onColumnsChange, action, ground }) {
   const { filters, setFilters } = filtering;
@@ -13,25 +13,23 @@ export default function ResultBar({ idPrefix, count, filtering, columns, onColum
         {countOf(count, "pose")}
       </Count>
       <ActiveChips>
+        {filtering.closest && count > 0 && <Note>Closest matches</Note>}
         {activeFilters(filters).map(({ key, label }) => (
-          <Chip
-            key={key}
-            label={label}
-            aria-label={`Remove filter: ${label}`}
-            trailingIcon="close"
-            onPress={() => setFilters({ ...filters, [key]: null })}
-          />
+          <FilterChip key={key} label={label} onRemove={() => setFilters({ ...filters, [key]: null })} />
         ))}
+        {action}
       </ActiveChips>
-      {action}
       <ColumnsButton
         aria-label={`Show ${next} columns`}
         onPress={() => onColumnsChange(next)}
         testID={`${idPrefix}-columns`}
       >
-        {Array.from({ length: columns }, (_, index) => (
-          <ColumnMark key={index} />
-        ))}
+        <ColumnMarks>
+          {Array.from({ length: columns }, (_, index) => (
+            <ColumnMark key={index} />
+          ))}
+        </ColumnMarks>
+        <Note>Columns</Note>
       </ColumnsButton>
     </Bar>
   );

@@ -1,10 +1,11 @@
 import styled from "styled-components/native";
 import { colors, sizes, space, type } from "../../theme";
 import Tappable from "../common/Tappable";
-import { Label } from "../common/Text";
+import { Caption, Label } from "../common/Text";
 
 export const Bar = styled.View`
-  padding: 0 ${space.sm}px ${space.xs}px ${space.lg}px;
+  padding: 0 ${space.lg}px ${space.xs}px;
+  gap: ${space.sm}px;
   flex-direction: row;
   align-items: center;
   background-color: ${({ $ground }) => $ground ?? colors.ground};
@@ -12,23 +13,31 @@ export const Bar = styled.View`
 
 export const Count = styled(Label).attrs({ maxFontSizeMultiplier: 1.6 })`
   ${type.tabular}
-  margin-right: ${space.md}px;
 `;
+
+export const Note = styled(Caption).attrs({ maxFontSizeMultiplier: 1.3 })``;
 
 export const ActiveChips = styled.ScrollView.attrs({
   horizontal: true,
   showsHorizontalScrollIndicator: false,
   keyboardShouldPersistTaps: "handled",
-  contentContainerStyle: { gap: space.sm },
+  contentContainerStyle: { alignItems: "center", gap: space.xs },
 })`
   flex: 1;
 `;
 
-// Its icon is the current number of columns.
 export const ColumnsButton = styled(Tappable)`
-  width: ${sizes.target}px;
+  min-width: ${sizes.target}px;
   height: ${sizes.target}px;
-  padding: 13px 10px;
+  align-items: center;
+  justify-content: center;
+  gap: 3px;
+`;
+
+// One mark for each column on screen.
+export const ColumnMarks = styled.View`
+  width: ${sizes.icon}px;
+  height: ${space.md}px;
   flex-direction: row;
   gap: 2px;
 `;
@@ -36,6 +45,5 @@ export const ColumnsButton = styled(Tappable)`
 export const ColumnMark = styled.View`
   flex: 1;
   border-radius: 2px;
-  border-width: 1.5px;
-  border-color: ${colors.text};
+  background-color: ${colors.textSecondary};
 `;

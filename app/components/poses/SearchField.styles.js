@@ -3,7 +3,6 @@ import { colors, radii, sizes, space, type } from "../../theme";
 
 export const Frame = styled.View`
   flex: 1;
-  margin-left: ${space.xs}px;
   flex-direction: row;
   align-items: center;
   border-radius: ${radii.chip}px;

@@ -5,12 +5,13 @@ import { registerOrigin } from "../../context/viewerOrigins";
 import { usePoses } from "../../hooks/useStores";
 import { PICTURE_SHAPE } from "../../utils/gridLayout";
 import { similarTo } from "../../utils/similarPoses";
+import { captionHeightAt } from "../gallery/Tile.styles";
 import PoseTile from "./PoseTile";
 import { Row, RowTitle, Spot, TILE_WIDTH } from "./SimilarPoses.styles";
 
 export default function SimilarPoses({ pose }) {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const poses = usePoses();
   const similar = useMemo(() => similarTo(pose, poses), [pose, poses]);
   const poseIds = similar.map(({ id }) => id);
@@ -38,6 +39,7 @@ export default function SimilarPoses({ pose }) {
             <PoseTile
               pose={each}
               width={TILE_WIDTH}
+              captionHeight={captionHeightAt(fontScale)}
               idPrefix="similar"
               onOpen={(poseId) => navigation.push("PoseDetail", { poseId, poseIds })}
               onView={(poseId) => navigation.navigate("PoseViewer", { poseId, poseIds, origin })}

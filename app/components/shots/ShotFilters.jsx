@@ -1,7 +1,7 @@
 import { BODY_POSITIONS, labelOf, SHOT_TYPES } from "../../utils/tags";
-import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import { ScrollingRow } from "../common/ChipRow.styles";
+import FilterChip from "../common/FilterChip";
 
 const ROWS = [
   { field: "bodyPosition", label: "Body position", values: BODY_POSITIONS, nameOf: labelOf },
@@ -35,13 +35,7 @@ export default function ShotFilters({ filters, onChange, expanded }) {
   return (
     <ScrollingRow>
       {ROWS.filter(({ field }) => filters[field] !== null).map(({ field, nameOf }) => (
-        <Chip
-          key={field}
-          selected
-          label={nameOf(filters[field])}
-          trailingIcon="close"
-          onPress={() => set(field, null)}
-        />
+        <FilterChip key={field} label={nameOf(filters[field])} onRemove={() => set(field, null)} />
       ))}
     </ScrollingRow>
   );

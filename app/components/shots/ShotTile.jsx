@@ -1,10 +1,8 @@
 import { memo } from "react";
 import { useShotImage } from "../../hooks/useStores";
-import { colors, sizes } from "../../theme";
 import { formatMoment } from "../../utils/format";
-import Icon from "../common/Icon";
+import HeartBadge from "../gallery/HeartBadge";
 import Tile from "../gallery/Tile";
-import { Badge } from "./ShotTile.styles";
 
 function ShotTile({ shot, width, onOpen }) {
   const source = useShotImage(shot, "thumbnail");
@@ -17,11 +15,7 @@ function ShotTile({ shot, width, onOpen }) {
       onPress={() => onOpen(shot.id)}
       testID={`shot-tile-${shot.id}`}
     >
-      {shot.isFavorite && (
-        <Badge>
-          <Icon name="heart" size={sizes.smallIcon} color={colors.accent} />
-        </Badge>
-      )}
+      {shot.isFavorite && <HeartBadge filled />}
     </Tile>
   );
 }
