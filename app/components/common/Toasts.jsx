@@ -25,7 +25,6 @@ function bubble(icon, color) {
           <Label $color={colors.text}>{text1}</Label>
           {text2 && <Caption>{text2}</Caption>}
         </Words>
-        {onPress && <Icon name="chevron-forward" size={sizes.smallIcon} color={colors.accent} />}
       </Bubble>
     );
   };
