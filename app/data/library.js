@@ -1,6 +1,6 @@
 import { createActions } from "./actions";
 import { createActivePose } from "./activePose";
-import { builtInCatalog, builtInImages } from "./catalog";
+import { builtInCatalog } from "./catalog";
 import { deriveStore } from "./store";
 import { createStores } from "./stores";
 
@@ -21,12 +21,6 @@ export function createLibrary(devices, notify) {
     return path && kind !== "outline" ? devices.files.uri(path) : null;
   }
 
-  function poseImage(pose, kind) {
-    if (pose.builtIn) return builtInImages(pose.id)[kind];
-    const uri = pictureUri(customPoses, pose.id, kind);
-    return uri && { uri };
-  }
-
   return {
     ...stores,
     poses,
@@ -34,6 +28,6 @@ export function createLibrary(devices, notify) {
     activePose,
     pictureUri,
     favoriteIds: deriveStore([favorites], (rows) => new Set(rows.map(({ poseId }) => poseId))),
-    actions: { ...createActions(stores), choosePose: activePose.controls.choose, poseImage },
+    actions: { ...createActions(stores), choosePose: activePose.controls.choose },
   };
 }
