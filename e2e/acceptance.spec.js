@@ -60,6 +60,7 @@ test("8: refusing location returns the toggle to off", async ({ page }) => {
   await page.getByTestId("tab-settings").click();
   await locationSwitch(page).click();
   await expect(page.getByTestId("toast")).toContainText("Allow it in system settings");
+  await expect(page.getByTestId("toast")).not.toHaveRole("button");
   await expect(locationSwitch(page)).not.toBeChecked();
 });
 

@@ -1,3 +1,3 @@
 import { Linking } from "react-native";
 
-export const system = { canOpenSettings: true, openSettings: () => Linking.openSettings() };
+export const system = { openSettings: () => Linking.openSettings() };

@@ -1,2 +1,2 @@
 // A page can't open the browser's site settings.
-export const system = { canOpenSettings: false, openSettings() {} };
+export const system = {};

@@ -12,7 +12,7 @@ function explain({ denied, onRetry }, system) {
   }
   const title = "Camera access is off";
   const why = "The app needs the camera to show your pose over the live picture and take the photo.";
-  if (system.canOpenSettings) {
+  if (system.openSettings) {
     const message = `${why} Photos stay on this device. ${STILL_WORKS}`;
     return { title, message, actionLabel: "Open Settings", onAction: () => system.openSettings() };
   }
