@@ -3,6 +3,7 @@ import { vertexNormals } from "../mesh/mesh.js";
 import { shapeBody } from "./body.js";
 import { CAST } from "./cast.js";
 import { headMeshes, paintSkin, sculptHead } from "./head/index.js";
+import { withNails } from "./nails.js";
 import { skin } from "./skinning.js";
 import { dress } from "./wardrobe/index.js";
 
@@ -32,6 +33,6 @@ export function poseMesh(mesh, skeleton, surroundings) {
 
 /** The figure's posed meshes, skin first. `look` is { expression, gaze }. */
 export function poseFigure({ body, bare, clothes, hair }, skeleton, look, surroundings) {
-  const painted = { ...bare, paint: paintSkin(body, look), isSkin: true };
+  const painted = { ...bare, paint: withNails(paintSkin(body, look), body), isSkin: true };
   return [painted, ...clothes, ...hair].map((mesh) => poseMesh(mesh, skeleton, surroundings));
 }
