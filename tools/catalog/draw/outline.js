@@ -1,7 +1,7 @@
 // The figures' outline for the camera overlay: white on a dark edge, on a clear ground.
 import sharp from "sharp";
 import { BONES } from "../figure/bones.js";
-import { dab, eachBoundary, stepBehind } from "./ink.js";
+import { boneAt, dab, eachBoundary, restGap, stepBehind } from "./edges.js";
 import { rasterize } from "./raster.js";
 
 const SIZE = { width: 540, height: 720 };
@@ -19,20 +19,19 @@ const LIMB_OF = BONES.map(({ name }) => {
 });
 const isLoose = (one, other) => one.startsWith("forearm") && other !== one && other !== one.slice(4);
 
-function edgeTest({ ids, meshOf, firstIds, nearness, meshes }) {
+function edgeTest(frame) {
+  const { ids, meshOf, nearness, meshes } = frame;
   const meshAt = (pixel) => (ids[pixel] < 0 ? {} : meshes[meshOf[ids[pixel]]]);
   const ownerAt = (pixel) =>
     meshAt(pixel).actor ?? (meshAt(pixel).thing?.isProp ? meshAt(pixel).thing : undefined);
-  const limbAt = (pixel) => {
-    const { bones, indices } = meshAt(pixel);
-    return bones ? LIMB_OF[bones[indices[(ids[pixel] - firstIds[meshOf[ids[pixel]]]) * 3]]] : "prop";
-  };
+  const limbAt = (pixel) => LIMB_OF[boneAt(frame, pixel)] ?? "prop";
   return (near, far) => {
     if (ownerAt(near) !== ownerAt(far)) return true;
     if (!ownerAt(near)) return false;
     const [one, other] = [limbAt(near), limbAt(far)];
     const isHairline = one === "head" && other === "head" && !meshAt(near).isSkin !== !meshAt(far).isSkin;
     if (isHairline || isLoose(one, other) || isLoose(other, one)) return true;
+    if (one !== "head" && restGap(frame, near, far) > 0.04) return true;
     return (
       stepBehind(nearness, near, far) >
       (one === other && !(one === "head" && meshAt(near).isSkin) ? 0.055 : 0.009)

@@ -41,7 +41,8 @@ export async function drawPicture({ meshes, camera, light, subject }, quality) {
     sunlight: castShadows(ready, subject, light.toSun, shadowSize),
     contact: contactShade(ready, subject.centre),
   });
-  const pixels = ink(frame, shaded, subjectDepth);
+  const toLight = light.toSun.clone().projectOnPlane(camera.forward).normalize();
+  const pixels = ink(frame, shaded, { subjectDepth, toLight });
   if (camera.softBeyond) await soften(pixels, frame, camera.softBeyond);
   const resized = await sharp(pixels, { raw: { width: frame.width, height: frame.height, channels: 3 } })
     .resize(width, height)

@@ -20,6 +20,7 @@ function surfaceOf(mesh, light) {
     color: typeof mesh.paint === "function" ? 0 : mesh.paint,
     isFigure: mesh.ink === "figure",
     onStage,
+    shadowDepth: mesh.isSkin ? 0 : multiplier(sun)[1] - multiplier(shade)[1],
     sun: multiplier(sun),
     shade: isWarm ? warmed(multiplier(shade)) : multiplier(shade),
   };
@@ -47,6 +48,7 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
   const rimStep = Math.max(1, Math.min(height * 0.006, (0.011 * focal) / subjectDepth));
   const rimAcross = Math.round(Math.sign(toSun.dot(right)) * rimStep);
   const rimUp = Math.round(rimStep * 0.6);
+  const poolX = 0.5 + 0.2 * toSun.dot(right);
   const planes = new Float64Array(9);
 
   return (row, wanted) => {
@@ -128,7 +130,8 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
           ? smoothstep(edge - 0.025 - blur * 0.5, edge + 0.025 + blur * 0.5, toward)
           : smoothstep(0, 0.06 + blur, toward);
         if (lit > 0 && lifted < 0.99) {
-          const reached = smoothstep(0.25, 0.75, sunlight(x, y, z, nx, ny, nz, surface.isFigure ? 0.006 : 0));
+          const share = sunlight(x, y, z, nx, ny, nz, surface.isFigure);
+          const reached = surface.isFigure ? share : smoothstep(0.25, 0.75, share);
           lit *= reached + (1 - reached) * lifted;
         }
         lit += (1 - lit) * lifted * 0.35;
@@ -136,6 +139,11 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
         let tone = 0.965 + 0.045 * toward + 0.025 * ny;
         if (surface.isFigure) tone += 0.09 * (toward - 0.6) * lit * (1 - lifted);
         if (y < 0.03 && ny > 0.9) tone *= 1 - 0.26 * contact(x, z);
+        // A violet shadow alone would turn yellows to mud, so they shade toward amber.
+        const amber = (surface.shadowDepth * (1 - lit) * Math.max(0, Math.min(red, green) - blue)) / 255;
+        red *= 1 + 1.5 * amber;
+        green *= 1 + 0.9 * amber;
+        blue *= 1 - 1.6 * amber;
         red *= (shade[0] + (sun[0] - shade[0]) * lit) * tone;
         green *= (shade[1] + (sun[1] - shade[1]) * lit) * tone;
         blue *= (shade[2] + (sun[2] - shade[2]) * lit) * tone;
@@ -155,6 +163,16 @@ function rowShader(frame, { camera, light, subjectDepth, sunlight, contact }, ou
         red += (haze[0] - red) * veil;
         green += (haze[1] - green) * veil;
         blue += (haze[2] - blue) * veil;
+      }
+      if (!surface.isFigure && (color & GLOW) === 0) {
+        // The light pools round the subject and falls away toward the far corners.
+        const fall =
+          0.48 *
+          surface.shadowDepth *
+          smoothstep(0.04, 0.6, (column / width - poolX) ** 2 * 0.8 + (row / height - 0.42) ** 2);
+        red *= 1 - fall * 0.75;
+        green *= 1 - fall;
+        blue *= 1 - fall;
       }
       pixels[i * 3] = red;
       pixels[i * 3 + 1] = green;

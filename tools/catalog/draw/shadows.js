@@ -1,4 +1,5 @@
 import { Vector3 } from "three";
+import { smoothstep } from "./color.js";
 import { fillTriangle, toView } from "./raster.js";
 
 /** Looks along `forward` at a square of the scene, and keeps the nearest surface in each cell. */
@@ -25,9 +26,14 @@ function depthMap(meshes, { centre, radius }, forward, size) {
   return { ...view, size, scale, nearness: target.nearness };
 }
 
+const hardShadow = (gap) => (gap > 0 ? 0 : 1);
+// On a body, the shadow of something far off reads as a stain, so it fades with the gap that it crosses.
+const fadingShadow = (gap) => (gap > 0 ? 0.78 * smoothstep(0.1, 0.3, gap) : 1);
+
 /** The share of light that reaches a point, or -1 outside the map. */
-function sample({ eye, right, up, forward, size, scale, nearness }, px, py, pz, nx, ny, nz, margin) {
-  const lift = 2 / scale + margin;
+function sample({ eye, right, up, forward, size, scale, nearness }, px, py, pz, nx, ny, nz, isFigure) {
+  const lift = 2 / scale + (isFigure ? 0.006 : 0);
+  const passed = isFigure ? fadingShadow : hardShadow;
   const x = px + nx * lift - eye.x;
   const y = py + ny * lift - eye.y;
   const z = pz + nz * lift - eye.z;
@@ -41,21 +47,24 @@ function sample({ eye, right, up, forward, size, scale, nearness }, px, py, pz, 
   for (let row = 0, i = (v | 0) * size + (u | 0); row < 3; row++, i += size)
     lit +=
       (row === 0 ? 1 - down : row === 1 ? 1 : down) *
-      ((own > nearness[i] ? 1 - across : 0) +
-        (own > nearness[i + 1] ? 1 : 0) +
-        (own > nearness[i + 2] ? across : 0));
+      (passed(nearness[i] - own) * (1 - across) +
+        passed(nearness[i + 1] - own) +
+        passed(nearness[i + 2] - own) * across);
   return lit / 4;
 }
 
-/** Cast shadows: a fine map around the subject and a coarse one for the place. */
+const ROOM = { centre: new Vector3(0, 1, -2), radius: 5.5 };
+const LANDSCAPE = { centre: new Vector3(0, 0, -9), radius: 20 };
+
+/** Cast shadows, from the finest map that covers a point: the subject's, the room's or the landscape's. */
 export function castShadows(meshes, subject, toSun, size) {
   const casters = meshes.filter((mesh) => mesh.casts !== false);
   const forward = toSun.clone().negate();
-  const near = depthMap(casters, subject, forward, size);
-  const far = depthMap(casters, { centre: new Vector3(0, 0, -9), radius: 20 }, forward, size);
-  return (x, y, z, nx, ny, nz, margin) => {
-    const lit = sample(near, x, y, z, nx, ny, nz, margin);
-    return lit >= 0 ? lit : Math.abs(sample(far, x, y, z, nx, ny, nz, margin));
+  const maps = [subject, ROOM, LANDSCAPE].map((area) => depthMap(casters, area, forward, size));
+  return (x, y, z, nx, ny, nz, isFigure) => {
+    let lit = -1;
+    for (let i = 0; i < maps.length && lit < 0; i++) lit = sample(maps[i], x, y, z, nx, ny, nz, isFigure);
+    return Math.abs(lit);
   };
 }
 
