@@ -39,15 +39,26 @@ export function box(size, paint, { round = 0, ...options } = {}) {
 }
 
 /** Upright and centred on `at`. `top` is the upper radius, for cones. */
-export const cylinder = (radius, height, paint, { top = radius, sides = 20, ...options } = {}) =>
+export const cylinder = (radius, height, paint, { top = radius, sides = 32, ...options } = {}) =>
   fromGeometry(new THREE.CylinderGeometry(top, radius, height, sides), paint, options);
 
-export const ball = (radius, paint, { sides = 18, ...options } = {}) =>
+export const ball = (radius, paint, { sides = 26, ...options } = {}) =>
   fromGeometry(new THREE.SphereGeometry(radius, sides, Math.ceil(sides * 0.6)), paint, options);
+
+/** Gentle corners become curves, so that a few points make a round pot. Sharp ones, such as rims, stay. */
+const eased = (points) =>
+  points.flatMap((point, i) => {
+    if (i === 0 || i === points.length - 1) return point;
+    const [before, after] = [points[i - 1], points[i + 1]].map((other) => other.clone().sub(point));
+    if (before.angleTo(after) < degToRad(115)) return point;
+    const reach = 0.48 * Math.min(before.length(), after.length());
+    const [from, to] = [before, after].map((side) => side.setLength(reach).add(point));
+    return new THREE.QuadraticBezierCurve(from, point, to).getPoints(3);
+  });
 
 /** A profile of [radius, y] points, bottom first, spun about y. */
 export const lathe = (profile, paint, { sides = 28, ...options } = {}) =>
-  fromGeometry(new THREE.LatheGeometry(flatPoints(profile), sides), paint, options);
+  fromGeometry(new THREE.LatheGeometry(eased(flatPoints(profile)), sides), paint, options);
 
 /** An outline of [x, y] points given a depth along z, centred on its own plane. */
 export function slab(outline, depth, paint, { holes = [], ...options } = {}) {

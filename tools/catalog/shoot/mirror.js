@@ -7,8 +7,8 @@ const WALL = 0xf1e6d8;
 
 function arch(halfWidth, halfHeight, radius) {
   const corner = (x, y, from, size) =>
-    Array.from({ length: 9 }, (_, i) => {
-      const angle = ((from + i / 8) * Math.PI) / 2;
+    Array.from({ length: 25 }, (_, i) => {
+      const angle = ((from + i / 24) * Math.PI) / 2;
       return [
         x * (halfWidth - size) + Math.cos(angle) * size,
         y * (halfHeight - size) + Math.sin(angle) * size,
@@ -32,8 +32,8 @@ export function mirrorMeshes(camera, phone, { wood }) {
     .makeBasis(camera.right, camera.up, camera.forward.clone().negate())
     .setPosition(new Vector3().copy(camera.eye).addScaledVector(camera.forward, depth));
   return [
-    slab(rim, 0.012, wood, { holes: [glass] }),
-    slab(arch(half * 2, half * 2, 0.01), 0.002, WALL, { holes: [rim] }),
+    slab(rim, half * 0.002, wood, { holes: [glass] }),
+    slab(arch(half * 2, half * 2, 0.01), half * 0.001, WALL, { holes: [rim] }),
   ].map((mesh) => ({
     ...transform(mesh, placed),
     ink: "thing",

@@ -51,7 +51,7 @@ export const medicineBall = (color, at) =>
     0.16,
     (x, y) =>
       x * x + y * y < 0.004 ? region(color, 1) : region(mix(IRON, color, 0.3), Math.abs(x) < 0.09 ? 2 : 3),
-    { at, sides: 16 },
+    { at },
   );
 
 /** Shelves of medicine balls over kettlebells. */

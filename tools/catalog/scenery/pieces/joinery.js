@@ -22,7 +22,7 @@ export function drum(radius, height, top, paint, blades = 6) {
   const at = [0, top - height / 2, 0];
   const size = [2 * radius * Math.cos(half / 2), height, 2 * radius * Math.sin(half)];
   return {
-    ...cylinder(radius, height, paint, { at, sides: 36 }),
+    ...cylinder(radius, height, paint, { at, sides: 72 }),
     solids: times(blades, (i) => ({ box: size, at, turn: (180 * i) / blades })),
   };
 }

@@ -9,7 +9,7 @@ import { BRASS, CHARCOAL } from "./schemes.js";
 const BULB = 0xfff0c4 | GLOW;
 
 // `halo` is how far the lamp warms the wall behind it at night.
-const bulb = (radius, at, halo) => ball(radius, BULB, { at, halo, sides: 14, casts: false });
+const bulb = (radius, at, halo) => ball(radius, BULB, { at, halo, sides: 18, casts: false });
 
 const SHADES = {
   dome: [

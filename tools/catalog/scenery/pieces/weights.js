@@ -41,7 +41,7 @@ export const dumbbell = (radius, color, options) =>
 export const kettlebell = (color, options) =>
   group(
     [
-      ball(0.1, color, { at: [0, 0.09, 0], sides: 14 }),
+      ball(0.1, color, { at: [0, 0.09, 0] }),
       tube(
         [
           [-0.06, 0.15, 0],

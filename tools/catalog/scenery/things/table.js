@@ -5,7 +5,7 @@ export default ({ radius = 0.36, height = 0.74, color = 0xf6efe4 }, { metal }) =
   assemble(
     [
       drum(radius, 0.028, height, color, 8),
-      cylinder(radius + 0.004, 0.02, 0xc9a15c, { at: [0, height - 0.016, 0], sides: 36 }),
+      cylinder(radius + 0.012, 0.024, 0xc9a15c, { at: [0, height - 0.0125, 0], sides: 72 }),
       pole([0, 0.03, 0], [0, height - 0.05, 0], 0.022, metal),
       lathe(
         [
