@@ -1,10 +1,9 @@
 // Draws what changed, on every core, and compiles the catalog. It can be stopped and run again at any point.
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
-import { availableParallelism } from "node:os";
-import Tinypool from "tinypool";
 import { isCurrent, strayImages } from "../checks/outputs.js";
 import { compile } from "./compile.js";
 import { loadPlans } from "./plans.js";
+import { runSideBySide } from "./pool.js";
 import { ASSETS, IMAGE_KINDS, readRecords, writeRecords } from "./records.js";
 import { report } from "./report.js";
 
@@ -16,20 +15,10 @@ const entries = () => plans.map((plan) => ({ plan, ...records[plan.id] }));
 const stale = entries().filter((entry) => !isCurrent(entry, ASSETS));
 
 const started = Date.now();
-const filename = new URL("drawPlan.js", import.meta.url).href;
-const pool = new Tinypool({
-  filename,
-  runtime: "child_process",
-  minThreads: 1,
-  maxThreads: availableParallelism(),
+await runSideBySide("drawPlan.js", stale, (record, { plan }) => {
+  records[plan.id] = record;
+  writeRecords(records);
 });
-await Promise.all(
-  stale.map(async ({ plan }) => {
-    records[plan.id] = await pool.run(plan);
-    writeRecords(records);
-  }),
-);
-await pool.destroy();
 console.log(`Drew ${stale.length} plans in ${Math.round((Date.now() - started) / 1000)} s`);
 
 writeRecords(records);

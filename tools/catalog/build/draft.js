@@ -1,45 +1,20 @@
 // Quick pictures for authors: node build/draft.js <file prefix or plan id>... [--changed] [--side] [--large]
-import { mkdirSync, writeFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
+import { mkdirSync } from "node:fs";
 import { parseArgs } from "node:util";
-import { Vector3 } from "three";
 import { libraryFaults } from "../checks/library.js";
-import { drawPicture, QUALITY } from "../draw/picture.js";
-import { cameraAt } from "../shoot/camera.js";
 import { stepsOf } from "../words/recipe.js";
 import { fingerprint, sceneFingerprint } from "./fingerprint.js";
 import { loadFile, planFiles } from "./plans.js";
-import { readJson, readRecords } from "./records.js";
+import { runSideBySide } from "./pool.js";
+import { cached, readJson, readRecords } from "./records.js";
 import { contactSheet } from "./sheet.js";
-import { shootPlan } from "./shootPlan.js";
 
 const flag = { type: "boolean" };
 const { positionals: names, values: options } = parseArgs({
   allowPositionals: true,
   options: { changed: flag, side: flag, large: flag },
 });
-const cached = (name) => fileURLToPath(new URL(`../.cache/${name}`, import.meta.url));
 const isNamed = ({ file, id }) => names.some((name) => file.startsWith(name) || id === name);
-
-/** The same scene from above and to one side, which shows what is really touching what. */
-function sideView(scene) {
-  const { centre } = scene.subject;
-  const meshes = scene.meshes.filter(({ actor, thing }) => actor || thing);
-  return { ...scene, meshes, camera: cameraAt(centre.clone().add(new Vector3(-2.2, 1.3, 0.7)), centre, 1) };
-}
-
-async function draft(plan) {
-  const { scene, facts, faults } = await shootPlan(plan);
-  const save = async (view, name) =>
-    (await drawPicture(view, options.large ? QUALITY.final : QUALITY.draft)).image
-      .jpeg({ quality: 92 })
-      .toFile(cached(name));
-  if (scene) await save(scene, `${plan.id}.jpg`);
-  if (scene && options.side) await save(sideView(scene), `${plan.id}.side.jpg`);
-  const record = { fingerprint: fingerprint(plan), scene: sceneFingerprint(plan), facts, faults };
-  writeFileSync(cached(`${plan.id}.json`), JSON.stringify(record));
-  return record;
-}
 
 async function writeSheets(entries) {
   const tiles = entries.flatMap(({ plan, facts }) => {
@@ -78,9 +53,12 @@ const entries = loaded
   .map((plan) => ({ plan, ...readJson(cached(`${plan.id}.json`), drawn[plan.id]) }));
 const chosen = entries.filter(({ plan }) => isNamed(plan));
 const shown = options.changed ? chosen.filter(({ plan, scene }) => scene !== sceneFingerprint(plan)) : chosen;
-for (const entry of shown)
-  if (options.side || options.large || !entry.scene || entry.fingerprint !== fingerprint(entry.plan))
-    Object.assign(entry, await draft(entry.plan));
+const tasks = shown
+  .filter(
+    (entry) => options.side || options.large || !entry.scene || entry.fingerprint !== fingerprint(entry.plan),
+  )
+  .map((entry) => Object.assign(entry, { options }));
+await runSideBySide("draftPlan.js", tasks, (record, entry) => Object.assign(entry, record));
 await writeSheets(shown.filter(({ facts }) => facts));
 const faults = libraryFaults(entries, chosen);
 console.log([...faults, `${chosen.length} plans, ${faults.length} faults`].join("\n"));

@@ -8,7 +8,7 @@ import { shootPlan } from "./shootPlan.js";
 
 const WEBP = { quality: 72, effort: 5, preset: "photo", smartSubsample: true };
 
-export default async function drawPlan(plan) {
+export default async function drawPlan({ plan }) {
   const { scene, facts, faults } = await shootPlan(plan);
   if (!scene) return { faults };
   const file = (kind) => fileURLToPath(new URL(imagePath(kind, plan.id), ASSETS));

@@ -1,11 +1,13 @@
 // drawn.json says what each picture was drawn from, and what its scene measured. One line a plan keeps diffs small.
 import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { fileURLToPath } from "node:url";
 
 const FILE = new URL("../drawn.json", import.meta.url);
 const PARTIAL = new URL("../drawn.json.part", import.meta.url);
 export const ASSETS = new URL("../../../assets/poses/", import.meta.url);
 export const IMAGE_KINDS = ["reference", "thumbnail", "outline"];
 export const imagePath = (kind, id) => `${kind}/${id}.webp`;
+export const cached = (name) => fileURLToPath(new URL(`../.cache/${name}`, import.meta.url));
 
 export const readJson = (file, fallback) =>
   existsSync(file) ? JSON.parse(readFileSync(file, "utf8")) : fallback;
