@@ -6,7 +6,7 @@ export default [
     variant: 0,
     mood: "romantic",
     things: { railing: {} },
-    camera: { crop: "half", height: "eye", room: 0.92 },
+    camera: { crop: "half", height: "eye", around: 4, room: 0.94 },
     people: [
       {
         who: "kenji",
@@ -20,7 +20,7 @@ export default [
       },
       {
         who: "nia",
-        at: [0.24, -0.3],
+        at: [0.2, -0.3],
         turn: -25,
         stance: "kneePop",
         wear: "dress",
