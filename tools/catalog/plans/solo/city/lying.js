@@ -4,11 +4,22 @@ export default [
     set: "cityLawn",
     light: "day",
     variant: 0,
-    camera: { crop: "full", height: "knee", lens: 2 },
-    people: [{ who: "finn", stance: "recline", turn: -58, face: "smile" }],
-    body: "Lie back on your elbows, side-on to me, with the far knee up. Turn your face my way.",
+    camera: { crop: "full", height: 0.6, lens: 3 },
+    people: [
+      {
+        who: "finn",
+        stance: "recline",
+        turn: 42,
+        face: "grin",
+        at: [0, 0],
+        flip: true,
+        head: { tilt: 8 },
+        left: { hold: "apple", near: "hips", at: [22, 8, 32], top: "sky" },
+      },
+    ],
+    body: "Lie back on one elbow with the far knee up and an apple in your free hand. Turn your face my way.",
     recipe:
-      "Sit on the grass and lower onto both forearms, elbows under your shoulders. Stretch the near leg and plant the far foot. Keep your chest lifted. Easier: lean back on straight arms.",
+      "Sit on the grass at an angle and lower onto the near forearm. Stretch that leg, plant the far foot and hold your snack by the raised knee. Keep your chest lifted. Easier: lean back on a straight arm.",
     expression: "Your afternoon meeting just got canceled.",
     capture: "Catch the relief as it lands.",
     frame: "Keep the body low and let the towers fill the top.",
@@ -21,7 +32,7 @@ export default [
     light: "golden",
     variant: 2,
     things: { blanket: { width: 2.2 } },
-    camera: { crop: "full", height: "floor", lens: 1, room: 1.25 },
+    camera: { crop: "full", height: 0.4, room: 1.08 },
     people: [
       {
         who: "mei",
@@ -77,7 +88,16 @@ export default [
     things: { openBook: { at: [0.3, 0.78], isFlat: true, turn: -30 } },
     camera: { crop: "threeQuarter", height: "knee", keep: ["openBook"] },
     people: [
-      { who: "omar", stance: "side", turn: -35, left: "onForearm", right: "outerThigh", face: "smile" },
+      {
+        who: "omar",
+        stance: "side",
+        turn: -35,
+        left: "onForearm",
+        right: "outerThigh",
+        face: "smile",
+        head: { tilt: -12 },
+        chest: { side: -8 },
+      },
     ],
     body: "Lie on your side, propped on one forearm, with a book open in front. Rest the top hand on your thigh and look up.",
     recipe:
@@ -93,8 +113,8 @@ export default [
     set: "rooftop",
     light: "golden",
     variant: 2,
-    things: { lounger: { turn: 52 } },
-    camera: { crop: "full", height: "waist", room: 1.15 },
+    things: { lounger: { turn: 40 } },
+    camera: { crop: "full", height: "waist" },
     people: [
       {
         who: "sofia",
@@ -103,11 +123,12 @@ export default [
         on: "lounger.seat",
         at: [0, -0.46],
         lean: 8,
-        turn: 52,
+        turn: 40,
         left: "backOfHead",
         right: "thigh",
         face: "smile",
         flip: true,
+        wear: "summer",
       },
     ],
     body: "Sink into the lounger with one knee up and a hand behind your head. Rest the other on your thigh.",
