@@ -83,11 +83,12 @@ export default [
     title: "Lazy morning from above",
     set: "park",
     light: "shade",
+    seed: 2,
     things: {
       blanket: { length: 1.5, width: 2.4 },
-      openBook: { on: "blanket.top", at: [-0.25, -0.92], turn: 20 },
+      openBook: { on: "blanket.top", at: [-0.28, -0.68], turn: 20 },
     },
-    camera: { crop: "half", height: "overhead", around: -15, lens: 2, room: 1.25 },
+    camera: { crop: "half", height: "overhead", around: -15, room: 1.05, keep: ["openBook"] },
     people: [
       {
         who: "priya",
@@ -101,7 +102,6 @@ export default [
         face: "smile",
       },
     ],
-    seed: 2,
     body: "Lie back on a picnic blanket with one arm curved over your head and the other hand on your stomach.",
     recipe:
       "Lie down beside your open book, one knee bent. Let one arm fall in a loose arc above you, palm up. Rest the other hand at your waist, tip your head toward the raised arm, and look up. Easier: keep both hands on your middle.",
@@ -115,8 +115,8 @@ export default [
     title: "Stretched out on the sofa",
     set: "livingRoom",
     light: "window",
-    things: { sofa: { turn: -25, length: 2.1 } },
-    camera: { crop: "full", height: 1.15 },
+    things: { sofa: { turn: -48, length: 2.1 } },
+    camera: { crop: "full", height: 1.05, room: 1.04 },
     people: [
       {
         who: "finn",
@@ -124,16 +124,17 @@ export default [
         isBarefoot: true,
         on: "sofa.seat",
         at: [-0.42, 0.05],
-        turn: 65,
+        turn: 42,
         stance: "lounge",
         left: "backOfHead",
         right: { rest: "sofa.armRight", fore: "down out", palm: "floor" },
         face: "smile",
+        flip: true,
       },
     ],
     body: "Recline along the sofa with one elbow on its arm, the other hand behind your head and one knee up.",
     recipe:
-      "Sit near one end, swing your legs up, and lean back on the armrest. Bend the near knee and leave the other leg long. Prop the near forearm and cradle your head with the far hand. Easier: stack pillows behind you.",
+      "Sit near one end, swing your legs up, and lean back on the armrest. Bend the far knee and leave the other leg long. Prop the near forearm and cradle your head with the far hand. Easier: stack pillows behind you.",
     expression: "All the chores are done, or at least hidden.",
     capture: "Shoot on a contented sigh.",
     frame: "Shoot from a slight angle, with the length of the sofa in.",
