@@ -3,15 +3,15 @@ export default [
     title: "Forearms on the barbell",
     set: "weightRoom",
     light: "golden",
-    things: { rack: { turn: 15, height: 1.2 } },
-    camera: { crop: "threeQuarter", room: 1 },
+    things: { rack: { turn: 30, height: 1.2 } },
+    camera: { crop: "half", room: 1.25 },
     people: [
       {
         who: "nia",
-        at: [-0.08, -0.32],
-        stance: "stand",
-        turn: 15,
-        lean: 12,
+        at: [-0.17, -0.3],
+        stance: "relaxed",
+        turn: 30,
+        lean: 16,
         arms: { rest: "rack.bar", fore: "in in forward", palm: "down" },
         head: { tilt: 7 },
         face: "smile",
@@ -170,10 +170,10 @@ export default [
     title: "Shoulder on the squat rack",
     set: "weightRoom",
     light: "studio",
-    seed: 2,
     variant: 1,
+    seed: 2,
     things: { rack: { height: 1.95 } },
-    camera: { crop: "full" },
+    camera: { crop: "threeQuarter", room: 1.1 },
     people: [
       {
         who: "mateo",
@@ -185,7 +185,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Prop one shoulder against the rack's upright and cross your legs. Hold your bottle at your waist and rub your neck with the free hand.",
+    body: "Prop one shoulder against the rack's upright. Hold your bottle at your waist and rub your neck with the free hand.",
     recipe:
       "Stand a small step from the post and tip until your shoulder meets it. Cross the outer foot over. The post-side hand holds your bottle while the other goes to the back of your neck. Look at the lens. Easier: leave your feet side by side.",
     expression: "Explain that resting is a very important part of the program.",

@@ -8,7 +8,7 @@ export default [
       {
         who: "omar",
         stance: "walk",
-        turn: 25,
+        turn: 32,
         arms: {
           upper: "down down down down down out",
           fore: "down down down down down out",
@@ -17,6 +17,7 @@ export default [
         },
         look: "forward",
         face: "confident",
+        flip: true,
       },
     ],
     body: "Walk tall with a kettlebell hanging from each hand. Arms straight, shoulders back, eyes on the far wall.",
@@ -37,11 +38,12 @@ export default [
       {
         who: "nia",
         stance: "run",
-        turn: 68,
+        turn: 64,
         look: "forward",
         face: "focused",
         extras: ["tiedBack"],
         lean: 8,
+        flip: true,
       },
     ],
     body: "Run across in front of me, driving one knee high and pumping your arms. Keep your eyes down the track.",
