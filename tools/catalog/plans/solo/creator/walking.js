@@ -13,6 +13,7 @@ export default [
         right: { hold: "parcel", at: [0, -25, 30] },
         left: "parcel",
         face: "grin",
+        flip: true,
       },
     ],
     body: "Carry the parcel in both hands at your waist and stride across the studio, looking over at me.",
