@@ -100,7 +100,7 @@ function visibleSkin(actor) {
 export function fleshOut(stage) {
   const solidDistance = (solids) => (point) =>
     solids.reduce((least, solid) => Math.min(least, solid.distance(point)), point.y);
-  const surroundings = { distance: solidDistance(Object.values(stage.things)) };
+  const surroundings = { distance: solidDistance(Object.values(stage.things)), actors: stage.actors };
   const toSolids = solidDistance([...Object.values(stage.things), ...Object.values(stage.props)]);
   const surfaces = stage.actors.flatMap((owner) => {
     SIDES.forEach((side) => stretchPhoneArm(owner, side));

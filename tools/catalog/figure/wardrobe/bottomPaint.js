@@ -1,6 +1,7 @@
 // Paints trousers and shorts: waistband, belt, fly, pockets, seams, cuffs and folds.
 import { darken, lighten, mix, region, smoothstep } from "../../draw/color.js";
-import { folds, onButton, onLine, patch, ribbed, seamed } from "./marks.js";
+import { LEG_RADIUS, legFolds } from "./legFolds.js";
+import { onButton, onLine, patch, ribbed, seamed } from "./marks.js";
 import { BRASS, COLORS } from "./palette.js";
 
 const BAND = 0.034;
@@ -35,26 +36,13 @@ function onFrontSeam({ hip }, cut, side, down, rise, pixel) {
   return down < 0.14 && onLine(fromSide - (0.14 - down) * 0.45, pixel);
 }
 
-export function paintBottom(size, choice, cut) {
+export function paintBottom(size, choice, cut, posture) {
   const { leg, hip, knee, crotch, ankle } = size;
   const { topY, hemY } = cut;
   const { color } = choice;
   const line = seamed(color);
   const faded = lighten(color, 0.12);
-  const lap = folds([
-    [0.018, crotch + 0.022, 0.1, crotch + 0.07, 0.006],
-    [-0.02, crotch + 0.012, -0.085, crotch + 0.04, -0.005],
-  ]);
-  const shins = [[-0.04, hemY + 0.075, 0.03, hemY + 0.11, 0.006]];
-  const frontOfLeg = folds([
-    [-0.05, knee.y - 0.035, 0.02, knee.y - 0.07, -0.007],
-    ...(hemY < knee.y ? shins : []),
-  ]);
-  const backOfLeg = folds([
-    [-0.045, knee.y + 0.012, 0.04, knee.y + 0.022, -0.006],
-    [-0.03, knee.y - 0.018, 0.045, knee.y - 0.008, -0.005],
-    [-0.07, crotch - 0.005, 0.03, crotch - 0.012, -0.01],
-  ]);
+  const creased = legFolds(size, cut, posture);
   const axis = ankle.clone();
   return (side, y, z, pixel) => {
     const x = Math.abs(side);
@@ -69,22 +57,20 @@ export function paintBottom(size, choice, cut) {
     }
     if (cut.piped && across > 0 && Math.abs(ahead) < 0.007) return COLORS.cream;
     if (onLine(ahead, pixel) || (y > crotch && onLine(x, pixel))) return line;
-    if (!cut.knee) return color;
+    const around = Math.atan2(across, ahead) * LEG_RADIUS;
+    if (!cut.knee) return creased(color, around, y, pixel);
     if (ahead < 0) {
       if (cut.waist !== "elastic" && y > crotch && backPocket(x, (size.isWoman ? 0.04 : 0) - down) > 0)
         return region(color, 4);
-      return backOfLeg(across, y, pixel) ? line : color;
+      return creased(color, around, y, pixel);
     }
     if (cut.waist === "elastic" && down < 0.095 && Math.abs(x - down * 0.2) < 0.0025) return COLORS.cream;
-    if (y > crotch && (onFrontSeam(size, cut, side, down, topY - crotch, pixel) || lap(side, y, pixel)))
-      return line;
-    if (frontOfLeg(side > 0 ? across : -across, y, pixel)) return line;
+    if (y > crotch && onFrontSeam(size, cut, side, down, topY - crotch, pixel)) return line;
     if (cut.isPressed && y < hip.y + 0.03 && onLine(across, pixel)) return darken(color, 0.18);
-    if (cut.pockets !== "scooped") return color;
-    return mix(
-      color,
-      faded,
-      smoothstep(0.055, 0.01, Math.abs(across)) * smoothstep(0.34, 0.12, Math.abs(y - knee.y - 0.1)),
-    );
+    const wear =
+      cut.pockets === "scooped"
+        ? smoothstep(0.055, 0.01, Math.abs(across)) * smoothstep(0.34, 0.12, Math.abs(y - knee.y - 0.1))
+        : 0;
+    return creased(mix(color, faded, wear), around, y, pixel);
   };
 }

@@ -1,5 +1,6 @@
 // The cut of trousers and shorts.
 import { smoothstep } from "../../draw/color.js";
+import { drapeBottom } from "./bottomDrape.js";
 import { paintBottom } from "./bottomPaint.js";
 
 // length: 0 at the crotch, 1 at the ankle bone     knee, cuff: the leg's radius there, in knee radii
@@ -56,6 +57,7 @@ export function bottom(size, choice) {
   const topY = waistline(size);
   const length = cut.length * (size.isWoman && cut.length < 0.5 ? 0.62 : 1);
   const hemY = size.crotch + (size.ankle.y - size.crotch) * length;
+  const worn = { ...cut, topY, hemY };
   return {
     garment: "bottom",
     color: choice.color,
@@ -63,6 +65,9 @@ export function bottom(size, choice) {
     ease: () => (cut.knee ? 0.006 : 0.004),
     reshape: cut.knee ? (point) => dropFork(size, point) : undefined,
     tube: cut.knee ? legOf(size, cut, hemY) : undefined,
-    paint: paintBottom(size, choice, { ...cut, topY, hemY }),
+    posed: (posture) => ({
+      ...drapeBottom(size, worn, posture),
+      paint: paintBottom(size, choice, worn, posture),
+    }),
   };
 }

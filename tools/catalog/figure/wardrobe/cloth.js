@@ -4,10 +4,12 @@
 //   hang(y)          0 where it follows the trunk, 1 where it falls straight
 //   tube(x, y, z)    where it is a sleeve or leg: { limb, along, radius, share }
 //   reshape(point)   any last change of shape, with x signed
+//   posed(posture)   how one side hangs and is painted in a pose: see drape.js
 import { Vector3 } from "three";
 import { darken, smoothstep } from "../../draw/color.js";
 import { clip, relax, subdivide, vertexNormals } from "../../mesh/mesh.js";
 import { BONES } from "../bones.js";
+import { drapeCloth } from "./drape.js";
 
 /** How far a layer runs on under the one that covers it. */
 const OVERLAP = 0.012;
@@ -89,7 +91,7 @@ function facing({ positions, rest, weights, indices }, isOnEdge) {
     const row = weights.subarray(vertex * BONES.length, (vertex + 1) * BONES.length);
     for (const copy of [0, 1]) strip.weights.set(row, (n * 2 + copy) * BONES.length);
   });
-  return strip;
+  return { strip, corners };
 }
 
 /** A field that is positive wherever none of the pieces hides what lies beneath. */
@@ -123,8 +125,17 @@ export function sew(form, piece, outer) {
     (_, i) => field(p[i * 3], p[i * 3 + 1], p[i * 3 + 2]) < 0.006,
   );
   const shared = { garment: piece.garment, seam: piece };
+  const { strip, corners } = facing(cut, isOnEdge);
+  // The cloth is posed first, and its facing then follows its edge.
+  let draped;
+  const drape = (posed, skeleton, { actors }) => {
+    drapeCloth(posed, { ...piece, covers: field }, skeleton, actors);
+    draped = posed.positions;
+  };
+  const follow = ({ positions }) =>
+    corners.forEach((vertex, n) => point.fromArray(draped, vertex * 3).toArray(positions, n * 6));
   return [
-    { ...cut, ...shared, rest: p, keepsNormals: true, paint: piece.paint },
-    { ...facing(cut, isOnEdge), ...shared, paint: darken(piece.color, 0.3) },
+    { ...cut, ...shared, rest: p, keepsNormals: true, drape },
+    { ...strip, ...shared, paint: darken(piece.color, 0.3), drape: follow },
   ];
 }

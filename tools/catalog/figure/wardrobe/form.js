@@ -75,13 +75,10 @@ function buildForm(body) {
   freeHems(mesh);
   const closeGirth = girth(mesh, size, () => 0.42);
   const close = wrap(mesh, size, closeGirth);
-  const hung = wrap(
-    mesh,
-    size,
-    girth(mesh, size, (y) => (y > size.waist.y - 0.05 ? 0.05 : 0.2)),
-  );
+  const hungGirth = girth(mesh, size, (y) => (y > size.waist.y - 0.05 ? 0.05 : 0.2));
+  const hung = wrap(mesh, size, hungGirth);
   const normals = relax(mesh, vertexNormals({ positions: close, indices: mesh.indices }), 2);
-  return { size, mesh, close, hung, normals, closeGirth };
+  return { size, mesh, close, hung, normals, closeGirth, hungGirth };
 }
 
 const forms = new WeakMap();

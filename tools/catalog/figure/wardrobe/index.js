@@ -16,9 +16,12 @@ function layersOf(body, form, outfit) {
   const isSkirt = outfit.bottom?.kind in SKIRTS;
   const isTucked = isSkirt || outfit.isTucked;
   const lower = outfit.bottom && (isSkirt ? skirt(form, outfit.bottom) : bottom(size, outfit.bottom));
-  const upper = top(size, outfit.top, isTucked && waistline(size));
+  const upper = top(form, outfit.top, {
+    tuckedAt: isTucked ? waistline(size) : 0,
+    isUnderJacket: Boolean(outfit.jacket),
+  });
   return [
-    outfit.jacket && top(size, outfit.jacket),
+    outfit.jacket && top(form, outfit.jacket),
     ...(isTucked ? [lower, upper] : [upper, lower]),
     outfit.shoes && shoes(body, outfit.shoes),
   ].filter(Boolean);

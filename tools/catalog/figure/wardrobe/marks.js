@@ -6,25 +6,6 @@ export const onLine = (offset, pixel) => Math.abs(offset) < Math.max(0.0007, pix
 
 export const seamed = (color) => darken(color, 0.36);
 
-/** Folds, each [u, v, toU, toV, bow]: curved brush strokes that swell in the middle and taper to nothing. */
-export function folds(strokes) {
-  const lines = strokes.map(([u, v, toU, toV, bow]) => {
-    const length = Math.hypot(toU - u, toV - v);
-    return { u, v, length, bow, du: (toU - u) / length, dv: (toV - v) / length };
-  });
-  return (u, v, pixel) => {
-    for (let i = 0; i < lines.length; i++) {
-      const line = lines[i];
-      const t = ((u - line.u) * line.du + (v - line.v) * line.dv) / line.length;
-      if (t < 0 || t > 1) continue;
-      const swell = 4 * t * (1 - t);
-      const off = (v - line.v) * line.du - (u - line.u) * line.dv - line.bow * swell;
-      if (Math.abs(off) < swell * (0.0011 + pixel * 0.55)) return true;
-    }
-    return false;
-  };
-}
-
 /** A convex patch with corners listed anticlockwise, as a function giving how far inside it a point lies. */
 export function patch(corners) {
   const sides = corners.map(([u, v], i) => {

@@ -1,9 +1,10 @@
 // Paints a top: its print, collar, bands, fastenings, pockets and folds.
 import { darken, lighten, region, smoothstep } from "../../draw/color.js";
 import { COLLARS } from "./collars.js";
-import { folds, onButton, onLine, patch, ribbed, seamed, wrapped } from "./marks.js";
+import { onButton, onLine, patch, ribbed, seamed, wrapped } from "./marks.js";
 import { BRASS, COLORS } from "./palette.js";
 import { printOf } from "./prints.js";
+import { sleeveFolds, trunkFolds } from "./topFolds.js";
 
 function placket({ side, y, pixel }, color) {
   if (Math.abs(side) > 0.014) return 0;
@@ -63,13 +64,8 @@ const FRONTS = {
   },
 };
 
-function sleevePaint({ arm }, choice, cut, print) {
+function sleevePaint({ arm }, choice, cut, print, creased) {
   const end = cut.sleeve * arm.length;
-  const creases = folds([
-    [-0.035, -0.012, 0.03, 0.004, 0.006],
-    [-0.02, 0.026, 0.04, 0.02, -0.004],
-    [-0.04, -0.06, 0.012, -0.034, 0.005],
-  ]);
   return (x, y, z, pixel) => {
     const along = arm.along(x, y, z);
     const over = arm.beside(x, y, z);
@@ -84,42 +80,18 @@ function sleevePaint({ arm }, choice, cut, print) {
     // A region of its own inks the armhole, and parts the sleeve from the body wherever they touch.
     const color = region(choice.print === "band" ? choice.color : print(across, -along, pixel), 6);
     if (!cut.band && onLine(end - along - 0.016, pixel)) return darken(color, 0.2);
-    return ahead > 0 && end > arm.bend && creases(over, along - arm.bend, pixel) ? seamed(color) : color;
+    return creased(color, Math.abs(Math.atan2(over, ahead)) * 0.048, along, pixel);
   };
 }
 
-/** Creases that run from the armpits, and up from a waistband or across the waist. They differ left and right. */
-function bodyFolds({ armpit, waist }, { tuckedAt, hang, gap }) {
-  const { x, y } = armpit;
-  if (!hang) return () => false;
-  const fromArms = [
-    [x - 0.012, y - 0.02, x - 0.055, y - 0.11, 0.006],
-    [-x + 0.012, y - 0.04, -x + 0.045, y - 0.115, -0.005],
-  ];
-  if (gap) return folds(fromArms);
-  const fromWaist = tuckedAt
-    ? [-0.095, -0.055, 0.045, 0.088].map((u, i) => [
-        u,
-        tuckedAt - 0.012,
-        u * 1.25,
-        tuckedAt + (i % 2 ? 0.05 : 0.08),
-        u * 0.04,
-      ])
-    : [
-        [waist.x, waist.y + 0.035, 0.02, waist.y - 0.03, 0.01],
-        [-waist.x, waist.y - 0.005, -0.05, waist.y - 0.04, -0.006],
-      ];
-  return folds([...fromArms, ...fromWaist]);
-}
-
-export function paintTop(size, choice, cut) {
+export function paintTop(size, choice, cut, posture) {
   const { neck, throat, waist, armpit } = size;
   const { edges, hemY } = cut;
   const print = printOf(choice, armpit.y + 0.02);
-  const sleeve = sleevePaint(size, choice, cut, print);
+  const sleeve = sleevePaint(size, choice, cut, print, sleeveFolds(size, cut, posture));
   const collar = COLLARS[cut.collar](choice);
   const front = FRONTS[cut.front];
-  const creases = bodyFolds(size, cut);
+  const creased = trunkFolds(size, cut, posture);
   const hasHemBand = !cut.tuckedAt && (cut.isRibbed || cut.front === "trucker");
   // One record is reused for every pixel.
   const at = {
@@ -163,8 +135,7 @@ export function paintTop(size, choice, cut) {
         smoothstep(armpit.y + 0.05, armpit.y - 0.03, y);
     if (hasHemBand && at.aboveHem < 0.042)
       return cut.isRibbed ? ribbed(choice.color, across, pixel) : region(choice.color, 1);
-    const color = print(across, y, pixel);
-    if (creases(depth > 0 ? side : -side, y, pixel)) return seamed(color);
+    const color = creased(print(across, y, pixel), x, y, pixel);
     return y < armpit.y && onLine(depth, pixel) ? darken(color, 0.2) : color;
   };
 }

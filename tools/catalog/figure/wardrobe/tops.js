@@ -1,6 +1,7 @@
 // The cut of each top. Lengths are in metres.
 import { smoothstep } from "../../draw/color.js";
 import { withinHood } from "./collars.js";
+import { drapeTop } from "./topDrape.js";
 import { paintTop } from "./topPaint.js";
 
 // sleeve  its share of the arm's length      cuff    the sleeve's radius at its end, or `gather` if drawn in
@@ -97,7 +98,8 @@ function sleeveOf(size, cut) {
 }
 
 /** The piece for a top or jacket. `tuckedAt` is the height of the waistband that it goes into, if any. */
-export function top(size, choice, tuckedAt) {
+export function top(form, choice, { tuckedAt = 0, isUnderJacket = false } = {}) {
+  const { size } = form;
   const cut = { ...TOP, ...CUTS[choice.kind] };
   const hemY = tuckedAt ? tuckedAt - 0.03 : size.hip.y + cut.hem;
   const edges = edgesOf(size, cut, hemY);
@@ -105,15 +107,16 @@ export function top(size, choice, tuckedAt) {
   const free = (y) => (tuckedAt ? smoothstep(tuckedAt - 0.005, tuckedAt + 0.06, y) : 1);
   const drawnIn = (y) => (cut.gather ? smoothstep(hemY + 0.03, hemY + 0.1, y) : 1);
   const overShoulder = cut.gap ? 0.008 : cut.sleeve ? 0.004 : 0.0025;
+  const hang = (y) =>
+    cut.hang * (size.isWoman ? 0.7 : 1) * (tuckedAt ? smoothstep(tuckedAt, tuckedAt + 0.16, y) : drawnIn(y));
+  const worn = { ...cut, hemY, tuckedAt, isUnderJacket, edges };
   return {
     garment: "top",
     color: choice.color,
     isSleeveless: !cut.sleeve,
+    isSleeve: (x, y) => size.pastArmhole(x, y) > 0,
     covers: (x, y, z) => Math.min(neckline(x, y, z), cuff(x, y, z), hem(x, y), front(x, y, z)),
-    hang: (y) =>
-      cut.hang *
-      (size.isWoman ? 0.7 : 1) *
-      (tuckedAt ? smoothstep(tuckedAt, tuckedAt + 0.16, y) : drawnIn(y)),
+    hang,
     ease(x, y, z) {
       const depth = size.belowNeck(x, y, z);
       const hood = cut.collar === "hood" ? withinHood(x, depth, size.behindNeck(z)) : 0;
@@ -130,6 +133,9 @@ export function top(size, choice, tuckedAt) {
       return Math.max(overWaistband, (overShoulder + slack) * free(y)) + collar - slope;
     },
     tube: cut.sleeve ? sleeveOf(size, cut) : undefined,
-    paint: paintTop(size, choice, { ...cut, hemY, tuckedAt, edges }),
+    posed: (posture) => ({
+      ...drapeTop(form, worn, hang, posture),
+      paint: paintTop(size, choice, worn, posture),
+    }),
   };
 }
