@@ -2,7 +2,7 @@
 import { MathUtils, Quaternion, Vector3 } from "three";
 import { BONE, BONES, influence, SIDES } from "../figure/bones.js";
 import { poseFigure, poseMesh } from "../figure/figure.js";
-import { clip } from "../mesh/mesh.js";
+import { clip, subdivide } from "../mesh/mesh.js";
 import { footSurface } from "./bodyGoals.js";
 import { handShapeOf, shapeHand } from "./fingers.js";
 import { eyeDirection } from "./gaze.js";
@@ -96,6 +96,19 @@ function visibleSkin(actor) {
   return clip(bare, (_x, _y, _z, vertex) => Math.min(...fields.map((field) => field(vertex))));
 }
 
+/** Trousers are cut coarsely, and would show corners at a bent knee. */
+function rounded(mesh) {
+  // Short normals keep a hem's edges straight, so that it stays joined to its facing.
+  const normals = mesh.normals.map((value, i) => (mesh.isOnEdge[Math.floor(i / 3)] ? value / 10 : value));
+  const finer = subdivide({ ...mesh, normals });
+  const bones = new Uint8Array(finer.positions.length / 3);
+  finer.indices.forEach((vertex, i) => (bones[vertex] = mesh.bones[mesh.indices[Math.floor(i / 12) * 3]]));
+  const normal = new Vector3();
+  for (let i = 0; i < finer.normals.length; i += 3)
+    normal.fromArray(finer.normals, i).normalize().toArray(finer.normals, i);
+  return { ...finer, bones };
+}
+
 /** Everyone's posed meshes. Each carries its `actor`, and `bones`: the main bone of each vertex. */
 export function fleshOut(stage) {
   const solidDistance = (solids) => (point) =>
@@ -125,7 +138,10 @@ export function fleshOut(stage) {
       look,
       surroundings,
     );
-    const worn = surfaces.filter(({ owner }) => owner === actor).slice(1);
+    const worn = surfaces
+      .filter(({ owner }) => owner === actor)
+      .slice(1)
+      .map((mesh) => (mesh.garment === "bottom" && mesh.isOnEdge ? rounded(mesh) : mesh));
     for (const mesh of [skin, ...worn.filter(({ garment }) => garment)]) flexMuscles(mesh, actor);
     return [{ ...skin, bones: mainBones(bare) }, ...worn].map((mesh) => ({ ...mesh, actor }));
   });

@@ -13,9 +13,10 @@ const backPocket = patch([
   [0.036, -0.074],
 ]);
 
-function waistband({ color }, { waist }, side, down, isFront, pixel) {
+function waistband({ color }, { waist }, side, down, ahead, pixel) {
+  const isFront = ahead > 0;
   const x = Math.abs(side);
-  if (waist === "elastic") return ribbed(color, x, pixel);
+  if (waist === "elastic") return ribbed(color, x - Math.abs(ahead), pixel);
   if (waist === "plain") return region(color, 1);
   if (Math.abs(x - 0.07) < 0.005 || (!isFront && x < 0.005)) return region(color, 2);
   if (waist === "button") return isFront && onButton(x, down - BAND / 2, 0.006) ? BRASS : region(color, 1);
@@ -50,7 +51,7 @@ export function paintBottom(size, choice, cut, posture) {
     leg.axisAt(leg.along(x, y, z), axis);
     const ahead = z - axis.z - (size.waist.z - axis.z) * smoothstep(crotch, hip.y, y);
     const across = x - axis.x;
-    if (down < BAND) return waistband(choice, cut, side, down, ahead > 0, pixel);
+    if (down < BAND) return waistband(choice, cut, side, down, ahead, pixel);
     if (y - hemY < cut.hemBand) {
       if (cut.gather) return ribbed(color, across, pixel);
       return region(cut.piped ? COLORS.cream : lighten(color, cut.pockets === "scooped" ? 0.36 : 0.06), 1);

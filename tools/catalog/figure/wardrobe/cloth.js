@@ -4,6 +4,7 @@
 //   hang(y)          0 where it follows the trunk, 1 where it falls straight
 //   tube(x, y, z)    where it is a sleeve or leg: { limb, along, radius, share }
 //   reshape(point)   any last change of shape, with x signed
+//   give             how far it may sink where it is pulled taut
 //   posed(posture)   how one side hangs and is painted in a pose: see drape.js
 import { Vector3 } from "three";
 import { darken, smoothstep } from "../../draw/color.js";
@@ -129,13 +130,13 @@ export function sew(form, piece, outer) {
   // The cloth is posed first, and its facing then follows its edge.
   let draped;
   const drape = (posed, skeleton, { actors }) => {
-    drapeCloth(posed, { ...piece, covers: field }, skeleton, actors);
+    drapeCloth(posed, cut, { ...piece, covers: field }, skeleton, actors);
     draped = posed.positions;
   };
   const follow = ({ positions }) =>
     corners.forEach((vertex, n) => point.fromArray(draped, vertex * 3).toArray(positions, n * 6));
   return [
-    { ...cut, ...shared, rest: p, keepsNormals: true, drape },
+    { ...cut, ...shared, rest: p, keepsNormals: true, isOnEdge, drape },
     { ...strip, ...shared, paint: darken(piece.color, 0.3), drape: follow },
   ];
 }

@@ -41,19 +41,19 @@ function freedom({ positions, rest }, piece, skeleton, actors) {
   return free;
 }
 
-/** Smooths the cloth outward only, so that hollows fill and the body beneath keeps its size. */
-function spanHollows(mesh, tautness) {
+/** Smooths the cloth so that hollows fill, while what stands out sinks by no more than `give`. */
+function spanHollows(mesh, tautness, give) {
   const { positions, normals } = mesh;
   let spanned = positions;
-  for (let round = 0; round < 6; round++) {
-    spanned = relax(mesh, spanned, 5, (vertex) => tautness[vertex]);
+  for (let round = 0; round < 3; round++) {
+    spanned = relax(mesh, spanned, give ? 14 : 6, (vertex) => tautness[vertex] * 1.6);
     for (let i = 0; i < positions.length; i += 3) {
-      let sunk = 0;
+      let sunk = -give;
       for (let k = i; k < i + 3; k++) sunk += (positions[k] - spanned[k]) * normals[k];
       if (sunk > 0) for (let k = i; k < i + 3; k++) spanned[k] += normals[k] * sunk;
     }
   }
-  positions.set(spanned);
+  return spanned;
 }
 
 function relight(mesh) {
@@ -66,8 +66,8 @@ function relight(mesh) {
       .toArray(mesh.normals, i);
 }
 
-/** Reshapes and paints a piece's posed mesh. `actors` is everyone on the stage. */
-export function drapeCloth(mesh, piece, skeleton, actors) {
+/** Reshapes and paints a piece's posed mesh. `sewn` is that mesh at rest, and `actors` is everyone on the stage. */
+export function drapeCloth(mesh, sewn, piece, skeleton, actors) {
   const { positions, normals, rest } = mesh;
   const [left, right] = SIDES.map((side) => piece.posed(postureOf(skeleton, side)));
   mesh.paint = (x, y, z, pixel) => (x > 0 ? left : right).paint(x, y, z, pixel);
@@ -87,6 +87,8 @@ export function drapeCloth(mesh, piece, skeleton, actors) {
     // Smoothing would draw an open edge back from the skin that it has to meet.
     if (pull > 0) tautness[vertex] = pull * smoothstep(0.008, 0.03, piece.covers(x, y, z));
   }
-  spanHollows(mesh, tautness);
+  mesh.positions = spanHollows(mesh, tautness, piece.give ?? 0);
+  // Smoothing slides vertices along the cloth, so the paint slides alike to keep its seams straight.
+  mesh.rest = spanHollows(sewn, tautness, piece.give ?? 0);
   relight(mesh);
 }

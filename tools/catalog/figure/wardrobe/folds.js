@@ -43,10 +43,10 @@ export function folds(strokes) {
       const off = aside - line.bow * 4 * t * (1 - t);
       // The pen lifts before the shadow runs out.
       const pressure = 6.25 * t * (0.8 - t);
-      if (Math.abs(off) < pressure * (0.0007 + pixel * 0.6)) return darken(color, 0.44);
+      if (Math.abs(off) < pressure * (0.0008 + pixel * 0.7)) return darken(color, 0.52);
       const across = off / line.shadow;
       isShaded ||= across > 0 && across < 6.75 * t * (1 - t) * (1 - t);
     }
-    return isShaded ? darken(color, 0.14) : color;
+    return isShaded ? darken(color, 0.15) : color;
   };
 }

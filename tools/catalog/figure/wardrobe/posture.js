@@ -22,6 +22,7 @@ export function postureOf({ at, spin }, side) {
     elbowBent: between(15, 80, arm.angleTo(forearm)),
     hipBent: between(8, 65, thigh.angleTo(downOf("pelvis"))),
     kneeBent: between(8, 65, thigh.angleTo(shin)),
+    kneeFolded: between(100, 140, thigh.angleTo(shin)),
     shinTipped: between(15, 75, shin.angleTo(DOWN)),
     stooped: between(4, 20, spine.x),
     flankSqueezed: between(1, 9, -SIGN[side] * spine.z),

@@ -15,18 +15,27 @@ const VAMP = [
   [0.58, -0.015, 0.77, 0.86],
   [0.75, -0.01, 0.65, 0.83],
 ];
+const SLIM_VAMP = [
+  [0.04, -0.015, 1.025, 0.95],
+  [0.18, -0.028, 1.015, 0.95],
+  [0.3, -0.03, 0.97, 0.92],
+  [0.39, -0.028, 0.87, 0.88],
+  [0.52, -0.02, 0.74, 0.85],
+  [0.76, -0.005, 0.62, 0.83],
+];
 const LACED = [...VAMP, [0.95, 0, 0.56, 0.82], [1.14, 0, 0.49, 0.8], [1.14, 0.12, 0.35, 0.3]];
 const LASTS = {
   sneakers: { sole: 0.016, rings: LACED },
   trainers: { sole: 0.022, rings: LACED },
-  loafers: { sole: 0.012, taper: 0.2, rings: [...VAMP, [0.92, 0, 0.57, 0.84], [0.92, 0.12, 0.35, 0.3]] },
+  loafers: { sole: 0.012, taper: 0.3, arch: 0.011, rings: [...SLIM_VAMP, [0.76, 0.12, 0.35, 0.3]] },
   boots: {
     sole: 0.018,
-    taper: 0.18,
+    taper: 0.28,
+    arch: 0.015,
     rings: [
-      ...VAMP,
-      [1, 0, 0.53, 0.82],
-      [1.25, 0.01, 0.42, 0.78],
+      ...SLIM_VAMP,
+      [1, 0.015, 0.5, 0.78],
+      [1.25, 0.02, 0.42, 0.76],
       [1.55, 0.01, 0.37, 0.74],
       [1.9, 0.01, 0.37, 0.74],
       [1.9, 0.12, 0.3, 0.3],
@@ -78,7 +87,7 @@ function footOf({ positions: p, joints: { footL, toesL } }) {
 }
 
 function shoe(foot, last, side) {
-  const { sole, taper = 0.06, spread = 1 } = last;
+  const { sole, taper = 0.06, spread = 1, arch = 0 } = last;
   const underfoot = -sole / foot.height;
   const rings = [
     [underfoot, 0.3, 0.7, 0],
@@ -104,6 +113,12 @@ function shoe(foot, last, side) {
     const across = round * width * fullness * spread * foot.halfWidth;
     const y = height * foot.height;
     const toeSpring = last.spread ? 0 : 0.008 * smoothstep(0.75, 1.1, share);
+    // The sole steps up in front of the heel, and comes down again at the ball.
+    const hollow =
+      arch *
+      smoothstep(0.25, 0.3, share) *
+      smoothstep(0.68, 0.36, share) *
+      smoothstep(0.4, underfoot, height);
     const onToes = smoothstep(foot.ball - 0.1, foot.ball + 0.08, share);
     const onShin = smoothstep(0.9, 1.7, height);
     weights[BONE[`toes${side}`]] = onToes;
@@ -112,7 +127,7 @@ function shoe(foot, last, side) {
     rest.push(across, y, share * foot.length);
     const bigToeward = foot.lean * smoothstep(1, 0.4, height) - 0.009 * smoothstep(0.7, 1.05, share);
     const [x, , z] = foot.place(across + bigToeward, y, share);
-    return [x * SIGN[side], y + toeSpring, z];
+    return [x * SIGN[side], y + toeSpring + hollow, z];
   });
   return { ...mesh, rest: Float32Array.from(rest) };
 }

@@ -33,19 +33,26 @@ function trunkSwell({ size, closeGirth, hungGirth }, cut, hangAt) {
   };
 }
 
-function sleeveSwell({ arm }, cut, { elbowBent, armRaised, sign }) {
+function sleeveSwell({ arm, isWoman }, cut, { elbowBent, armRaised, sign }) {
   const end = cut.sleeve * arm.length;
   const bandStart = end - cut.band;
   return (x, y, z, facesUp) => {
     const along = arm.along(x, y, z);
     const loose = cut.band ? smoothstep(bandStart, bandStart - 0.03, along) : 1;
-    const depth = along < arm.bend ? 0.01 + 0.016 * armRaised * (1 - along / arm.bend) : 0.01;
+    const depth = along < arm.bend ? 0.01 + 0.01 * armRaised * (1 - along / arm.bend) : 0.01;
     const sag = facesUp < 0 ? depth * facesUp * facesUp : 0;
-    const bunching = Math.max(elbowBent * hump(along - arm.bend, 0.14), hump(along - bandStart + 0.04, 0.1));
-    const ripple = 0.6 + Math.sin((along + sign * 0.45 * arm.beside(x, y, z)) * 125);
+    const bunching = Math.max(
+      elbowBent * hump(along - arm.bend, 0.14),
+      0.5 * hump(along - bandStart + 0.04, 0.1),
+    );
+    const ripple = 0.6 + Math.sin((along + sign * 0.45 * arm.beside(x, y, z)) * 105);
     const puff = cut.gather ? 0.005 * hump(along - bandStart + 0.025, 0.06) : 0;
+    // Bones pad out the cap of a hanging arm, and wring the root of a raised one thin.
+    const cap =
+      (0.007 * armRaised - (isWoman ? 0 : 0.007 * (1 - armRaised))) *
+      hump(along - 0.04 - 0.05 * armRaised, 0.1);
     const roll = cut.isRolled ? 0.004 * (1 - loose) : 0;
-    return (sag + puff + (end > arm.bend ? 0.0028 * bunching * ripple : 0)) * loose + roll;
+    return (sag + puff + (end > arm.bend ? 0.0028 * bunching * ripple : 0)) * loose + roll + cap;
   };
 }
 
@@ -62,7 +69,7 @@ export function drapeTop(form, cut, hangAt, posture) {
   return {
     swell(x, y, z, facesUp) {
       const past = size.pastArmhole(x, y);
-      return past > 0 ? sleeve(x, y, z, facesUp) * smoothstep(0, 0.03, past) : trunk(x, y, z);
+      return past > 0 ? sleeve(x, y, z, facesUp) * smoothstep(0, 0.07, past) : trunk(x, y, z);
     },
     drop: (x, y, z) => (z > waist.z ? tail * hump(x, 0.16) * smoothstep(cut.hemY + 0.14, cut.hemY, y) : 0),
     taut: (x, y) =>

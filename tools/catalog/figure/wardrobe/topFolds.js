@@ -25,7 +25,7 @@ export function sleeveFolds({ arm }, cut, { elbowBent, sign }) {
   ]);
 }
 
-// On the trunk, u runs out from the centre line and v upward.
+// On the trunk, u runs round from the centre of the front or back, and v upward.
 const HANGING = [[-0.008, 0.005, -0.05, -0.17, -0.008, 0.014]];
 const DRAGGED = [
   [0.004, 0.01, -0.115, -0.2, 0.014, 0.018],

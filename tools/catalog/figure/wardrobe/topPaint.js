@@ -135,7 +135,8 @@ export function paintTop(size, choice, cut, posture) {
         smoothstep(armpit.y + 0.05, armpit.y - 0.03, y);
     if (hasHemBand && at.aboveHem < 0.042)
       return cut.isRibbed ? ribbed(choice.color, across, pixel) : region(choice.color, 1);
-    const color = creased(print(across, y, pixel), x, y, pixel);
+    const around = Math.atan2(x, Math.abs(depth) * 1.4) * armpit.x * 0.92;
+    const color = creased(print(across, y, pixel), around, y, pixel);
     return y < armpit.y && onLine(depth, pixel) ? darken(color, 0.2) : color;
   };
 }

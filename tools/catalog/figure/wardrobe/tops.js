@@ -114,6 +114,7 @@ export function top(form, choice, { tuckedAt = 0, isUnderJacket = false } = {}) 
     garment: "top",
     color: choice.color,
     isSleeveless: !cut.sleeve,
+    give: 0.01,
     isSleeve: (x, y) => size.pastArmhole(x, y) > 0,
     covers: (x, y, z) => Math.min(neckline(x, y, z), cuff(x, y, z), hem(x, y), front(x, y, z)),
     hang,
