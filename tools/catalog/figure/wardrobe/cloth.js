@@ -130,7 +130,7 @@ export function sew(form, piece, outer) {
   // The cloth is posed first, and its facing then follows its edge.
   let draped;
   const drape = (posed, skeleton, { actors }) => {
-    drapeCloth(posed, cut, { ...piece, covers: field }, skeleton, actors);
+    drapeCloth(posed, cut, { ...piece, covers: field, shows }, skeleton, actors);
     draped = posed.positions;
   };
   const follow = ({ positions }) =>

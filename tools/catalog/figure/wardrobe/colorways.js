@@ -38,7 +38,7 @@ const BOTTOM_TONES = {
   ],
   leggings: [
     ["navy", "charcoal", "wine"],
-    ["cornflower", "sage"],
+    ["sage", "violet"],
     ["teal", "raspberry"],
   ],
   swimShorts: [
@@ -48,7 +48,7 @@ const BOTTOM_TONES = {
   ],
   runningShorts: [
     ["navy", "charcoal"],
-    ["mist", "sky"],
+    ["cornflower", "sage"],
     ["teal", "cherry", "slate"],
   ],
 };

@@ -19,6 +19,9 @@ const RELIT = 0.6;
 const point = new Vector3();
 const normal = new Vector3();
 
+/** 1 at the middle, and 0 from `reach` either side of it. */
+export const hump = (offset, reach) => smoothstep(reach, 0, Math.abs(offset));
+
 /** For each vertex, 0 where something presses on it and 1 where it hangs free. */
 function freedom({ positions, rest }, piece, skeleton, actors) {
   const free = new Float32Array(positions.length / 3).fill(1);
@@ -46,6 +49,7 @@ function spanHollows(mesh, tautness, give) {
   const { positions, normals } = mesh;
   let spanned = positions;
   for (let round = 0; round < 3; round++) {
+    // Only tops give, and their finer triangles need more rounds to span as far.
     spanned = relax(mesh, spanned, give ? 14 : 6, (vertex) => tautness[vertex] * 1.6);
     for (let i = 0; i < positions.length; i += 3) {
       let sunk = -give;
@@ -77,11 +81,13 @@ export function drapeCloth(mesh, sewn, piece, skeleton, actors) {
   for (let vertex = 0, i = 0; vertex < free.length; vertex++, i += 3) {
     const { swell, drop, taut } = rest[i] > 0 ? left : right;
     const [x, y, z] = [Math.abs(rest[i]), rest[i + 1], rest[i + 2]];
+    // Cloth must not slide out from under the layer above, where it was cut away.
+    const slide = drop(x, y, z) * smoothstep(0.012, 0.06, piece.shows(x, y, z));
     normal.fromArray(normals, i);
     point
       .fromArray(positions, i)
       .addScaledVector(normal, swell(x, y, z, normal.y) * free[vertex])
-      .addScaledVector(down, drop(x, y, z) * free[vertex])
+      .addScaledVector(down, slide * free[vertex])
       .toArray(positions, i);
     const pull = taut(x, y, z) * free[vertex];
     // Smoothing would draw an open edge back from the skin that it has to meet.

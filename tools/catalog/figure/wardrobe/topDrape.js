@@ -1,8 +1,6 @@
 // How a top hangs in a pose: straight from the chest, bloused over a waistband, and sagging under a lifted arm.
 import { smoothstep } from "../../draw/color.js";
-
-/** 1 at the middle, and 0 from `reach` either side of it. */
-const hump = (offset, reach) => smoothstep(reach, 0, Math.abs(offset));
+import { hump } from "./drape.js";
 
 function trunkSwell({ size, closeGirth, hungGirth }, cut, hangAt) {
   const { armpit, waist, isWoman } = size;
@@ -65,7 +63,9 @@ export function drapeTop(form, cut, hangAt, posture) {
   const trunk = trunkSwell(form, cut, hangAt);
   if (!cut.sleeve) return { ...STILL, swell: trunk };
   const sleeve = sleeveSwell(size, cut, posture);
-  const tail = cut.tuckedAt || cut.gather || cut.gap ? 0 : cut.collar === "pointed" ? 0.026 : 0.012;
+  const hasFreeHem = !cut.tuckedAt && !cut.gather && !cut.gap;
+  // A lap holds the front of the hem up.
+  const tail = hasFreeHem ? (cut.collar === "pointed" ? 0.026 : 0.012) * (1 - posture.seated) : 0;
   return {
     swell(x, y, z, facesUp) {
       const past = size.pastArmhole(x, y);
