@@ -49,8 +49,7 @@ function spanHollows(mesh, tautness, give) {
   const { positions, normals } = mesh;
   let spanned = positions;
   for (let round = 0; round < 3; round++) {
-    // Only tops give, and their finer triangles need more rounds to span as far.
-    spanned = relax(mesh, spanned, give ? 14 : 6, (vertex) => tautness[vertex] * 1.6);
+    spanned = relax(mesh, spanned, 14, (vertex) => tautness[vertex] * 1.6);
     for (let i = 0; i < positions.length; i += 3) {
       let sunk = -give;
       for (let k = i; k < i + 3; k++) sunk += (positions[k] - spanned[k]) * normals[k];

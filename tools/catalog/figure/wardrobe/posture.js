@@ -21,7 +21,7 @@ export function postureOf({ at, spin }, side) {
     sign: SIGN[side],
     armRaised: between(28, 85, arm.angleTo(downOf("chest"))),
     elbowBent: between(15, 80, arm.angleTo(forearm)),
-    hipBent: between(8, 65, hipBend(side)),
+    hipBent: between(28, 70, hipBend(side)),
     seated: between(35, 80, Math.max(...SIDES.map(hipBend))),
     kneeBent: between(8, 65, thigh.angleTo(shin)),
     kneeFolded: between(100, 140, thigh.angleTo(shin)),

@@ -15,10 +15,10 @@ const ABOVE_CUFF = [
   [0.115, 0.004, 0.125, -0.08, 0.004, 0.008],
 ];
 
-export function sleeveFolds({ arm }, cut, { elbowBent, sign }) {
+export function sleeveFolds({ arm }, cut, { elbowBent, armRaised, sign }) {
   const end = cut.sleeve * arm.length;
   return folds([
-    ...pulled(end > arm.bend ? 1 : 0.3, UNDER_ARM),
+    ...pulled(end > arm.bend ? 1 : 0.5 * armRaised, UNDER_ARM),
     ...from(0, arm.bend + sign * 0.004, pulled(elbowBent, CROOK)),
     ...from(0, arm.bend + sign * 0.015, pulled(1 - 2 * elbowBent, SLACK_ELBOW)),
     ...from(sign * 0.006, end - cut.band, pulled(cut.band && !cut.isRolled ? 1 : 0, ABOVE_CUFF)),
