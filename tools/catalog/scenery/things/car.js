@@ -15,6 +15,8 @@ import { plate, STEEL } from "../pieces/weights.js";
 
 const CREAM = 0xf8f0de;
 const GLASS = 0xb4d2dc;
+const END = 2;
+const AXLE = 1.25;
 
 export default ({ color = 0xe9b65a }) => {
   const glazed = (x, y, z) => {
@@ -28,8 +30,7 @@ export default ({ color = 0xe9b65a }) => {
     return region((x + z - y * 0.7 + 9) % 0.7 < 0.12 ? lighten(GLASS, 0.5) : GLASS, 1);
   };
   const panelled = (x, y, z) => {
-    if (y < 0 && (Math.abs(x) - 0.98) ** 2 + (y + 0.26) ** 2 < 0.115 && Math.abs(z) > 0.5)
-      return region(0x3a3642, 2);
+    if ((Math.abs(x) - AXLE) ** 2 + (y + 0.22) ** 2 < 0.145 && Math.abs(z) > 0.5) return region(0x3a3642, 2);
     return region(color, x > -0.4 && x < 0.55 && y > -0.24 && Math.abs(z) > 0.62 ? 1 : 0);
   };
   const cabin = [
@@ -44,21 +45,22 @@ export default ({ color = 0xe9b65a }) => {
   ];
   return assemble(
     [
-      block([3.1, 0.66, 1.4], panelled, { at: [0, 0.55, 0], round: 0.16 }),
+      block([END * 2, 0.66, 1.4], panelled, { at: [0, 0.55, 0], round: 0.16 }),
       feltAs(bulk([1.24, 0.54, 1.28], [-0.28, 1.13, 0]), [slab(cabin, 1.28, glazed)]),
       corners((x, z) => [
-        ring(0.21, 0.075, 0x45404c, { at: [x * 0.98, 0.285, z * 0.645] }),
-        plate(0.18, 0.14, CREAM, { at: [x * 0.98, 0.285, z * 0.655] }),
+        ring(0.24, 0.085, 0x45404c, { at: [x * AXLE, 0.325, z * 0.645] }),
+        plate(0.2, 0.14, CREAM, { at: [x * AXLE, 0.325, z * 0.655] }),
         ball(x > 0 ? 0.1 : 0.055, x > 0 ? 0xfff4d0 : 0xd8504c, {
-          at: [x * 1.52, 0.66, z * 0.46],
+          at: [x * (END - 0.03), 0.66, z * 0.46],
           scale: [0.6, 1, 1],
         }),
       ]),
       bothSides((side) => [
-        box([0.14, 0.07, 1.36], STEEL, { at: [side * 1.55, 0.33, 0], round: 0.033 }),
+        box([0.14, 0.07, 1.36], STEEL, { at: [side * END, 0.33, 0], round: 0.033 }),
         rod([-0.32, 0.7, side * 0.704], [-0.19, 0.7, side * 0.704], 0.011, STEEL),
+        ball(0.06, STEEL, { at: [0.56, 0.95, side * 0.7], scale: [0.5, 0.8, 1.2] }),
       ]),
-      along(0.45, 0.61, 4, (y) => rod([1.552, y, -0.28], [1.552, y, 0.28], 0.011, STEEL)),
+      along(0.45, 0.61, 4, (y) => rod([END, y, -0.28], [END, y, 0.28], 0.011, STEEL)),
     ],
     {
       bonnet: upward([1.05, 0.88, 0], [0.32, 0.54]),
