@@ -28,7 +28,7 @@ function depthMap(meshes, { centre, radius }, forward, size) {
 
 const hardShadow = (gap) => (gap > 0 ? 0 : 1);
 // On a body, the shadow of something far off reads as a stain, so it fades with the gap that it crosses.
-const fadingShadow = (gap) => (gap > 0 ? 0.78 * smoothstep(0.1, 0.3, gap) : 1);
+const fadingShadow = (gap) => (gap > 0 ? 0.86 * smoothstep(0.09, 0.26, gap) : 1);
 
 /** The share of light that reaches a point, or -1 outside the map. */
 function sample({ eye, right, up, forward, size, scale, nearness }, px, py, pz, nx, ny, nz, isFigure) {

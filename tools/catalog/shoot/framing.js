@@ -50,7 +50,7 @@ function fit(camera, { crop, kept, cuts }, { place = "centre", room = 1 }, drop)
   const [halfWidth, halfHeight] = [width / excess, height / excess];
   // A cut crop sits on the bottom edge unless that would leave the top half empty; whole figures sit a little low.
   const top = cuts.length
-    ? Math.max(2 * halfHeight - 1, Math.min(0.42, halfHeight + 0.1))
+    ? Math.max(2 * halfHeight - 1, Math.min(0.54, halfHeight + 0.1))
     : halfHeight - Math.min(0.2, (1 - halfHeight) * 0.3);
   const across = PLACES[place] * Math.min(0.33, Math.max(0, SIDE_ROOM - halfWidth));
   return { excess, x: (box.left + box.right) / 2 - across * excess, y: box.top - top * excess };
