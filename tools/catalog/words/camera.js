@@ -79,6 +79,8 @@ export function cropLine({ crop, view }, position) {
   if (view === "selfie") return "";
   if (position === "lying" && !["wide", "full", "hands", "headshot"].includes(crop))
     return "Let the legs run out of frame.";
+  // Someone who sits or kneels may have their feet behind them, or behind the furniture.
+  if (crop === "full" && ["sitting", "kneeling", "lying"].includes(position)) return "Fit the whole body in.";
   return CROP_LINES[crop];
 }
 
