@@ -44,7 +44,7 @@ export default [
     set: "meadow",
     light: "backlight",
     mood: "family",
-    camera: { crop: "full", height: "eye", lens: 1, room: 1.1 },
+    camera: { crop: "full", height: "eye", lens: 1, room: 1 },
     people: [
       {
         who: "zoe",
@@ -59,7 +59,7 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.6, 0.25],
+        at: [-0.7, 0.3],
         turn: 180,
         stance: "stroll",
         isFaceless: true,
@@ -68,9 +68,9 @@ export default [
       },
       {
         who: "arjun",
-        at: [0.6, 0.25],
+        at: [0.7, 0.3],
         turn: 180,
-        stance: "walk",
+        stance: "stroll",
         isFaceless: true,
         look: "forward left",
         flip: true,
@@ -80,7 +80,7 @@ export default [
     recipe:
       "Leave a forearm's length between you so the joined hands hang in clear view. Take short, slow steps and let the outer arms swing. The middle person watches the horizon while the others turn their heads in. Stay on the path. Easier: stand still with one heel lifted.",
     expression: "Talk about what you want for dinner and forget I'm here.",
-    capture: "Shoot when a sole shows on each of them.",
+    capture: "Shoot as their back heels lift.",
     frame: "Let the flower rows lead past them to the windmill.",
     mistake: "They shrink quickly as they go. Stop them after five steps and start again.",
     keywords: "holding hands, walking away, from behind, flowers, sunset, family, no faces",
