@@ -81,7 +81,7 @@ export default [
       },
       { who: "mei", at: [-0.82, -0.1], turn: 22, stance: "walk", face: "grin" },
     ],
-    body: "Shoes off, all four join hands and amble along the waterline toward me. Let the chain hang loose, and one end look back along it.",
+    body: "Shoes off. Join hands in a row and amble along the waterline toward me, with your arms hanging loose.",
     recipe:
       "Alternate taller and shorter people. Walk on a slight slant with a hand's width between shoulders, joined hands low and outer arms swinging. Take small steps at the slowest person's pace. Easier: stand in the chain with one foot ahead.",
     expression: "Try to get in step without anybody counting.",
@@ -142,11 +142,11 @@ export default [
     set: "pier",
     light: "backlight",
     mood: "friends",
-    camera: { crop: "full" },
+    camera: { crop: "full", around: -4 },
     people: [
       {
         who: "zoe",
-        at: [-0.62, 0.25],
+        at: [-0.66, 0.3],
         turn: 125,
         stance: "stroll",
         wear: "dress",
@@ -166,7 +166,7 @@ export default [
       },
       {
         who: "nia",
-        at: [0.62, -0.25],
+        at: [0.66, -0.3],
         turn: 125,
         stance: "stroll",
         wear: "dress",
