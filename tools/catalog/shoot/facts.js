@@ -28,6 +28,13 @@ export function turnFromLens({ skeleton, eyes }, camera) {
   return MathUtils.radToDeg(facing.angleTo(camera.eye.clone().sub(eyes)));
 }
 
+function viewOf({ isReflected, isSelfie, isOverhead, forward }) {
+  if (isReflected) return "reflected";
+  if (isSelfie) return "selfie";
+  if (isOverhead) return "overhead";
+  return forward.y > 0.8 ? "upward" : "level";
+}
+
 export function factsOf({ stage, camera, crop, light, subject }) {
   const { actors, set } = stage;
   const used = [...Object.values(stage.things), ...Object.values(stage.props)];
@@ -38,11 +45,7 @@ export function factsOf({ stage, camera, crop, light, subject }) {
   return {
     crop,
     lens: camera.lens,
-    view:
-      ["isReflected", "isSelfie", "isOverhead"]
-        .find((flag) => camera[flag])
-        ?.slice(2)
-        .toLowerCase() ?? "level",
+    view: viewOf(camera),
     height: rounded(camera.eye.y),
     distance: rounded(camera.eye.clone().sub(subject.centre).setY(0).length()),
     aboveEyes: Math.round(

@@ -54,7 +54,11 @@ const paces = ({ view, distance }) =>
 const pacesText = (count, written = count) => `${written} ${count === 1 ? "pace" : "paces"}`;
 
 export function setupOf(facts) {
-  const distances = { selfie: "Arm's length", overhead: `${facts.height.toFixed(1)} m up` };
+  const distances = {
+    selfie: "Arm's length",
+    upward: "Underneath",
+    overhead: `${facts.height.toFixed(1)} m up`,
+  };
   return {
     lens: facts.lens === "front" ? "Front" : `${facts.lens}×`,
     height: heightName(facts),
@@ -69,14 +73,15 @@ export function stanceLine(facts) {
   return {
     level: `${height}, ${away} back, ${lens}.`,
     overhead: `Straight down from ${facts.height.toFixed(1)} m, ${lens}.`,
+    upward: `Looking up from the ground, ${lens}.`,
     reflected: `Rear camera, ${away} from the mirror, ${lens}.`,
     selfie: `${lens === "Front" ? "Front camera" : `Rear ${lens} lens`} at arm's length, ${height.toLowerCase()}.`,
   }[facts.view];
 }
 
 export function cropLine({ crop, view }, position) {
-  // At arm's length the lens decides the crop, and a lying body is not cut across a height.
-  if (view === "selfie") return "";
+  // At arm's length or from below, the lens decides the crop, and a lying body is not cut across a height.
+  if (view === "selfie" || view === "upward") return "";
   if (position === "lying" && !["wide", "full", "hands", "headshot"].includes(crop))
     return "Let the legs run out of frame.";
   // Someone who sits or kneels may have their feet behind them, or behind the furniture.
