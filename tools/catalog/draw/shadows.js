@@ -69,7 +69,7 @@ export function castShadows(meshes, subject, toSun, size) {
 }
 
 const CONTACT_SIZE = 320;
-const CONTACT_REACH = 0.22;
+const CONTACT_REACH = 0.13;
 
 function blurLines(values, along, across) {
   return values.map((_, i) => {

@@ -24,6 +24,8 @@ function waterTower(at) {
   ]);
   return group(
     [
+      box([3.2, 8, 3], 0xe0c4ac, { at: [0, -4.1, 0] }),
+      box([3.5, 0.2, 3.3], CREAM, { at: [0, -0.1, 0] }),
       legs,
       cylinder(1.1, 2.1, staves, { at: [0, 3, 0] }),
       cylinder(1.25, 0.8, 0x787488, { top: 0, at: [0, 4.45, 0] }),
