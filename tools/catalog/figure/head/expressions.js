@@ -21,10 +21,10 @@ const PURSED = { width: 13.5, curl: 0.4, purse: 1 };
 
 const CHANGES = {
   soft: { cheer: 0.45, width: 25.5, curl: 6, brow: [0.5, 0.5] },
-  smile: { cheer: 0.5, width: 26.5, curl: 5.2, gap: 8.5, teeth: 7.2, brow: [1, 1] },
-  grin: { open: [0.92, 0.92], cheer: 0.8, width: 28.5, curl: 5.6, gap: 12, teeth: 8.5, brow: [1.8, 1.8] },
+  smile: { cheer: 0.5, width: 26.5, curl: 5.2, gap: 9.5, teeth: 7.8, brow: [1, 1] },
+  grin: { cheer: 0.8, width: 28.5, curl: 5.6, gap: 12.5, teeth: 9.4, brow: [1.8, 1.8] },
   laugh: { open: [0, 0], cheer: 1, width: 27.5, curl: 5, gap: 18, brow: [2.5, 2.5], slant: 1.8 },
-  calm: { open: [0.9, 0.9], curl: 3.2 },
+  calm: { open: [0.9, 0.9], cheer: 0.3, curl: 3.8 },
   confident: {
     open: [0.92, 0.86],
     cheer: 0.4,

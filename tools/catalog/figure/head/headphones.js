@@ -1,7 +1,8 @@
 import { darken } from "../../draw/color.js";
 import { ball } from "../../mesh/shapes.js";
 import { EAR } from "./ears.js";
-import { curveThrough, lock } from "./hair/locks.js";
+import { curveThrough } from "./hair/guides.js";
+import { lock } from "./hair/locks.js";
 
 const SHELL = 0xf2e8da;
 

@@ -36,6 +36,20 @@ export const through = (stops) => (input) => {
   return MathUtils.lerp(stops[i - 1][1], stops[i][1], (share + smoothstep(0, 1, share) * 0.3) / 1.3);
 };
 
+/** Like `through` for inputs from 0 up, with its corners rounded off over `radius`. */
+export function smoothlyThrough(stops, radius = 5) {
+  const cornered = through(stops);
+  const table = Float32Array.from({ length: stops.at(-1)[0] + radius + 2 }, (_, input) => {
+    let sum = 0;
+    for (let step = -radius; step <= radius; step++) sum += cornered(Math.abs(input + step));
+    return sum / (2 * radius + 1);
+  });
+  return (input) => {
+    const below = Math.min(table.length - 2, Math.floor(input));
+    return MathUtils.lerp(table[below], table[below + 1], input - below);
+  };
+}
+
 /** A repeatable number from 0 to 1. */
 export const scatter = (seed) => Math.abs(Math.sin(seed * 12.9898 + 4.1) * 43758.5453) % 1;
 

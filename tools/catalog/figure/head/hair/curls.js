@@ -32,12 +32,14 @@ function tuft(centre, outward, radius, seed) {
   };
 }
 
-export function curls(person, lift, { count, radius, lowest = -99 }) {
+/** With `isTrimmed`, tufts sink into the mass toward its edge, which leaves a barber's clean hairline. */
+export function curls(person, lift, { count, radius, lowest = -99, isTrimmed }) {
   const tufts = spiral(count).flatMap((toward, seed) => {
     const root = fromBall(toward);
     const above = root.y - Math.max(lowest, hairline(person)(Math.abs(bearingOf(root.x, root.z))));
-    if (above < radius * 0.3) return [];
-    const depth = lift(toward) * Math.min(1, 0.45 + above / 40) - radius * 0.45;
+    if (above < radius * (isTrimmed ? 0.8 : 0.3)) return [];
+    const share = Math.min(1, isTrimmed ? 0.15 + above / 28 : 0.45 + above / 40);
+    const depth = lift(toward) * share - radius * (isTrimmed ? 0.6 : 0.45);
     return [tuft(fromBall(toward, depth), toward, radius, seed)];
   });
   return [scalp(person, (toward) => lift(toward) - 2, lowest), ...tufts];

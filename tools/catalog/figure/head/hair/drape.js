@@ -1,8 +1,7 @@
 // Lets loose locks fall: each ring follows the one above it, bent by gravity and pushed off the body and the place.
 import { Quaternion, Vector3 } from "three";
 import { BONE, influence } from "../../bones.js";
-import { pointsOf } from "../space.js";
-import { RING } from "./locks.js";
+import { flatten, pointsOf } from "../space.js";
 
 const OVER_CLOTHES = 0.024;
 const OVER_GROUND = 0.012;
@@ -59,14 +58,7 @@ function pushOffPlace(point, surroundings) {
   point.add(new Vector3(...slope).setLength(OVER_GROUND - distance));
 }
 
-export const drapeLock = (firstLoose, surface, thickness) => (mesh, skeleton, surroundings) => {
-  const points = pointsOf(mesh.positions);
-  const rings = Array.from({ length: points.length / RING }, (_, row) =>
-    points.slice(row * RING, (row + 1) * RING),
-  );
-  const spine = rings.map((ring) =>
-    ring.reduce((sum, point) => sum.addScaledVector(point, 1 / RING), new Vector3()),
-  );
+function hang(spine, { firstLoose, surface, thickness }, skeleton, surroundings) {
   const fall = new Quaternion().setFromUnitVectors(
     DOWN.clone().applyQuaternion(skeleton.spin[BONE.head]),
     DOWN,
@@ -91,19 +83,31 @@ export const drapeLock = (firstLoose, surface, thickness) => (mesh, skeleton, su
     }
     hung.push(point);
   }
-  const tangent = (line, row) =>
-    line[Math.min(row + 1, line.length - 1)]
-      .clone()
-      .sub(line[row - 1])
-      .normalize();
-  for (let row = firstLoose; row < spine.length; row++) {
-    const turn = new Quaternion().setFromUnitVectors(tangent(spine, row), tangent(hung, row));
-    rings[row].forEach((point, corner) =>
-      point
-        .sub(spine[row])
-        .applyQuaternion(turn)
-        .add(hung[row])
-        .toArray(mesh.positions, (row * RING + corner) * 3),
+  return hung;
+}
+
+const tangent = (line, row) =>
+  line[Math.min(row + 1, line.length - 1)]
+    .clone()
+    .sub(line[row - 1])
+    .normalize();
+
+const inRunsOf = (size, items) =>
+  Array.from({ length: items.length / size }, (_, run) => items.slice(run * size, (run + 1) * size));
+
+/** Drapes a mesh of one or more strands, each made of `rows` rings of `ringSize` vertices. */
+export const drapeStrands = (hanging) => (mesh, skeleton, surroundings) => {
+  const { firstLoose, rows, ringSize } = hanging;
+  const points = pointsOf(mesh.positions);
+  for (const rings of inRunsOf(rows, inRunsOf(ringSize, points))) {
+    const spine = rings.map((ring) =>
+      ring.reduce((sum, point) => sum.addScaledVector(point, 1 / ringSize), new Vector3()),
     );
+    const hung = hang(spine, hanging, skeleton, surroundings);
+    for (let row = firstLoose; row < rows; row++) {
+      const turn = new Quaternion().setFromUnitVectors(tangent(spine, row), tangent(hung, row));
+      for (const point of rings[row]) point.sub(spine[row]).applyQuaternion(turn).add(hung[row]);
+    }
   }
+  mesh.positions.set(flatten(points));
 };

@@ -1,11 +1,13 @@
 import { flatten, fromBall, liftOf, pointsOf, toBall } from "../space.js";
-import { drapeLock, trunkSurface } from "./drape.js";
+import * as bobs from "./bobs.js";
+import * as curly from "./curly.js";
+import { drapeStrands, trunkSurface } from "./drape.js";
 import * as loose from "./loose.js";
 import { curlPaint, strandPaint } from "./paint.js";
 import * as short from "./short.js";
 import * as tied from "./tied.js";
 
-const STYLES = { ...loose, ...short, ...tied };
+const STYLES = { ...bobs, ...curly, ...loose, ...short, ...tied };
 
 /** Flattens the hair wherever it is deeper than one of the limits allows. */
 function press(positions, limits) {
@@ -21,16 +23,16 @@ function press(positions, limits) {
 export function hairMeshes(body, { isTied, hasHat, limits }) {
   const { hair } = body.person;
   const parts = STYLES[(isTied && hair.tied) || hair.style](body.person, { hasHat });
-  const surface = parts.some(({ firstLoose }) => firstLoose) && trunkSurface(body);
+  const surface = parts.some(({ hanging }) => hanging) && trunkSurface(body);
   const paints = { strands: strandPaint(hair), curls: curlPaint(hair) };
   const seam = Symbol("hair");
-  return parts.map(({ firstLoose, isCurl, isPlain, standsApart, ...part }, index) => ({
+  return parts.map(({ hanging, isCurl, isPlain, standsApart, ...part }, index) => ({
+    paint: isPlain ? hair.color : paints[isCurl ? "curls" : "strands"],
     ...part,
     positions: press(part.positions, limits),
-    paint: isPlain ? hair.color : paints[isCurl ? "curls" : "strands"],
     soft: new Float32Array(part.positions.length / 3).fill(isCurl || isPlain ? 1 : 0.75),
     seam: standsApart ? undefined : seam,
     // Locks lie at three depths, so that neighbours overlap cleanly on a shoulder.
-    drape: firstLoose && drapeLock(firstLoose, surface, (index % 3) * 0.003),
+    drape: hanging ? drapeStrands({ ...hanging, surface, thickness: (index % 3) * 0.003 }) : undefined,
   }));
 }

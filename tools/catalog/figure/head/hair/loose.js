@@ -1,130 +1,117 @@
-// Styles that hang loose. Guides are [bearing, y, lift] stops from root to tip.
-import { blunt, bothSides, fan } from "./locks.js";
+// Long hair that hangs loose.
+import { smoothstep } from "../../../draw/color.js";
+import { withMirror } from "./guides.js";
+import { fan } from "./locks.js";
+import { parted } from "./parting.js";
 import { scalp } from "./scalp.js";
 
+/** Hair that falls to one side from a parting, as far as the ear. */
+const partedCrown = (part, sign) => [
+  [
+    [part, 66, 1],
+    [part / 2 + sign * 17, 57, 12],
+    [sign * 44, 24, 11],
+    [sign * 60, -14, 7],
+    [sign * 70, -55, 4],
+  ],
+  [
+    [part * 1.3, 88, 8],
+    [part / 2 + sign * 38, 85, 19],
+    [sign * 66, 42, 23],
+    [sign * 77, -6, 23],
+    [sign * 82, -55, 20],
+  ],
+  [
+    [part * 5, 108, 11],
+    [sign * 84, 96, 19],
+    [sign * 100, 45, 22],
+    [sign * 108, -4, 24],
+    [sign * 112, -55, 19],
+  ],
+  [
+    [-172, 101, 12],
+    [sign * 140, 84, 20],
+    [sign * 142, 42, 20],
+    [sign * 144, -4, 19],
+    [sign * 146, -55, 12],
+  ],
+  [
+    [-180, 98, 12],
+    [sign * 181, 78, 18],
+    [sign * 181, 40, 18],
+    [sign * 181, -4, 16],
+    [sign * 181, -55, 9],
+  ],
+];
+
+const fullToTheEnd = (t) => smoothstep(-0.05, 0.22, t) * (1 - Math.max(0, t * 3.3 - 2.3) ** 2.4);
+
 export function waves(person) {
-  const part = -14;
-  const side = (sign) => [
+  // The hair divides at the shoulder: no lock may land on top of it.
+  const inFront = [
     [
-      [part, 72, 2],
-      [part / 2 + sign * 25, 56, 12],
-      [sign * 58, 18, 10],
-      [sign * 72, -45, 6],
-      [sign * 64, -125, 6],
-      [sign * 44, -280, 22],
+      [66, 30, 2],
+      [76, -40, 0],
+      [72, -115, -6],
+      [50, -190, 6],
+      [40, -270, 20],
     ],
     [
-      [part * 1.4, 92, 5],
-      [part / 2 + sign * 44, 87, 17],
-      [sign * 72, 36, 19],
-      [sign * 82, -40, 21],
-      [sign * 70, -120, 18],
-      [sign * 56, -270, 34],
-    ],
-    [
-      [part * 5, 108, 7],
-      [sign * 80, 95, 17],
-      [sign * 94, 38, 19],
-      [sign * 104, -40, 20],
-      [sign * 128, -120, 20],
-      [sign * 140, -265, 34],
-    ],
-    [
-      [-170, 103, 7],
-      [sign * 140, 86, 15],
-      [sign * 142, 34, 15],
-      [sign * 145, -40, 13],
-      [sign * 154, -120, 14],
-      [sign * 158, -280, 22],
-    ],
-    [
-      [-178, 98, 7],
-      [sign * 176, 80, 13],
-      [sign * 176, 30, 13],
-      [sign * 176, -40, 11],
-      [sign * 176, -120, 10],
-      [sign * 177, -285, 14],
+      [78, 35, 14],
+      [84, -40, 18],
+      [78, -115, 19],
+      [64, -190, 25],
+      [56, -262, 34],
     ],
   ];
-  const options = { width: 18, depth: 6, rows: 28, wave: 10, ragged: 36, hangsBelow: -45 };
+  const behind = [
+    [
+      [100, 35, 15],
+      [106, -40, 18],
+      [120, -115, 20],
+      [130, -190, 28],
+      [138, -258, 34],
+    ],
+    [
+      [140, 35, 12],
+      [143, -40, 13],
+      [148, -115, 14],
+      [153, -195, 19],
+      [157, -278, 22],
+    ],
+    [
+      [173, 35, 10],
+      [173, -40, 10],
+      [173, -115, 10],
+      [174, -200, 12],
+      [175, -285, 14],
+    ],
+  ];
+  const besideNeck = [
+    [
+      [104, 0, 2],
+      [106, -70, -4],
+      [116, -130, -8],
+      [134, -200, 10],
+    ],
+  ];
+  const options = {
+    width: 23,
+    depth: 7,
+    hangingDepth: 15,
+    rows: 24,
+    ragged: 30,
+    hangsBelow: -45,
+    shineAt: 95,
+    taper: fullToTheEnd,
+  };
+  const hang = (guides, count, wave) =>
+    withMirror(guides).flatMap((side) => fan(side, count, { ...options, wave }));
   return [
-    scalp(person, () => 8),
-    ...[1, -1].flatMap((sign) => [
-      // The hair divides at the shoulder: no lock may land on top of it.
-      ...fan(side(sign).slice(0, 2), 5, { ...options, width: 20 }),
-      ...fan(side(sign).slice(2), 7, { ...options, width: 22 }),
-    ]),
+    scalp(person, () => 7),
+    ...parted(person, (sign) => partedCrown(-14, sign), 9, { rows: 22, rim: 6, ridge: 2.5, points: 0.22 }),
+    ...hang(inFront, 3, 7),
+    ...hang(behind, 5, 7),
+    ...hang(besideNeck, 1, 0),
   ];
-}
-
-export function bob(person) {
-  const sides = [
-    [
-      [8, 104, 6],
-      [48, 84, 13],
-      [64, 26, 11],
-      [72, -45, 9],
-      [66, -94, -8],
-    ],
-    [
-      [70, 109, 7],
-      [88, 90, 15],
-      [92, 28, 18],
-      [94, -45, 21],
-      [92, -94, 2],
-    ],
-    [
-      [176, 104, 7],
-      [176, 82, 14],
-      [176, 26, 14],
-      [176, -38, 9],
-      [176, -80, -14],
-    ],
-  ];
-  const fringe = [-1, 0, 1].map((sign) => [
-    [sign * 20, 107, 7],
-    [sign * 33, 88, 13],
-    [sign * 39, 56, 11],
-    [sign * 43, 25 - Math.abs(sign) * 5, 5],
-  ]);
-  return [
-    scalp(person, () => 8),
-    ...bothSides(sides, 11, { width: 19, depth: 5, rows: 18, taper: blunt, hangsBelow: -50 }),
-    ...fan(fringe, 9, { width: 11, depth: 3, taper: blunt, ragged: 3 }),
-  ];
-}
-
-export function sweptBob(person) {
-  const side = (sign) => [
-    [
-      [20, 70, 1],
-      [12 + sign * 22, 66, 16],
-      [sign * 54, 32, 13],
-      [sign * 76, -8, 13],
-      [sign * 76, -60, -2],
-    ],
-    [
-      [28, 90, 5],
-      [16 + sign * 42, 90, 21],
-      [sign * 74, 48, 21],
-      [sign * 92, -4, 25],
-      [sign * 96, -68, 2],
-    ],
-    [
-      [90, 106, 8],
-      [sign * 100, 97, 19],
-      [sign * 116, 48, 21],
-      [sign * 124, -6, 22],
-      [sign * 130, -70, -4],
-    ],
-    [
-      [176, 100, 8],
-      [sign * 174, 84, 16],
-      [sign * 174, 40, 17],
-      [sign * 175, -10, 14],
-      [sign * 176, -70, -8],
-    ],
-  ];
-  const options = { width: 17, depth: 6, rows: 18, taper: blunt, ragged: 6, hangsBelow: -Infinity };
-  return [scalp(person, () => 9), ...[1, -1].flatMap((sign) => fan(side(sign), 12, options))];
 }

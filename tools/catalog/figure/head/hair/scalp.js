@@ -1,6 +1,6 @@
 // The hairline, and the close mass of hair that locks and curls lie on.
 import { smoothstep } from "../../../draw/color.js";
-import { direction, flatten, fromBall, ringIndices, SKULL, through } from "../space.js";
+import { direction, flatten, fromBall, ringIndices, SKULL, smoothlyThrough } from "../space.js";
 
 const BEHIND_EAR = [
   [86, 0],
@@ -10,15 +10,18 @@ const BEHIND_EAR = [
   [150, -60],
   [180, -64],
 ];
+const fromBrow = (...stops) => smoothlyThrough([...stops, ...BEHIND_EAR], 3);
 const HAIRLINES = {
-  female: through([[0, 66], [20, 64], [38, 53], [54, 30], [66, 10], [78, -8], ...BEHIND_EAR]),
-  male: through([[0, 65], [24, 65], [41, 61], [49, 36], [62, 20], [71, -17], [80, -19], ...BEHIND_EAR]),
+  female: fromBrow([0, 66], [20, 64], [38, 53], [54, 30], [66, 10], [78, -8]),
+  male: fromBrow([0, 62], [22, 64], [40, 60], [50, 36], [62, 20], [71, -17], [80, -19]),
+  linedUp: fromBrow([0, 60], [22, 60], [43, 57], [49, 34], [62, 18], [71, -17], [80, -19]),
+  receding: fromBrow([0, 72], [16, 73], [34, 76], [46, 66], [56, 36], [65, 18], [72, -17], [80, -19]),
 };
-const COLUMNS = 72;
+const COLUMNS = 120;
 const ROWS = 14;
 
 /** The hairline's height by degrees from the nose. */
-export const hairline = ({ sex }) => HAIRLINES[sex];
+export const hairline = ({ sex, hair }) => HAIRLINES[hair.hairline ?? sex];
 
 /** `lift(direction)` is the mass's depth. It sinks into the skin at the hairline, or at `lowest` above a fade. */
 export function scalp(person, lift, lowest = -99) {

@@ -1,170 +1,178 @@
-// Short styles. Guides are [bearing, y, lift] stops from root to tip.
+// Short straight styles.
 import { smoothstep } from "../../../draw/color.js";
-import { curls } from "./curls.js";
-import { bothSides, fan } from "./locks.js";
-import { scalp } from "./scalp.js";
+import { withMirror } from "./guides.js";
+import { fan, leaf } from "./locks.js";
+import { hairline, scalp } from "./scalp.js";
+import { sheet } from "./sheet.js";
 
 /** A close base, with the sides brushed back over the ears and the back combed down. */
 function backAndSides(person, lift) {
   const guides = [
     [
-      [54, 32, 0],
-      [80, 24, lift * 0.7],
-      [112, 10, lift * 0.6],
+      [58, 34, 0],
+      [82, 26, lift * 0.7],
+      [114, 12, lift * 0.5],
     ],
     [
-      [46, 62, 0],
+      [48, 62, 0],
       [84, 62, lift],
-      [128, 26, lift * 0.8],
+      [128, 26, lift * 0.7],
     ],
     [
       [110, 100, lift],
       [132, 55, lift + 2],
-      [138, -36, 3],
+      [138, -36, 2],
     ],
     [
       [175, 104, lift],
       [175, 55, lift + 2],
-      [175, -52, 7],
+      [175, -52, 3],
     ],
   ];
   return [
     scalp(person, ({ y }) => 2 + lift * smoothstep(-0.3, 0.7, y)),
-    ...bothSides(guides, 9, { width: 15, depth: 3, rows: 9 }),
+    ...withMirror(guides).flatMap((side) => fan(side, 8, { width: 16, depth: 3, rows: 10, taper: leaf })),
   ];
 }
 
-/** The top combed across from a parting on the right. */
-const sweptAcross = () =>
-  fan(
-    [
-      [
-        [-36, 66, 0],
-        [-14, 72, 16],
-        [24, 66, 17],
-        [60, 48, 5],
-      ],
-      [
-        [-54, 84, 5],
-        [-14, 99, 19],
-        [48, 92, 19],
-        [86, 56, 9],
-      ],
-      [
-        [-105, 94, 7],
-        [-110, 109, 16],
-        [105, 100, 16],
-        [118, 62, 10],
-      ],
-      [
-        [-150, 88, 7],
-        [-172, 98, 13],
-        [160, 88, 13],
-        [150, 55, 10],
-      ],
-    ],
-    11,
-    { width: 15, depth: 5, rows: 14, tousle: 6 },
-  );
-
-const belowParting = (lift) =>
-  fan(
-    [
-      [
-        [-39, 68, 1],
-        [-56, 56, lift],
-        [-82, 30, lift - 3],
-      ],
-      [
-        [-62, 86, 5],
-        [-84, 72, lift + 2],
-        [-108, 38, lift - 1],
-      ],
-      [
-        [-130, 92, 6],
-        [-132, 74, lift + 1],
-        [-138, 38, lift - 2],
-      ],
-    ],
-    6,
-    { width: 14, rows: 8 },
-  );
-
-/** The top brushed up from the hairline and back. */
-function brushedBack(height, lean, options) {
-  const front = [-1, 0, 1].map((sign) => {
-    const rise = height * (sign ? 0.8 : 1);
+/** The top brushed up from the hairline and back over the crown, in two halves that lean to one side. */
+function brushedBack(person, height, lean, options) {
+  const guide = (sign, out) => {
+    const rise = height * (1 - 0.6 * out ** 5);
     return [
-      [sign * 38, 64, -2],
-      [sign * 38 + lean * 0.4, 76, rise * 0.8],
-      [sign * 50 + lean, 98 - Math.abs(sign) * 8, rise],
-      [sign * 88 + lean * 2, 109 - Math.abs(sign) * 17, rise * 0.8],
+      [sign * out * 44, hairline(person)(out * 44) - 1, -1],
+      [sign * out * 52 + lean * 0.5 * (1 - out * out), 76 - out * out * 14, rise * 0.86],
+      [sign * out * 72 + lean * 1.5 * (1 - out), 98 - out * out * 30, rise],
+      [sign * (180 - 70 * Math.sqrt(out)), 109 - out * out * 40, rise * 0.72],
+      [sign * (180 - out * 40), 72 - out * out * 22, 7],
     ];
-  });
-  const crown = [
+  };
+  const half = (sign) => [0, 0.25, 0.5, 0.75, 1].map((out) => guide(sign, out));
+  return [1, -1].map((sign) => sheet(half(sign), 4, { rows: 24, points: 0.1, shineAt: 34, ...options }));
+}
+
+export function sidePart(person) {
+  const across = [
     [
-      [40, 86, 8],
-      [95, 90, height * 0.55],
-      [140, 66, 10],
+      [-34, 62, 0],
+      [-20, 63, 12],
+      [6, 57, 13],
+      [36, 50, 10],
+      [66, 33, 4],
     ],
     [
-      [4, 100, 10],
-      [100, 109, height * 0.7],
-      [174, 84, 11],
+      [-42, 74, 5],
+      [-22, 82, 23],
+      [14, 80, 27],
+      [52, 68, 19],
+      [82, 42, 8],
+    ],
+    [
+      [-80, 91, 8],
+      [-58, 104, 20],
+      [50, 106, 20],
+      [90, 85, 17],
+      [108, 50, 9],
+    ],
+    [
+      [-150, 86, 8],
+      [-166, 96, 15],
+      [172, 97, 17],
+      [152, 80, 16],
+      [146, 48, 9],
+    ],
+  ];
+  const belowParting = [
+    [
+      [-36, 62, 0],
+      [-52, 50, 8],
+      [-78, 26, 5],
+    ],
+    [
+      [-50, 80, 6],
+      [-72, 68, 15],
+      [-100, 34, 8],
+    ],
+    [
+      [-90, 91, 8],
+      [-106, 72, 16],
+      [-122, 36, 8],
+    ],
+    [
+      [-150, 86, 8],
+      [-150, 68, 13],
+      [-152, 36, 8],
     ],
   ];
   return [
-    ...fan(front, 8, { width: 14, depth: 7, ...options }),
-    ...bothSides(crown, 4, { width: 16, depth: 6, ...options }),
+    ...backAndSides(person, 6),
+    sheet(belowParting, 6, { rows: 10, points: 0.2, shineAt: 24 }),
+    sheet(across, 8, { rows: 22, ridge: 4, points: 0.14, rim: 4, shineAt: 62 }),
   ];
 }
-
-export const sidePart = (person) => [...backAndSides(person, 6), ...belowParting(10), ...sweptAcross()];
-
-export const quiff = (person) => [...backAndSides(person, 5), ...brushedBack(24, 22, { tousle: 5 })];
-
-export const slickBack = (person) => [...backAndSides(person, 4), ...brushedBack(17, -6, {})];
 
 export function curtains(person) {
   const side = (sign) => [
     [
-      [12, 72, 2],
-      [12 + sign * 9, 70, 15],
-      [8 + sign * 20, 48, 13],
-      [6 + sign * 29, 24, 7],
+      [12, 66, 1],
+      [12 + sign * 7, 63, 13],
+      [9 + sign * 16, 44, 13],
+      [6 + sign * 30, 23, 6],
     ],
     [
-      [16, 92, 6],
-      [12 + sign * 30, 89, 20],
-      [sign * 52, 58, 17],
-      [sign * 64, 20, 9],
+      [15, 88, 9],
+      [12 + sign * 26, 85, 24],
+      [sign * 48, 56, 22],
+      [sign * 64, 16, 9],
     ],
     [
-      [80, 109, 8],
-      [sign * 88, 99, 19],
-      [sign * 96, 66, 16],
-      [sign * 102, 24, 10],
+      [80, 109, 13],
+      [sign * 88, 98, 23],
+      [sign * 96, 64, 20],
+      [sign * 102, 16, 8],
     ],
     [
-      [175, 104, 8],
-      [sign * 168, 92, 15],
-      [sign * 168, 62, 14],
-      [sign * 170, 18, 10],
+      [180, 103, 13],
+      [sign * 181, 90, 19],
+      [sign * 181, 58, 17],
+      [sign * 181, 10, 8],
     ],
   ];
-  const options = { width: 14, depth: 5, ragged: 10, tousle: 6 };
-  return [...backAndSides(person, 6), ...[1, -1].flatMap((sign) => fan(side(sign), 11, options))];
+  const options = { rows: 18, ridge: 3, rim: 4, points: 0.16, shineAt: 42 };
+  return [...backAndSides(person, 6), ...[1, -1].map((sign) => sheet(side(sign), 9, options))];
 }
 
-export const fade = (person) =>
-  curls(person, ({ y }) => 3 + 16 * smoothstep(0.3, 0.8, y), { count: 400, radius: 8, lowest: 46 });
+export const quiff = (person) => [
+  ...backAndSides(person, 5),
+  ...brushedBack(person, 25, 22, { ridge: 5 }),
+  // A few locks break from the crest, which keeps it from looking lacquered.
+  ...fan(
+    [
+      [
+        [-36, 64, 0],
+        [-34, 80, 24],
+        [-14, 98, 28],
+        [30, 106, 25],
+      ],
+      [
+        [-6, 64, 2],
+        [2, 76, 26],
+        [26, 86, 30],
+        [54, 86, 28],
+      ],
+      [
+        [8, 74, 14],
+        [22, 72, 25],
+        [36, 58, 17],
+        [34, 40, 6],
+      ],
+    ],
+    6,
+    { width: 12, depth: 5, rows: 16, taper: leaf, tousle: 5, shineAt: 36 },
+  ),
+];
 
-export const looseCurls = (person) =>
-  curls(person, ({ y, z }) => 8 + (16 + z * 6) * smoothstep(0, 0.7, y), {
-    count: 210,
-    radius: 14,
-    lowest: 8,
-  });
-
-export const closeCrop = (person) =>
-  curls(person, ({ y }) => 1 + 6 * smoothstep(0.1, 0.7, y), { count: 380, radius: 5.5, lowest: 36 });
+export const slickBack = (person) => [
+  ...backAndSides(person, 4),
+  ...brushedBack(person, 19, -10, { ridge: 3 }),
+];

@@ -1,68 +1,78 @@
-// Styles that are tied, or can be. Guides are [bearing, y, lift] stops from root to tip.
+// Styles that are tied, or can be.
 import { Vector3 } from "three";
 import { smoothstep } from "../../../draw/color.js";
-import { onSkull } from "../space.js";
+import { onSkull, through } from "../space.js";
 import { curls, puff } from "./curls.js";
-import { blunt, bothSides, curveThrough, fan, lock } from "./locks.js";
+import { curveThrough, withMirror } from "./guides.js";
+import { blunt, fan, leaf, lock } from "./locks.js";
+import { parted } from "./parting.js";
 import { hairline, scalp } from "./scalp.js";
+import { sheet } from "./sheet.js";
 
 /** Hair combed from the whole hairline to one point at the back of the head. */
 function sweptTo(person, height) {
-  const from = (bearing, middle, middleY) => [
-    [bearing, hairline(person)(bearing) + 1, -1],
-    [middle, middleY, 8],
-    [176, height, 5],
-  ];
-  const guides = [
-    from(3, 40, 106),
-    from(30, 68, 88),
-    from(56, 95, 42 + height * 0.2),
-    from(92, 125, 15 + height * 0.35),
-    from(135, 150, height * 0.5 - 20),
-    from(172, 175, height * 0.5 - 28),
-  ];
-  return [scalp(person, () => 4), ...bothSides(guides, 11, { width: 15, depth: 3 })];
+  const halfwayBearing = through([
+    [0, 0],
+    [30, 66],
+    [56, 95],
+    [92, 125],
+    [135, 150],
+    [180, 180],
+  ]);
+  const halfwayY = through([
+    [0, 107],
+    [30, 88],
+    [56, 42 + height * 0.2],
+    [92, 15 + height * 0.35],
+    [180, height * 0.5 - 30],
+  ]);
+  const guides = Array.from({ length: 19 }, (_, step) => [
+    [step * 10, hairline(person)(step * 10) + 1, -1],
+    [halfwayBearing(step * 10), halfwayY(step * 10), 10],
+    [180, height, 6],
+  ]);
+  return [scalp(person, () => 3), ...withMirror(guides).map((side) => sheet(side, 11, { shineAt: 42 }))];
 }
 
-/** Two soft wings from a parting to behind the ears. `part` is the parting's bearing. */
-const wings = (part) =>
-  [1, -1].flatMap((side) =>
-    fan(
-      [
-        [
-          [part, 70, 2],
-          [part * 0.5 + side * 27, 56, 7],
-          [side * 57, 27, 7],
-          [side * 88, 14, 7],
-          [side * 125, 4, 3],
-        ],
-        [
-          [part * 1.4, 96, 6],
-          [part * 0.5 + side * 48, 86, 13],
-          [side * 78, 58, 12],
-          [side * 108, 40, 10],
-          [side * 145, 24, 5],
-        ],
-      ],
-      4,
-      { width: 13, rows: 16 },
-    ),
-  );
-
-const tendrils = () =>
-  bothSides(
+/** Two full wings from a parting, which dip over the temples to behind the ears. `part` is the parting's bearing. */
+function wings(person, part) {
+  const guides = (side) => [
     [
-      [
-        [52, 40, 3],
-        [64, 14, 6],
-        [69, -18, 5],
-        [68, -44, 2],
-        [73, -68, -3],
-      ],
+      [part, 65, 0],
+      [part * 0.6 + side * 20, 55, 9],
+      [side * 52, 24, 9],
+      [side * 84, 4, 9],
+      [side * 125, -2, 3],
     ],
-    1,
-    { width: 3.6, depth: 1.6, hangsBelow: -Infinity },
-  );
+    [
+      [part * 1.2, 86, 7],
+      [part * 0.6 + side * 32, 80, 16],
+      [side * 66, 46, 15],
+      [side * 98, 24, 14],
+      [side * 138, 12, 6],
+    ],
+    [
+      [part * 3, 107, 9],
+      [part * 0.6 + side * 66, 100, 14],
+      [side * 100, 76, 11],
+      [side * 128, 56, 11],
+      [side * 156, 36, 6],
+    ],
+  ];
+  return parted(person, guides, 5, { rows: 22, ridge: 2.5, rim: 4, shineAt: 46 });
+}
+
+/** A lock left out of the tie, which curves round the cheekbone on the side of `sign`. */
+function looseLock(sign) {
+  const guide = [
+    [sign * 14, 66, 8],
+    [sign * 38, 42, 13],
+    [sign * 56, 8, 10],
+    [sign * 67, -30, 6],
+    [sign * 63, -70, -7],
+  ];
+  return fan([guide], 1, { width: 9, depth: 5, rows: 20, taper: leaf, hangsBelow: -Infinity });
+}
 
 /** Locks coiled round a ball. */
 function knot(centre, radius) {
@@ -80,8 +90,8 @@ function knot(centre, radius) {
 
 export const bun = (person, { hasHat }) => [
   ...sweptTo(person, hasHat ? -25 : 90),
-  ...wings(-8),
-  ...tendrils(),
+  ...wings(person, -14),
+  ...[1, -1].flatMap(looseLock),
   ...knot(onSkull(180, hasHat ? -40 : 92, 27), 35),
 ];
 
@@ -102,7 +112,7 @@ export function ponytail(person, { hasHat }) {
     ];
     return lock(curveThrough(path, 30), { width: 20, depth: 15, seed, hangsBelow: y - 12 });
   });
-  return [...sweptTo(person, height), ...wings(16), ...tendrils(), ...tail];
+  return [...sweptTo(person, height), ...wings(person, 16), ...looseLock(-1), ...tail];
 }
 
 export function braid(person) {
@@ -124,9 +134,12 @@ export function braid(person) {
       return point.clone().add(new Vector3(Math.sin(phase) * 17 * swing, 0, Math.sin(phase * 2) * 7 * swing));
     });
     const taper = (t) => (t < 0.86 ? 1 - t * 0.45 : 0.3 + 0.8 * Math.sin(((t - 0.86) / 0.14) * 3.4));
-    return { ...lock(spine, { width: 13, depth: 11, taper, seed, hangsBelow: -70 }), standsApart: true };
+    return {
+      ...lock(spine, { width: 13, depth: 11, taper, seed, shineAt: 70 + seed * 45, hangsBelow: -70 }),
+      standsApart: true,
+    };
   });
-  return [...sweptTo(person, -15), ...wings(0), ...tendrils(), ...strands];
+  return [...sweptTo(person, -15), ...wings(person, 0), ...looseLock(-1), ...strands];
 }
 
 export const afro = (person, { hasHat }) =>
