@@ -42,7 +42,7 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
 
   return (under, x, y, px) => {
     const t = x / HALF_WIDTH;
-    if (t < -1.3 || t > 1.8) return under;
+    if (t < -1.3 || t > 1.5) return under;
     const base = eyeTilt * t - 0.6;
     const bow = arch(t);
     const lid = base + (isShut ? shutRise * bow : rise * bow ** 0.72 * (1 - 0.12 * t));
@@ -58,7 +58,7 @@ export function eyePainter({ face, age = 0 }, tones, expression, gaze, side) {
     }
     if (age > 0 && t > 1) {
       const crowsFeet = Math.abs(y + 2) - (t - 0.9) * 4.5;
-      color = stroke(color, tones.line, crowsFeet, 0.8 * arch((t - 1.4) / 0.25), px, 0.55);
+      color = stroke(color, tones.line, crowsFeet, 0.8 * arch((t - 1.3) / 0.17), px, 0.55);
     }
     // The cheek pushing up under the eye is what makes a smile look meant.
     const cheek = y + 6.4 + (drop - 1) * arch((t - 0.1) / 1.1) - eyeTilt * t;

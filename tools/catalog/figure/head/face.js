@@ -59,9 +59,11 @@ export function featurePainter({ person, head }, tones, expression, { gaze, view
   const fromAbove = Math.min(0.65, Math.max(0, view.y));
   // Eyes and lips are drawn taller too, since foreshortening would narrow them to slits.
   const stretch = 1 + fromAbove * (0.2 + fromAbove * 0.7);
+  // In profile the near eye and brow are drawn further round the head, where they can still be seen.
+  const wraps = [view.x, -view.x].map((turn) => 1 + 0.1 * smoothstep(0.6, 0.95, turn));
   return (under, x, y, px) => {
-    const across = Math.abs(x);
     const side = x > 0 ? 0 : 1;
+    const across = Math.abs(x) / wraps[side];
     const level = y + fromAbove * (x * x - 900) * 0.008;
     // Distant eyes are drawn larger, so that a thumbnail still shows where they look.
     const size = eyeSize * (1 + 0.09 * smoothstep(0.6, 1.5, px));

@@ -15,7 +15,10 @@ const AXIS = new Vector3(0, 1, 0).applyAxisAngle(ACROSS, TILT);
 /** The depth left for hair: almost none under the crown, and more the further below its rim. */
 export function roomUnderHat(point) {
   const height = point.clone().sub(SKULL.centre).dot(AXIS) - RIM * SKULL.radii.y;
-  return 5 + Math.max(0, -height - 3) * 1.1;
+  const below = Math.max(0, -height - 3);
+  // Beside the face it swells gently, or it would stand out as a shelf. A bun behind needs its room at once.
+  const freedom = Math.max(smoothstep(0, 100, below), smoothstep(-90, -135, point.z));
+  return 5 + below * (0.4 + 0.7 * freedom);
 }
 
 /**
