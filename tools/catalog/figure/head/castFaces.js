@@ -139,7 +139,7 @@ export const FACES = {
     browHeight: 17.5,
     browWeight: 5.4,
     browArch: 3.4,
-    smile: { width: 1.1, gap: 1.2 },
+    smile: { width: 1.03, gap: 1.12 },
     beard: { cheeks: 0.3, chin: 0.9, moustache: 0.95, shaved: 13 },
   },
   kenji: {
@@ -172,7 +172,7 @@ export const FACES = {
   },
   finn: {
     ...MAN,
-    lips: 0xd88874,
+    lips: 0xd07c6c,
     brows: 0x8c421e,
     iris: 0x508c64,
     hasFreckles: true,
@@ -184,7 +184,7 @@ export const FACES = {
     browArch: 3.2,
     browPeak: 0.48,
     noseWidth: 12,
-    lipFullness: 0.66,
+    lipFullness: 0.74,
     blush: 0.5,
     smile: { width: 1.06, curl: 1.15, skew: -1 },
   },

@@ -73,8 +73,10 @@ function hang(spine, { firstLoose, surface, thickness }, skeleton, surroundings)
     step.lerp(DOWN.clone().multiplyScalar(step.length()), 0.25 * looseness);
     const point = hung[row - 1].clone().add(step);
     for (let round = 0; round < 5; round++) {
+      const unpushed = point.clone();
       pushOffTrunk(point, skeleton, { surface, side, clearance: (OVER_CLOTHES + thickness) * looseness });
       pushOffPlace(point, surroundings);
+      if (point.equals(unpushed)) break;
       if (round < 4)
         point
           .sub(hung[row - 1])
