@@ -47,7 +47,7 @@ export function bob(person) {
     [root, 109.9, 11],
     [root, 90, 16],
     [root, 58, 14],
-    [tip, 31 - tip * tip * 0.0068, 5],
+    [tip, 34 - tip * tip * 0.0056, 5],
   ];
   const fringe = [
     [fall(-56, -56), fall(-38, -40), fall(-19, -24)],
