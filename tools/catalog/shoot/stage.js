@@ -7,7 +7,7 @@ import { bodyOf, dressFigure } from "../figure/figure.js";
 import { chooseOutfit, STYLES } from "../figure/wardrobe/index.js";
 import { armOf, createActor, stanceOf } from "../pose/actor.js";
 import { holdProp } from "../pose/hands.js";
-import { GROUND, spotOf } from "../pose/targets.js";
+import { GROUND, OTHER_SIDE, spotOf } from "../pose/targets.js";
 import { PROPS } from "../scenery/props/index.js";
 import { solidBody } from "../scenery/solids.js";
 
@@ -138,6 +138,9 @@ export async function buildStage(plan) {
       if (!hold) continue;
       if (!PROPS[hold]) throw new Error(`there is no prop "${hold}"; use ${Object.keys(PROPS).join(", ")}`);
       const name = props[hold] || things[hold] ? `${hold} in ${person.who}'s ${side} hand` : hold;
+      // A second hand joins its owner's prop, not a partner's of the same kind.
+      const otherArm = actor.arms[OTHER_SIDE[side]];
+      if (props[hold] && otherArm.on === hold) otherArm.on = name;
       props[name] = Object.assign(holdProp(actor, side, name, PROPS[hold]({ color, open })), {
         kind: hold,
         isProp: true,
