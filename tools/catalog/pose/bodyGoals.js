@@ -1,6 +1,6 @@
 // What the trunk and legs must do: keep the stance, rest on their supports, balance, and touch what the plan names.
 import { Vector3 } from "three";
-import { BONE, SIDES } from "../figure/bones.js";
+import { BONE, SIDES, SIGN } from "../figure/bones.js";
 import { SIDE_WORD } from "./actor.js";
 import { facingGoal, meetingGoal, opposite, restingGoal, scalarGoal, turning, vectorGoal } from "./goals.js";
 import { gap, PARTS } from "./hull.js";
@@ -95,6 +95,7 @@ function footGoals(stage, actor, side) {
     toes: () => [rests("toes"), level()],
     tip: () => [rests("toes")],
     heel: () => [rests("heel")],
+    side: () => [rests("ankle")],
     rests: () => [lowest()],
     air: () => [],
   };
@@ -120,6 +121,19 @@ function balanceGoal(actor) {
     for (const [point, mass] of masses) result.addScaledVector(point, mass);
     return result.setY(0);
   });
+}
+
+/** A plain touch is met by thighs side by side, so the free leg's knee is sent above the other and a little past it. */
+function stackedKneesGoals(actor) {
+  const [top, under] = actor.stance.L.foot === "air" ? ["L", "R"] : ["R", "L"];
+  const across = turning(actor, BONE.pelvis, new Vector3(SIGN[under], 0, 0));
+  const above = turning(actor, BONE[`thigh${under}`], new Vector3(0, 0, 1));
+  const offset = new Vector3();
+  const apart = () => offset.subVectors(actor.hull[`shin${top}`].from, actor.hull[`shin${under}`].from);
+  return [
+    scalarGoal([actor], 0.8, () => apart().dot(across()) - 0.06),
+    scalarGoal([actor], 1.5, () => apart().dot(above()) - 0.115),
+  ];
 }
 
 /** "shoulderL wall.face", "head theo.shoulder" or "lips mei.forehead". */
@@ -158,6 +172,7 @@ export function bodyGoals(stage, actor) {
     ...[...(stance.touch ?? []), ...(person.touch ?? [])].flatMap((text) => touchGoals(stage, actor, text)),
   ];
   if (stance.weight !== undefined && !isPropped) goals.push(balanceGoal(actor));
+  if (stance.stacksKnees) goals.push(...stackedKneesGoals(actor));
   if (air !== undefined) {
     const lowest = () => Math.min(...SIDES.map((side) => actor.hull[`foot${side}`].to.y));
     goals.push(scalarGoal([actor], 0.2, () => lowest() - actor.support.point.y - air / 100));

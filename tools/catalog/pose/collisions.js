@@ -23,12 +23,16 @@ const OPPOSITE_PAIRS = [
   [["shin", "foot"], LEG, 0.012],
 ];
 
-function ownGive(one, other) {
+// A calf flattens on the knee that it hangs over.
+const STACKED_PAIRS = [[["shin"], ["thigh", "shin"], 0.03], ...OPPOSITE_PAIRS];
+
+function ownGive({ stance }, one, other) {
+  const opposite = stance.stacksKnees ? STACKED_PAIRS : OPPOSITE_PAIRS;
   const isOpposite = one.side && other.side && one.side !== other.side;
   const matches = ([first, second]) =>
     (first.includes(one.kind) && second.includes(other.kind)) ||
     (first.includes(other.kind) && second.includes(one.kind));
-  return [...OWN_PAIRS, ...(isOpposite ? OPPOSITE_PAIRS : [])].find(matches)?.[2];
+  return [...OWN_PAIRS, ...(isOpposite ? opposite : [])].find(matches)?.[2];
 }
 
 const softness = ({ kind }) =>
@@ -45,10 +49,11 @@ function betweenBodies(actors) {
   const all = actors.flatMap((actor) => actor.capsules.map((capsule) => ({ actor, capsule })));
   return all.flatMap(({ actor, capsule: one }, index) =>
     all.slice(0, index).flatMap(({ actor: owner, capsule: other }) => {
-      const give = actor === owner ? ownGive(one, other) : (softness(one) + softness(other)) * 0.7;
+      const give = actor === owner ? ownGive(actor, one, other) : (softness(one) + softness(other)) * 0.7;
       const partner = HAND.includes(one.kind) && actor.arms[one.side].partner;
       const isClasp = partner?.actor === owner && partner.side === other.side && HAND.includes(other.kind);
-      const isTucked = (who, { kind, side }) => HAND.includes(kind) && who.arms[side].with === "tucked";
+      const isTucked = (who, { kind, side }) =>
+        HAND.includes(kind) && ["tucked", "buried"].includes(who.arms[side].with);
       if (
         give === undefined ||
         isClasp ||

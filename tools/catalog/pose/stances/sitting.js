@@ -11,8 +11,8 @@ export const SITTING = {
   }),
   sitBack: seated({ L: leg(58, 10, 66), R: leg(54, 9, 44) }, { pitch: -24, bend: 12 }),
   legsCrossed: seated(
-    { L: leg(74, -5, 88), R: leg(98, -17, 78, "air", { point: 28 }) },
-    { touch: ["thighR kneeL"] },
+    { L: leg(74, -11, 84, "flat", { toeOut: 6 }), R: leg(102, -21, 86, "air", { point: 32, toeOut: 10 }) },
+    { stacksKnees: true },
   ),
   ankleOnKnee: seated(
     { L: leg(70, 6, 86), R: leg(88, 26, 100, "air", { toeOut: 72, point: 12 }) },
@@ -35,11 +35,12 @@ export const SITTING = {
 
 const folded = (lift, out, knee, toeOut) =>
   leg(lift, out, knee, "rests", { toeOut, point: 30, isOnSeat: true });
+const tucked = (...angles) => ({ ...folded(...angles), foot: "side" });
 const planted = (lift, out, knee) => leg(lift, out, knee, "flat", { isOnSeat: true });
 const long = (lift, out, knee = 6) => leg(lift, out, knee, "heel", { point: 24, toeOut: 14, isOnSeat: true });
 export const FLOOR_SITTING = {
   crossLegged: seated(
-    { L: folded(92, 42, 138, 66), R: folded(88, 38, 122, 68) },
+    { L: tucked(92, 42, 138, 66), R: tucked(88, 38, 122, 68) },
     { pitch: -10, bend: 14, arms: "knee" },
   ),
   legsOut: seated({ L: long(60, 2), R: long(64, 3, 14) }, { pitch: -32, bend: 10, arms: "propBehind" }),
