@@ -7,11 +7,14 @@ import { partOnSurface } from "./bodyGoals.js";
 import { facingGoal, meetingGoal, opposite, restingGoal, scalarGoal, vectorGoal } from "./goals.js";
 import { gripOf, handOf } from "./hands.js";
 import { LANDMARKS } from "./landmarks.js";
+import { landingFor, roundTheBack } from "./roundTheBack.js";
 import { ANGLE } from "./skeleton.js";
 import { bodyName, directionOf, pointOf, surfaceOf } from "./targets.js";
 
 /** The half-width below which a surface is gripped rather than rested on. */
 const SLIM = 0.04;
+/** How far hair flattens under its owner's hand. */
+const HAIR_GIVE = 0.018;
 
 /** Returns a function for the unit vector from one joint to another. */
 function along({ skeleton }, from, to) {
@@ -48,26 +51,21 @@ function roundBar({ actor, side, arm, name }, surface, radius) {
   ];
 }
 
-/** An arm to the far side of someone who stands alongside goes behind them, not across their front. */
-function roundTheBack(actor, side, { owner, name }) {
-  const ahead = new Vector3(0, 0, 1).applyQuaternion(owner.skeleton.base);
-  const offset = actor.hull.ribs.middle.clone().sub(owner.hull.ribs.middle);
-  const isAlongside = offset.dot(ahead) < 0.12 && actor.skeleton.base.angleTo(owner.skeleton.base) < 1;
-  if (!isAlongside || !/(waist|hip|ribs|shoulder)Far$/.test(name)) return [];
-  const forearm = actor.hull[`forearm${side}`].middle;
-  const inFront = () => Math.max(0, offset.subVectors(forearm, owner.hull.ribs.middle).dot(ahead));
-  return [scalarGoal([actor, owner], 1, inFront)];
+function restingShape({ half, base }) {
+  if (half) return Math.min(...half) < SLIM ? "grip" : "draped";
+  return ["thigh", "knee", "kneecap"].includes(base) ? "draped" : "rest";
 }
 
 function onSurface({ stage, actor, side, arm, name }) {
-  const surface = surfaceOf(stage, actor, arm.on, side);
+  const surface = landingFor(stage, actor, side);
   // A hand has a natural way to lie on each landmark; the plan's words come first.
   const landmark = LANDMARKS[surface.base] ?? {};
   const isGuest = surface.owner && surface.owner !== actor;
   const natural = isGuest ? landmark.guestHand : landmark[surface.side === side ? "hand" : "farHand"];
   for (const [key, value] of Object.entries(natural ?? {})) arm[key] ??= value;
-  arm.shape ??= surface.half && Math.min(...surface.half) < SLIM ? "grip" : "rest";
+  arm.shape ??= restingShape(surface);
   arm.surface = surface;
+  arm.isInHair = landmark.isInHair && !isGuest && !actor.figure.hair.some(({ isHat }) => isHat);
   const radius = arm.shape === "grip" && !arm.with && barRadius(surface);
   if (radius) return roundBar({ actor, side, arm, name }, surface, radius);
   const hand = handOf(actor, side, arm.with);
@@ -78,7 +76,14 @@ function onSurface({ stage, actor, side, arm, name }) {
   const shifted = new Vector3();
   const point = () => shifted.subVectors(hand.point(), shift);
   return [
-    restingGoal(actor, point, 0, surface, `${name} does not reach ${arm.on}`, 0.7),
+    restingGoal(
+      actor,
+      point,
+      arm.isInHair ? -HAIR_GIVE : 0,
+      surface,
+      `${name} does not reach ${arm.on}`,
+      0.7,
+    ),
     facingGoal(
       [actor, ...surface.actors],
       arm.with === "knuckles" ? 5 : isGuest ? 9 : 13,

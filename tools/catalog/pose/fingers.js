@@ -121,7 +121,7 @@ export function shapeHand(actor, side, distance) {
   const [thumb, ...others] = FINGERS.map((_, index) => digit(actor, side, index, distance));
   aimThumb(thumb, axes, shape);
   others.forEach((finger, index) => curlFinger(finger, axes, shape, index));
-  const lines = [thumb, ...(shape.isTucked ? [] : others)].flatMap((one) => one.lines());
+  const lines = [thumb, ...(shape.hiddenFrom ? [] : others)].flatMap((one) => one.lines());
   const nearest = new Vector3();
   return (point) =>
     Math.min(...lines.map((line) => line.closestPointToPoint(point, true, nearest).distanceTo(point))) -

@@ -3,17 +3,19 @@ import { MathUtils, Quaternion, Vector3 } from "three";
 import { BONE, BONES, influence, SIDES } from "../figure/bones.js";
 import { poseFigure, poseMesh } from "../figure/figure.js";
 import { clip, subdivide } from "../mesh/mesh.js";
+import { solidBody } from "../scenery/solids.js";
 import { footSurface } from "./bodyGoals.js";
 import { handShapeOf, shapeHand } from "./fingers.js";
 import { eyeDirection } from "./gaze.js";
 import { flexMuscles } from "./muscles.js";
+import { withPockets } from "./pockets.js";
 import { AREA_OF, mainBones } from "./surface.js";
 
 const HAND_REACH = 0.17;
 /** The forearm that holds the camera is drawn longer, standing in for the hand and phone on the way to the lens. */
 export const PHONE_ARM_STRETCH = 0.15;
-/** How far short of the knuckles a pocket swallows a hand. */
-const POCKET_MOUTH = 0.018;
+/** What the visible field reads on skin that is well clear of a cut. */
+const CLEAR_OF_CUT = 0.018;
 const TOE_BEND = MathUtils.degToRad(62);
 
 function stretchPhoneArm({ arms, skeleton: { at } }, side) {
@@ -44,7 +46,9 @@ function feltSurface(surfaces, actor, side) {
   const centre = actor.skeleton.at[BONE[`middle1${side}`]];
   const point = new Vector3();
   const samples = [];
-  for (const { owner, bones, positions, normals } of surfaces)
+  // Fingers pass through hair to the scalp.
+  const firm = surfaces.filter(({ isHair }) => !(actor.arms[side].isInHair && isHair));
+  for (const { owner, bones, positions, normals } of firm)
     bones.forEach((bone, vertex) => {
       if (point.fromArray(positions, vertex * 3).distanceToSquared(centre) > HAND_REACH ** 2) return;
       const { name } = BONES[bone];
@@ -63,6 +67,12 @@ function feltSurface(surfaces, actor, side) {
   };
 }
 
+/** Fingers need a truer outline of some props than bodies do. */
+function asFelt(solid) {
+  const { name, model, position, rotation } = solid;
+  return model.felt ? solidBody(name, { solids: model.felt }, position, rotation) : solid;
+}
+
 /** A hand that lies on another is shaped last, so that it closes on fingers that are already in place. */
 function shapeHands({ actors }, surfaces, toSolids) {
   const isOnTop = ({ actor, side }) => actor.arms[side].surface?.base === "hand";
@@ -79,13 +89,14 @@ function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
   const hand = influence(new RegExp(`^(hand|index.|middle.|ring.|little.)${side}$`));
   const thumb = influence(new RegExp(`^thumb.${side}$`));
   if (arms[side].holdsCamera) return (vertex) => 0.8 - hand(bare, vertex) - thumb(bare, vertex);
-  if (!handShapeOf(arms[side]).isTucked) return [];
+  const { hiddenFrom, hidesThumb } = handShapeOf(arms[side]);
+  if (!hiddenFrom) return [];
   const point = new Vector3();
   return (vertex) => {
-    if (arms[side].hidesThumb && thumb(bare, vertex) > 0.6) return -POCKET_MOUTH;
-    if (hand(bare, vertex) < 0.25) return POCKET_MOUTH;
+    if (hidesThumb && thumb(bare, vertex) > 0.6) return -CLEAR_OF_CUT;
+    if (hand(bare, vertex) < 0.25) return CLEAR_OF_CUT;
     point.fromArray(bare.positions, vertex * 3).sub(body.joints[`middle1${side}`]);
-    return -POCKET_MOUTH - point.dot(skeleton.limbs[side].fingers);
+    return hiddenFrom - point.dot(skeleton.limbs[side].fingers);
   };
 }
 
@@ -114,7 +125,7 @@ export function fleshOut(stage) {
   const solidDistance = (solids) => (point) =>
     solids.reduce((least, solid) => Math.min(least, solid.distance(point)), point.y);
   const surroundings = { distance: solidDistance(Object.values(stage.things)), actors: stage.actors };
-  const toSolids = solidDistance([...Object.values(stage.things), ...Object.values(stage.props)]);
+  const toSolids = solidDistance([...Object.values(stage.things), ...Object.values(stage.props)].map(asFelt));
   const surfaces = stage.actors.flatMap((owner) => {
     SIDES.forEach((side) => stretchPhoneArm(owner, side));
     owner.skeleton.restFingers();
@@ -123,6 +134,7 @@ export function fleshOut(stage) {
     return [bare, ...clothes, ...hair].map((mesh) => ({
       ...poseMesh(mesh, owner.skeleton, surroundings),
       owner,
+      isHair: hair.includes(mesh),
       bones: mainBones(mesh),
     }));
   });
@@ -141,7 +153,7 @@ export function fleshOut(stage) {
     const worn = surfaces
       .filter(({ owner }) => owner === actor)
       .slice(1)
-      .map((mesh) => (mesh.garment === "bottom" && mesh.isOnEdge ? rounded(mesh) : mesh));
+      .map((mesh) => (mesh.garment === "bottom" && mesh.isOnEdge ? withPockets(rounded(mesh), actor) : mesh));
     for (const mesh of [skin, ...worn.filter(({ garment }) => garment)]) flexMuscles(mesh, actor);
     return [{ ...skin, bones: mainBones(bare) }, ...worn].map((mesh) => ({ ...mesh, actor }));
   });

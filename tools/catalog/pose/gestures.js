@@ -104,6 +104,7 @@ export const PAIRED_GESTURES = {
     {
       on: "bicepsFar",
       with: "fingers",
+      shape: "folded",
       fingers: "in in in up back",
       upper: "down down forward",
       ...angles(2, 30, -62, 108, 10),

@@ -2,6 +2,7 @@
 // The thumb's three bones each point along [fingers, out of the palm, thumb side].
 // A shape that `closes` starts open and curls only until it meets something; a finger that meets nothing
 // goes back to its `idle` curl. One that `yields` straightens rather than sink into a thigh or a table.
+// A tucked hand is `hiddenFrom` so many metres past its knuckles.
 const THUMBS = {
   easy: [
     [0.76, 0.4, 0.5],
@@ -69,14 +70,29 @@ const THUMBS = {
     [0.85, 0.48, 0.2],
   ],
   hookedHigh: [
-    [0.76, -0.1, 0.62],
-    [0.8, -0.25, 0.52],
-    [0.85, 0.15, -0.45],
+    [0.8, -0.1, 0.56],
+    [0.86, -0.4, 0.28],
+    [0.88, -0.42, 0.16],
   ],
   hooked: [
-    [0.66, 0.45, 0.58],
-    [0.75, 0.5, 0.4],
-    [0.7, 0.6, -0.35],
+    [0.76, 0.36, 0.52],
+    [0.92, 0.26, 0.26],
+    [0.96, 0.2, 0.14],
+  ],
+  drawnBack: [
+    [0.15, 0.8, 0.55],
+    [-0.1, 0.98, 0.15],
+    [0.35, 0.93, 0],
+  ],
+  alongside: [
+    [0.86, 0.3, 0.4],
+    [0.96, 0.26, 0.02],
+    [0.96, 0.24, -0.12],
+  ],
+  level: [
+    [0.86, 0, 0.5],
+    [0.97, -0.16, 0.14],
+    [0.99, -0.1, 0],
   ],
   close: [
     [0.8, 0.22, 0.52],
@@ -148,8 +164,12 @@ export const HAND_SHAPES = {
   fingerHeart: shape([[66, 28, 4], SHUT, SHUT, SHUT], "crossing"),
   halfHeart: shape(all([30, 66, 42]), "low", -3),
   frame: shape([STRAIGHT, SHUT, SHUT, SHUT], "up"),
-  pocket: shape(all([14, 4, 0]), "hooked", -1, { isTucked: true, openThumb: THUMBS.hookedHigh }),
+  pocket: shape(all([6, 4, 0]), "hooked", -3, { hiddenFrom: 0.004, openThumb: THUMBS.hookedHigh }),
+  buried: shape(all([14, 4, 0]), "alongside", -1, { hiddenFrom: -0.018, hidesThumb: true }),
   rest: shape(all([52, 52, 26]), "easy", -4, { ...closing("lifted"), idle: EASY }),
+  draped: shape(all([62, 40, 18]), "alongside", -6, { ...closing("level"), idle: EASY, fan: [0, 0, 0, -3] }),
+  // The thumb never lifts here, since the chest is right behind it.
+  folded: shape(all([62, 40, 18]), "alongside", -5, { closes: true, idle: EASY }),
   span: shape(all([40, 36, 18]), "up", -3.5, { closes: true, idle: EASY }),
   display: shape(
     [
@@ -164,5 +184,17 @@ export const HAND_SHAPES = {
   ),
   clasp: shape(all([52, 72, 40]), "beside", -2, closing("close")),
   grip: shape(all([72, 88, 50]), "wrapped", -3, closing("opposed")),
+  wideGrip: shape(all([72, 88, 50]), "wrapped", -3, closing("drawnBack")),
+  // Set rather than closed by touch, since opening fingers would catch on the load or on a thigh.
+  carry: shape(
+    [
+      [54, 74, 46],
+      [54, 78, 50],
+      [46, 74, 48],
+      [28, 60, 44],
+    ],
+    "wrapped",
+    -2,
+  ),
   edges: shape(all([50, 70, 40]), "beside", -3, closing("flat")),
 };

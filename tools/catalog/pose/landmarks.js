@@ -9,6 +9,7 @@ const onHead = (offset, outward, hand, areas = ["head"]) => ({ head: offset, out
 /** Reaching across the body, only the fingers land, so that the elbow can stay down. */
 const ACROSS = { with: "fingers", upper: "down down down forward" };
 const HAIR = ["head", "hair"];
+const inHair = (outward, hand) => ({ ...onHead([0, 0.03, -0.07], outward, hand, HAIR), isInHair: true });
 
 // `hand` is how one's own hand naturally lies there, `farHand` the opposite one, and `guestHand` someone else's.
 // Trunk heights run from 0 at the hips to 1 at the shoulders.
@@ -28,7 +29,7 @@ export const LANDMARKS = {
   ribs: onTrunk(0.58, 0, [1, 0, 0]),
   underArm: {
     ...onTrunk(0.56, 0.03, [0.8, 0, 0.8]),
-    farHand: { with: "tucked", shape: "pocket", fingers: "in in back", hidesThumb: true },
+    farHand: { with: "buried", shape: "buried", fingers: "in in back" },
   },
   belly: onTrunk(0.3, 0.03, [0.1, 0, 1], { fingers: "in" }),
   chest: {
@@ -49,14 +50,20 @@ export const LANDMARKS = {
   }),
   back: onTrunk(0.72, 0.06, [0.1, 0, -1]),
   lowerBack: onTrunk(0.3, 0.05, [0.15, 0, -1], { fingers: "in down", elbow: "out back" }),
-  pocket: onTrunk(-0.08, 0.07, [0.68, 0, 0.8]),
-  backPocket: onTrunk(-0.07, 0.08, [0.35, 0, -1]),
+  pocket: onTrunk(-0.115, 0.07, [0.68, 0, 0.8]),
+  backPocket: onTrunk(-0.11, 0.08, [0.35, 0, -1]),
   shoulder: {
     limb: ["arm", "collar", 0.12],
     outward: [0.35, 1, 0],
     areas: ["trunk", "arm"],
     guestHand: { with: "fingers" },
     farHand: { ...ACROSS, with: "fingertips" },
+  },
+  backOfShoulder: {
+    limb: ["arm", "collar", 0.05],
+    outward: [0.5, 0.85, -0.3],
+    areas: ["trunk", "arm"],
+    guestHand: { with: "roots", shape: "draped" },
   },
   upperArm: { ...onLimb("arm", "forearm", 0.5, [1, 0.8, 0.7]), farHand: ACROSS },
   biceps: { ...onLimb("arm", "forearm", 0.7, [0.4, 0.4, 1]), farHand: ACROSS },
@@ -121,12 +128,7 @@ export const LANDMARKS = {
     { with: "fingertips", shape: "relaxed", fingers: "up up back", elbow: "down" },
     HAIR,
   ),
-  hair: onHead(
-    [0, 0.03, -0.07],
-    [0.8, 0.8, 0],
-    { with: "fingers", fingers: "back in up", elbow: "out forward" },
-    HAIR,
-  ),
+  hair: inHair([0.8, 0.7, 0.35], { with: "roots", fingers: "back in up", elbow: "out forward" }),
   brim: {
     ...onHead([0, 0, 0], [0.8, 0, 0.6], {
       with: "pinch",
@@ -136,7 +138,7 @@ export const LANDMARKS = {
     }),
     isOnHat: true,
   },
-  crown: onHead([0, 0.03, -0.07], [0.2, 1, 0], { fingers: "in", elbow: "out" }, HAIR),
+  crown: inHair([0.2, 1, 0], { fingers: "in", elbow: "out" }),
   backOfHead: onHead([0, 0.01, -0.07], [0.45, 0.1, -1], { fingers: "in", elbow: "out" }, HAIR),
 };
 

@@ -35,6 +35,8 @@ export const mug = ({ color = 0xe8b04a }) => ({
     ring(0.024, 0.006, color, { at: [0.048, 0.052, 0] }),
   ],
   solids: upright(0.041, 0.095),
+  // Full width up to the rim, or a thumb slides over the solid's rounded top and into the coffee.
+  felt: upright(0.043, 0.14),
   grips: aroundGrips(0.041, 0.036, 0.017),
   rim: 0.095,
 });

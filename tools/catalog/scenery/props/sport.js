@@ -33,7 +33,7 @@ export const dumbbell = ({ color = IRON }) => ({
     { from: [0, 0.052, -0.08], to: [0, 0.052, 0.08], radius: 0.014 },
     ...[-0.1, 0.1].map((z) => ({ box: [0.09, 0.09, 0.06], at: [0, 0.052, z] })),
   ],
-  grips: { handle: { ...handleGrip(0.052, 0.014), top: undefined } },
+  grips: { handle: { ...handleGrip(0.052, 0.014), shape: "grip", top: undefined } },
 });
 
 export const kettlebell = ({ color = 0xd8603c }) => ({
