@@ -120,7 +120,11 @@ export function subdivide(mesh) {
     for (let k = 0; k < 3; k++)
       finer.positions[i + k] += (riseFrom * normals[from + k] + riseTo * normals[to + k]) / 8;
   }
-  return finer;
+  if (!mesh.bones) return finer;
+  // Each new triangle keeps the bone of the one that it was cut from.
+  const bones = new Uint8Array(finer.positions.length / 3);
+  finer.indices.forEach((vertex, i) => (bones[vertex] = mesh.bones[indices[Math.floor(i / 12) * 3]]));
+  return { ...finer, bones };
 }
 
 /** Returns a copy of a per-vertex array, eased toward each vertex's neighbours by amount(vertex), from 0 to 1. */

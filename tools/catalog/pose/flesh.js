@@ -112,12 +112,10 @@ function rounded(mesh) {
   // Short normals keep a hem's edges straight, so that it stays joined to its facing.
   const normals = mesh.normals.map((value, i) => (mesh.isOnEdge[Math.floor(i / 3)] ? value / 10 : value));
   const finer = subdivide({ ...mesh, normals });
-  const bones = new Uint8Array(finer.positions.length / 3);
-  finer.indices.forEach((vertex, i) => (bones[vertex] = mesh.bones[mesh.indices[Math.floor(i / 12) * 3]]));
   const normal = new Vector3();
   for (let i = 0; i < finer.normals.length; i += 3)
     normal.fromArray(finer.normals, i).normalize().toArray(finer.normals, i);
-  return { ...finer, bones };
+  return finer;
 }
 
 /** Everyone's posed meshes. Each carries its `actor`, and `bones`: the main bone of each vertex. */

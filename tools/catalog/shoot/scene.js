@@ -77,18 +77,11 @@ export async function stageScene(plan) {
     light: lightFor(stage, camera),
     subject: { centre, radius: radius + 0.55 },
     meshes: [
-      ...figures.map((mesh) => (isClose && !mesh.garment ? refined(mesh) : mesh)),
+      // Not the clothes, whose hems would crack open.
+      ...figures.map((mesh) => (isClose && !mesh.garment ? subdivide(mesh) : mesh)),
       ...things,
       ...(camera.isReflected ? mirrorMeshes(camera, stage.props.phone.position, stage.palette) : []),
       ...stage.setMeshes,
     ],
   };
-}
-
-/** A finer mesh; not for clothes, whose hems would crack open. Each new triangle keeps the bone of the one that it was cut from. */
-function refined(mesh) {
-  const finer = subdivide(mesh);
-  const bones = new Uint8Array(finer.positions.length / 3);
-  finer.indices.forEach((vertex, i) => (bones[vertex] = mesh.bones[mesh.indices[Math.floor(i / 12) * 3]]));
-  return { ...finer, bones };
 }
