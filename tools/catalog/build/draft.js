@@ -23,7 +23,7 @@ async function writeSheets(entries) {
     return options.side ? [tile, { image: cached(`${plan.id}.side.jpg`), title: "From the side" }] : tile;
   });
   const layout = options.large
-    ? { columns: 1, width: 900 }
+    ? { columns: 1, width: 900, captionHeight: 100 }
     : { columns: options.side ? 2 : 3, width: 480, captionHeight: 150 };
   for (let first = 0; first < tiles.length; first += layout.columns) {
     const file = cached(`sheets/${names[0].replace(/\W+/g, "-")}-${first / layout.columns + 1}.png`);
