@@ -5,7 +5,7 @@ export default [
     light: "day",
     things: { towel: { length: 0.8, width: 2 } },
     seed: 3,
-    camera: { selfie: "left", above: 78, room: 1.15, eyeLine: 0.28, around: -15 },
+    camera: { selfie: "left", above: 78, room: 1.1, eyeLine: 0.28, around: -15 },
     people: [
       {
         who: "mei",
@@ -23,7 +23,7 @@ export default [
       "Center yourself on the stripes with your legs long. Keep your free elbow by your ribs and the two fingers clear of your lenses. Lift your chin a little and tip your head toward them. Easier: rest that hand on your stomach.",
     expression: "Report to the group chat that you are very busy.",
     capture: "Shoot when the phone's shadow is off your face.",
-    frame: "Leave a border of sand around the towel.",
+    frame: "Let the stripes run on a slant behind you.",
     mistake: "A flat head spreads the jaw. Heap a small sand pillow under the towel.",
     keywords: "towel, overhead, peace sign, sunglasses, sunbathing, stripes, summer",
   },
@@ -33,9 +33,9 @@ export default [
     light: "shade",
     things: {
       towel: { length: 1.2, width: 2.4 },
-      openBook: { on: "towel.top", at: [-0.2, 0.82], isFlat: true },
+      openBook: { on: "towel.top", at: [-0.16, 0.72], isFlat: true },
     },
-    camera: { selfie: "left", above: 10, room: 1.3, eyeLine: 0.2, around: 11 },
+    camera: { selfie: "left", above: 10, room: 1.15, eyeLine: 0.2, around: 11, keep: ["openBook"] },
     people: [
       {
         who: "arjun",
@@ -61,7 +61,7 @@ export default [
     mood: "romantic",
     things: { towel: { length: 1.25, width: 1.9 } },
     seed: 3,
-    camera: { selfie: "left", above: 80, room: 1.45, eyeLine: 0.3 },
+    camera: { selfie: "left", above: 80, room: 1.25, eyeLine: 0.3 },
     people: [
       {
         who: "omar",
@@ -89,7 +89,7 @@ export default [
       "Both lie on your backs with shoulders touching. Rest your free hand on your stomach while they let their outer elbow fall wide. Hold the phone at full stretch over the gap between your faces. Easier: share a rolled towel as a pillow.",
     expression: "Ask who was snoring just now.",
     capture: "Count down with eyes shut, then open and shoot.",
-    frame: "Keep the open elbow in, with a strip of sand past the towel.",
+    frame: "Keep the open elbow in, with the stripes behind both heads.",
     mistake: "Held over you alone, the phone loses your partner. Move it to the middle.",
     keywords: "couple, sunbathing, overhead, towel, heads together, lazy day, laughing",
   },
