@@ -4,7 +4,7 @@ export default [
     set: "cityLawn",
     light: "day",
     variant: 2,
-    camera: { selfie: "right", above: 6, around: -25, room: 1.3, eyeLine: 0.15 },
+    camera: { selfie: "right", above: 6, around: -20, room: 1.1, eyeLine: 0.1, crop: "half" },
     people: [
       {
         who: "theo",
@@ -29,7 +29,15 @@ export default [
     light: "golden",
     things: { blanket: {} },
     variant: 3,
-    camera: { selfie: "right", above: 14, around: -5, room: 1.05, place: "centre", eyeLine: 0.2 },
+    camera: {
+      selfie: "right",
+      above: 5,
+      around: -5,
+      room: 1.05,
+      place: "centre",
+      eyeLine: 0.15,
+      crop: "half",
+    },
     people: [
       {
         who: "sofia",
@@ -37,7 +45,7 @@ export default [
         on: "blanket.top",
         turn: -25,
         roll: 10,
-        left: { do: "onForearm", fore: "forward forward down" },
+        left: { do: "onForearm", fore: "forward down down" },
       },
     ],
     body: "Stretch out on your side, propped on your lower forearm, and hold the phone out with your top arm.",
@@ -45,7 +53,7 @@ export default [
       "Lie on one hip on the blanket with your knees softly bent. Set the lower elbow under your shoulder, forearm flat. Reach the phone out with the upper hand, just above your eyes, and let your hair fall to one side. Easier: put a bag under your ribs.",
     expression: "You've decided to stay until the lights come on.",
     capture: "Tap when your hair has stopped moving.",
-    frame: "Run your body across the blanket, with the towers above the trees.",
+    frame: "Keep a stretch of blanket below you, with the towers above the trees.",
     mistake: "The phone tilts when you do. Level it by the skyline.",
     keywords: "on side, picnic, recline, skyline, park, relaxed",
   },
@@ -55,7 +63,7 @@ export default [
     light: "day",
     things: { lounger: { turn: -14 } },
     variant: 1,
-    camera: { selfie: "left", above: 20, around: 0, room: 1.18, eyeLine: 0.1 },
+    camera: { selfie: "left", above: 22, around: 0, room: 1.05, eyeLine: 0.15 },
     people: [
       {
         who: "mei",
@@ -67,6 +75,7 @@ export default [
         at: [0, -0.46],
         lean: 0,
         wear: "casual",
+        head: { tilt: -9 },
       },
     ],
     seed: 1,
@@ -75,7 +84,7 @@ export default [
       "Settle your back on the lounger and draw up one knee. Slide your free hand behind your head, elbow open. Hold the phone out ahead, just above your eyes, and turn your face to it. Easier: rest that hand on your middle.",
     expression: "Tell the lens that you're working from home today.",
     capture: "Sink into the cushion, then shoot.",
-    frame: "Keep the lounger behind your shoulders, with the skyline along the top.",
+    frame: "Keep the open elbow in and the striped cushion behind your shoulders.",
     mistake: "A phone over your lap makes your legs the subject. Lift it just above your eyes.",
     keywords: "sunbathing, terrace, sunglasses, summer, recline, staycation",
   },
