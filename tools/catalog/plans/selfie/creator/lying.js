@@ -5,21 +5,13 @@ export default [
     light: "studio",
     things: {
       rug: { turn: 90 },
-      book: { at: [0.36, -0.72], isFlat: true },
-      camera: { at: [-0.33, -0.8], isFlat: true },
-      lipstick: { at: [0.2, -0.9], isFlat: true },
-      serum: { at: [-0.2, -0.98], isFlat: true },
+      book: { at: [0.32, -0.88], isFlat: true, turn: -20 },
+      camera: { at: [-0.3, -0.74], isFlat: true, turn: 15 },
+      lipstick: { at: [0.1, -0.98], isFlat: true, turn: -15 },
+      serum: { at: [-0.2, -0.95], isFlat: true, turn: 25 },
     },
-    camera: { selfie: "right", room: 1.35, above: 82, eyeLine: 0.15 },
-    people: [
-      {
-        who: "nia",
-        stance: "back",
-        left: { do: "peace" },
-        head: { tilt: 8 },
-        face: "smile",
-      },
-    ],
+    camera: { selfie: "right", room: 1.25, above: 82, eyeLine: 0.1 },
+    people: [{ who: "nia", stance: "back", left: { do: "peace" }, head: { tilt: 8 }, face: "smile" }],
     body: "Lay a few favorite things on the floor, lie back among them and make a peace sign beside your cheek.",
     recipe:
       "Turn mirroring off if a label shows. Arrange the props, then lower your head into the gap with your legs long. Raise two fingers by your face and hold the phone directly overhead. Easier: rest the hand on your chest.",
@@ -33,13 +25,13 @@ export default [
     title: "Editing on the floor mirror",
     set: "homeOffice",
     light: "window",
-    things: { rug: { width: 2.6 }, laptop: { on: "rug.top", at: [0.62, 0.5], turn: 85 } },
-    camera: { mirror: true, crop: "full", height: "knee", keep: ["laptop"] },
+    things: { rug: { width: 2.6 }, laptop: { on: "rug.top", at: [0.55, 0.62], turn: 85 } },
+    camera: { mirror: true, crop: "full", height: "knee", keep: ["laptop"], lens: 2, room: 1 },
     people: [
       {
         who: "sofia",
         wear: "cozy",
-        turn: 35,
+        turn: 22,
         stance: "anklesUp",
         left: "onForearm",
         right: {
@@ -66,20 +58,20 @@ export default [
     set: "podcast",
     light: "studio",
     things: { rug: { width: 2.4 } },
-    camera: { selfie: "right", room: 1.5, above: 80, eyeLine: 0.25 },
+    camera: { selfie: "right", room: 1.3, above: 80, eyeLine: 0.15 },
     people: [
       {
         who: "theo",
         extras: ["headphones"],
-        at: [-0.29, 0.1],
+        at: [-0.24, 0.1],
         stance: "backKneeUp",
-        left: "belly",
+        left: "thigh",
         head: { tilt: 12 },
         face: "laugh",
       },
       {
         who: "finn",
-        at: [0.27, 0.08],
+        at: [0.24, 0.08],
         stance: "backKneesUp",
         right: "belly",
         left: { do: "thumbsUp", at: [12, 4, 18] },
@@ -90,7 +82,7 @@ export default [
     ],
     body: "Flop on your backs on the studio rug with your heads tipped together. Your co-host manages one thumbs-up.",
     recipe:
-      "Phone holder: free hand on your stomach and the phone straight above. Co-host: lie alongside, inner hand on your stomach and outer thumb raised. Bend your knees for comfort and look up at the lens. Easier: slump on a couch.",
+      "Phone holder: free arm by your side and the phone straight above. Co-host: lie alongside, inner hand on your stomach and outer thumb raised. Bend your knees for comfort and look up at the lens. Easier: slump on a couch.",
     expression: "Ask whether anyone remembered to press record.",
     capture: "Shoot when the panic turns to laughter.",
     frame: "Center the gap between your heads.",

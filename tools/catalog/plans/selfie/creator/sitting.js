@@ -3,12 +3,8 @@ export default [
     title: "Desk day selfie",
     set: "homeOffice",
     light: "window",
-    things: {
-      chair: { at: [0, 0] },
-      desk: { at: [0.2, 0.58] },
-      laptop: { on: "desk.top", at: [-0.12, -0.02], turn: 70 },
-    },
-    camera: { selfie: "right", room: 1.2, above: 12, eyeLine: 0.2, around: -18 },
+    things: { chair: { at: [0, 0] }, desk: { at: [0.2, 0.58] }, mug: { on: "desk.top", at: [0.02, -0.06] } },
+    camera: { selfie: "right", room: 1.05, above: 8, eyeLine: 0.3, around: -8, keep: ["mug"], crop: "half" },
     people: [
       {
         who: "finn",
@@ -17,16 +13,18 @@ export default [
         stance: "sit",
         lean: 18,
         tip: 5,
-        left: { on: "jaw", elbowOn: "desk.top" },
+        left: { rest: "desk.top", fore: "in in forward" },
+        head: { tilt: 13 },
+        face: "grin",
       },
     ],
-    body: "Pull in to the desk, plant your free elbow beside the laptop and rest your jaw on that hand.",
+    body: "Pull in to the desk, lay your free forearm along it beside your mug and lean toward the phone.",
     recipe:
-      "Sit forward with both feet under the desk. Set your elbow down and let the hand barely carry your head. Hold the phone off to the other side, just above your eyes. Easier: lay the forearm flat.",
+      "Sit forward with both feet under the desk. Rest your forearm across the top, fingers loose, and tilt your head that way. Hold the phone off to the other side, just above your eyes. Easier: sit back with the mug in your hand.",
     expression: "You have just pressed publish.",
     capture: "Shoot as you look up from the screen.",
-    frame: "Include the desktop and part of the laptop.",
-    mistake: "A heavy head squashes the cheek. Keep your neck doing the work.",
+    frame: "Include the desktop and your mug, with your workspace behind.",
+    mistake: "Screen light turns your face blue. Dim the monitor and face the window.",
     keywords: "work from home, editing, freelancer, professional, desk, easy",
   },
   {
@@ -34,16 +32,17 @@ export default [
     set: "vanity",
     light: "window",
     things: { chair: { turn: 25 } },
-    camera: { selfie: "right", room: 1.1, above: 8, eyeLine: 0.2, around: 0 },
+    camera: { selfie: "right", room: 0.9, above: 8, eyeLine: 0.25, around: 8 },
     people: [
       {
         who: "mei",
         wear: "cozy",
         on: "chair.seat",
         stance: "legsCrossed",
-        lean: 14,
-        left: { hold: "brush", near: "face", at: [13, -20, 10], elbow: "down" },
-        head: { turn: -8, tilt: -6 },
+        lean: 4,
+        left: { hold: "brush", near: "face", at: [12, -18, 8], elbow: "down" },
+        head: { turn: -8, tilt: -10 },
+        tip: -4,
       },
     ],
     body: "Sit forward with your legs to one side and lift a makeup brush beside your face, as though you were halfway through your blush.",
@@ -60,7 +59,7 @@ export default [
     set: "backdrop",
     light: "studio",
     things: { stool: { turn: 42, height: 0.6 } },
-    camera: { mirror: true, crop: "full" },
+    camera: { mirror: true, crop: "full", lens: 2 },
     people: [
       {
         who: "arjun",
@@ -84,9 +83,9 @@ export default [
   {
     title: "Book club armchair selfie",
     set: "homeOffice",
-    light: "night",
+    light: "window",
     things: { armchair: { turn: 15 } },
-    camera: { selfie: "right", room: 1.35, above: 10, eyeLine: 0.35, around: 0 },
+    camera: { selfie: "right", room: 1.22, above: 13, eyeLine: 0.3, around: 0, crop: "threeQuarter" },
     people: [
       {
         who: "ruth",
@@ -97,7 +96,8 @@ export default [
         tip: 6,
         lean: -4,
         left: { do: "show", hold: "book" },
-        head: { tilt: 8 },
+        head: { tilt: 14 },
+        chest: { twist: 14 },
       },
     ],
     body: "Settle into an armchair and hold the book up by your shoulder, cover to the lens.",
@@ -113,12 +113,12 @@ export default [
     title: "New shoes floor mirror",
     set: "boutique",
     light: "studio",
-    camera: { mirror: true, crop: "full" },
+    camera: { mirror: true, crop: "full", lens: 2, room: 1.06 },
     people: [
       {
         who: "theo",
         wear: "street",
-        turn: 48,
+        turn: 50,
         stance: "oneKneeUp",
         flip: true,
         lean: 12,
@@ -140,7 +140,7 @@ export default [
     set: "podcast",
     light: "studio",
     things: { sofa: { at: [0.3, 0] } },
-    camera: { selfie: "left", room: 1.35, above: 8, eyeLine: 0.2, around: 12 },
+    camera: { selfie: "left", room: 1.2, above: 8, eyeLine: 0.15, around: -4 },
     people: [
       {
         who: "sofia",
@@ -151,16 +151,21 @@ export default [
         turn: -15,
         right: "knee",
         face: "grin",
+        head: { tilt: -17 },
       },
       {
         who: "walt",
         on: "sofa.seat",
-        at: [-0.46, 0.04],
+        at: [-0.43, 0.08],
         stance: "sit",
         tip: 6,
-        right: { hold: "mug", at: [10, 0, 26] },
+        right: { hold: "mug", at: [4, 2, 24] },
         left: "thigh",
         face: "smile",
+        head: { tilt: 15 },
+        lean: 12,
+        leftLeg: { out: 0 },
+        rightLeg: { out: 0 },
       },
     ],
     body: "Sit at the front of the studio couch with the phone. Your guest sits back beside you and lifts a mug.",
@@ -178,7 +183,7 @@ export default [
     set: "backdrop",
     light: "window",
     things: { crate: { at: [0.25, -0.15] } },
-    camera: { mirror: true, crop: "full" },
+    camera: { mirror: true, crop: "full", lens: 2 },
     people: [
       {
         who: "kenji",
