@@ -3,9 +3,9 @@ export default [
     title: "Countertop chin-rest selfie",
     set: "kitchen",
     light: "window",
-    things: { counter: {}, bowl: { on: "counter.top", at: [0.3, -0.12] } },
+    things: { counter: {}, bowl: { on: "counter.top", at: [0.27, -0.18] } },
     variant: 2,
-    camera: { selfie: "right", room: 1, above: 2, eyeLine: -0.05 },
+    camera: { selfie: "right", room: 1, above: 5, eyeLine: 0.1, keep: ["bowl"] },
     people: [
       {
         who: "zoe",
@@ -57,7 +57,7 @@ export default [
     light: "golden",
     things: { tree: { at: [0.55, -0.05] } },
     variant: 2,
-    camera: { selfie: "right", room: 1.2, above: 2, eyeLine: 0.25 },
+    camera: { selfie: "right", room: 1.2, above: 5, eyeLine: 0.35, place: "left", around: -29 },
     people: [
       {
         who: "finn",
@@ -65,7 +65,7 @@ export default [
         stance: "leanSide",
         touch: ["shoulderL tree.right"],
         left: { on: "ribsFar", fingers: "in" },
-        head: { tilt: 6 },
+        head: { tilt: 11 },
         face: "smile",
       },
     ],
@@ -84,7 +84,7 @@ export default [
     light: "night",
     things: { counter: { at: [-0.17, -0.48], turn: 20 } },
     variant: 2,
-    camera: { mirror: true, crop: "threeQuarter" },
+    camera: { mirror: true, crop: "threeQuarter", lens: 2 },
     people: [
       {
         who: "sofia",
@@ -92,9 +92,9 @@ export default [
         turn: 20,
         stance: "perch",
         touch: ["hips counter.face"],
-        right: { hold: "phone", at: [14, 2, 28], front: "back", top: "up" },
+        right: { hold: "phone", at: [19, -2, 24], front: "back", top: "up" },
         left: { on: "counter.top", near: "hips", at: [32, 0, -18] },
-        head: { tilt: 7 },
+        head: { tilt: 10 },
       },
     ],
     body: "Rest your hips back against the counter and lay your free hand on top. Hold the phone upright below your chin.",

@@ -4,16 +4,16 @@ export default [
     set: "bedroom",
     light: "window",
     things: { bed: { width: 1.3, color: 0xe58f7b } },
-    camera: { selfie: "right", above: 66, room: 1.25, eyeLine: 0.1, around: -8 },
+    camera: { selfie: "right", above: 62, room: 1.3, eyeLine: 0.05, around: -8 },
     people: [
       {
-        who: "sofia",
+        who: "mei",
         wear: "cozy",
         stance: "back",
         on: "bed.top",
         at: [-0.12, -0.45],
         left: "backOfHead",
-        head: { tilt: 8 },
+        head: { tilt: 10 },
         face: "smile",
       },
     ],
@@ -31,9 +31,16 @@ export default [
     set: "livingRoom",
     light: "window",
     things: { rug: { turn: 90 } },
-    camera: { selfie: "right", above: 10, room: 1.1, around: -20, eyeLine: 0.1 },
+    variant: 2,
+    camera: { selfie: "right", above: 10, room: 1.05, around: -30, eyeLine: 0.05 },
     people: [
-      { who: "mei", wear: "cozy", stance: "anklesUp", on: "rug.top", left: { on: "jaw", elbowOn: "floor" } },
+      {
+        who: "freya",
+        wear: "cozy",
+        stance: "anklesUp",
+        on: "rug.top",
+        left: { on: "jaw", elbowOn: "floor" },
+      },
     ],
     body: "Lie on your front with your feet in the air. Prop your jaw on one hand and reach the phone out ahead.",
     recipe:
@@ -50,7 +57,7 @@ export default [
     light: "shade",
     mood: "romantic",
     things: { blanket: { width: 2.6 } },
-    camera: { selfie: "right", above: 82, room: 1.2, eyeLine: 0.2 },
+    camera: { selfie: "right", above: 82, room: 1.15, eyeLine: 0.2 },
     people: [
       {
         who: "arjun",
@@ -68,7 +75,7 @@ export default [
         at: [0.25, 0.1],
         head: { tilt: -18 },
         near: "arjun",
-        left: "peace",
+        left: { do: "peace", at: [14, -9, 6] },
         right: "belly",
         face: "laugh",
       },
