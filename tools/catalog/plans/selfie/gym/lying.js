@@ -5,11 +5,10 @@ export default [
     light: "window",
     things: {
       mat: { turn: 90, width: 0.7 },
-      kettlebell: { at: [-0.5, -0.85] },
-      dumbbell: { at: [0.5, -0.3], turn: 70 },
-      bottle: { at: [-0.48, -0.55], isFlat: true },
+      kettlebell: { at: [-0.27, -0.84] },
+      dumbbell: { at: [0.4, -0.3], turn: 70 },
     },
-    camera: { selfie: "right", room: 1.5, above: 78, eyeLine: 0.25, around: 10 },
+    camera: { selfie: "right", room: 1.3, above: 84, eyeLine: 0.25, around: 10, keep: ["kettlebell"] },
     people: [
       {
         who: "walt",
@@ -32,7 +31,7 @@ export default [
     set: "yogaStudio",
     light: "studio",
     things: { mat: { length: 2.3, width: 1.3, turn: -48 } },
-    camera: { mirror: true, crop: "full", room: 1.08 },
+    camera: { mirror: true, crop: "full", room: 1.02, lens: 2 },
     people: [
       {
         who: "mateo",
@@ -56,18 +55,25 @@ export default [
     set: "yogaStudio",
     light: "golden",
     things: { mat: { length: 1.5, width: 2 } },
-    camera: { selfie: "right", room: 1.35, above: 8, eyeLine: 0.15, around: -8 },
+    camera: { selfie: "right", room: 1.15, above: 8, eyeLine: 0.2, around: 7 },
     people: [
       {
         who: "priya",
         wear: "yoga",
         at: [-0.24, 0],
         stance: "front",
-        left: "onForearm",
-        head: { tilt: 8 },
+        left: { do: "onForearm", fore: "heading in" },
+        head: { tilt: 14 },
         face: "grin",
       },
-      { who: "omar", at: [0.28, -0.08], stance: "front", head: { tilt: -8 } },
+      {
+        who: "omar",
+        at: [0.28, -0.08],
+        stance: "front",
+        head: { tilt: -14 },
+        left: { do: "onForearm", fore: "heading heading in" },
+        right: { do: "onForearm", fore: "heading heading in" },
+      },
     ],
     mood: "friends",
     body: "Lie on your fronts side by side, propped on your forearms, and reach the phone forward at eye level.",

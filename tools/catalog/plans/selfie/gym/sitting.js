@@ -3,8 +3,8 @@ export default [
     title: "Between-sets bench mirror",
     set: "weightRoom",
     light: "golden",
-    things: { gymBench: { at: [-1.5, 0], turn: -40 } },
-    camera: { mirror: true, crop: "full", room: 1.05 },
+    things: { gymBench: { at: [0.2, 0], turn: -40 } },
+    camera: { mirror: true, crop: "full", room: 1.1, lens: 2 },
     people: [
       {
         who: "arjun",
@@ -32,7 +32,7 @@ export default [
     set: "yogaStudio",
     light: "golden",
     things: { mat: {} },
-    camera: { mirror: true, crop: "full" },
+    camera: { mirror: true, crop: "full", lens: 2 },
     people: [
       {
         who: "freya",
@@ -43,6 +43,7 @@ export default [
         chest: { side: -18 },
         right: { hold: "phone", at: [12, -2, 28], front: "back", top: "up" },
         left: { upper: "up up up out", fore: "up in", palm: "down in", shape: "soft" },
+        head: { tilt: -10 },
       },
     ],
     body: "Sit cross-legged, sweep your free arm over your head and bend gently toward the phone side.",
@@ -59,7 +60,7 @@ export default [
     set: "turfGym",
     light: "studio",
     things: { plyoBox: { turn: 30 } },
-    camera: { selfie: "right", room: 1.2, above: 10, eyeLine: 0.25, around: 0 },
+    camera: { selfie: "right", room: 1.15, above: 10, eyeLine: 0.38, around: 8, crop: "threeQuarter" },
     people: [
       {
         who: "finn",
@@ -67,11 +68,12 @@ export default [
         at: [0, 0.1],
         stance: "sit",
         lean: 16,
-        left: { do: "thumbsUp", at: [16, 2, 26] },
+        left: { do: "thumbsUp", at: [14, 8, 24] },
         face: "grin",
         leftLeg: { out: -2 },
         rightLeg: { out: -2 },
         turn: 42,
+        head: { tilt: 12 },
       },
     ],
     body: "Sit on the jump box with your knees to one side, lean toward the phone and give it a thumbs-up.",
@@ -86,8 +88,8 @@ export default [
   {
     title: "Trackside cool-down selfie",
     set: "track",
-    light: "backlight",
-    camera: { selfie: "right", room: 1.18, above: 8, eyeLine: 0.22, around: -8, place: "left" },
+    light: "golden",
+    camera: { selfie: "right", room: 1.2, above: 8, eyeLine: 0.32, around: 14, place: "left", crop: "half" },
     people: [
       {
         who: "nia",
@@ -96,16 +98,16 @@ export default [
         flip: true,
         lean: 14,
         left: "wristOnKnee",
-        head: { tilt: 6 },
+        head: { tilt: 13 },
       },
     ],
     body: "Sit on the track with one leg long and the far knee up. Drape your free wrist over that knee.",
     recipe:
       "Sit side-on, away from any runners. Stretch one leg out and plant the other foot. Let your free hand dangle from the raised knee, turn your chest to the phone and tilt your head. Easier: bend both knees.",
-    expression: "Feel the sun on your back and the miles behind you.",
+    expression: "Feel the sun on your face and the miles behind you.",
     capture: "Wait for your shoulders to drop, then shoot.",
     frame: "Let your legs run along the lanes.",
-    mistake: "Bright sky darkens your face. Tap your cheek on the screen first.",
+    mistake: "Facing the sun head-on makes you squint. Let it come from one side.",
     keywords: "cool down, post run, ground, knee up, relaxed, runner",
   },
   {
@@ -113,7 +115,7 @@ export default [
     set: "court",
     light: "shade",
     things: { bench: { at: [0.2, 0], turn: 10 } },
-    camera: { selfie: "right", room: 1.25, above: 7, eyeLine: 0.15, around: -12 },
+    camera: { selfie: "right", room: 1.25, above: 7, eyeLine: 0.3, around: 4 },
     people: [
       {
         who: "mateo",
@@ -126,16 +128,19 @@ export default [
         face: "grin",
         leftLeg: { out: 0 },
         rightLeg: { out: 0 },
+        head: { tilt: 15 },
       },
       {
         who: "theo",
         on: "bench.seat",
-        at: [0.2, 0],
+        at: [0.16, 0.04],
         stance: "sit",
         tip: -6,
         right: "mateo.shoulderFar",
-        left: { hold: "basketball", grip: "palm", at: [16, -10, 26] },
+        left: { hold: "basketball", grip: "palm", at: [8, -10, 28] },
         face: "laugh",
+        head: { tilt: -15 },
+        lean: 12,
       },
     ],
     mood: "friends",
@@ -153,7 +158,7 @@ export default [
     set: "yogaStudio",
     light: "studio",
     things: { mat: { width: 1.4 } },
-    camera: { mirror: true, crop: "full" },
+    camera: { mirror: true, crop: "full", lens: 2 },
     people: [
       {
         who: "sofia",
@@ -178,6 +183,7 @@ export default [
         left: "peace",
         face: "grin",
         lean: 8,
+        head: { tilt: -10 },
       },
     ],
     mood: "friends",
