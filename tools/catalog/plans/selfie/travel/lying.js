@@ -4,7 +4,7 @@ export default [
     set: "meadow",
     light: "day",
     things: {},
-    camera: { selfie: "right", above: 78, room: 1.3, eyeLine: 0.35, around: 20 },
+    camera: { selfie: "right", above: 85, room: 1.05, eyeLine: 0.25, around: 20 },
     people: [
       { who: "finn", stance: "backKneeUp", left: "backOfHead", head: { tilt: 8 }, face: "laugh", turn: 0 },
     ],
@@ -23,7 +23,7 @@ export default [
     light: "golden",
     mood: "romantic",
     things: { blanket: { length: 1.7, width: 2.4 } },
-    camera: { selfie: "right", above: 8, room: 1.35, eyeLine: 0.1, around: -12 },
+    camera: { selfie: "right", above: 6, room: 1.15, eyeLine: 0.1, around: -14, crop: "half" },
     people: [
       {
         who: "sofia",
@@ -31,7 +31,7 @@ export default [
         at: [-0.22, 0],
         stance: "anklesUp",
         left: "onForearm",
-        head: { tilt: 8 },
+        head: { tilt: 14 },
       },
       {
         who: "kenji",
@@ -40,7 +40,7 @@ export default [
         stance: "front",
         left: { on: "jaw", elbowOn: "floor" },
         right: "onForearm",
-        head: { tilt: -8 },
+        head: { tilt: -12 },
         face: "grin",
       },
     ],
@@ -58,14 +58,14 @@ export default [
     set: "desert",
     light: "golden",
     things: { blanket: { length: 2.4, width: 2 } },
-    camera: { selfie: "right", above: 8, room: 1.4, eyeLine: 0.15, around: 4, place: "right" },
+    camera: { selfie: "right", above: 6, room: 1.3, eyeLine: 0.15, around: 2, place: "right", crop: "half" },
     people: [
       {
         who: "mateo",
         on: "blanket.top",
-        turn: -15,
+        turn: -5,
         stance: "side",
-        left: { do: "onForearm", fore: "forward forward down" },
+        left: { do: "onForearm", fore: "forward down down" },
         roll: 8,
       },
     ],
