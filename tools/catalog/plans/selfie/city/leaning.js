@@ -15,7 +15,6 @@ export default [
         left: "pocket",
         head: { tilt: 14 },
         face: "smile",
-        lean: 6,
       },
     ],
     seed: 2,

@@ -12,7 +12,7 @@ export default [
         head: { tilt: 12, turn: 20 },
         face: "smile",
         tip: -5,
-        lean: 19,
+        lean: 8,
         chest: { side: -6 },
       },
     ],

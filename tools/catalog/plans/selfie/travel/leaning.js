@@ -43,7 +43,15 @@ export default [
     set: "desert",
     light: "golden",
     things: { car: { at: [-0.1, -0.85], color: 0x5fa8a8 } },
-    camera: { selfie: "right", above: 6, room: 1.25, eyeLine: 0.28, around: -10, place: "left" },
+    camera: {
+      selfie: "right",
+      above: 6,
+      room: 1.25,
+      eyeLine: 0.28,
+      around: -10,
+      place: "left",
+      crop: "half",
+    },
     people: [
       {
         who: "sofia",
