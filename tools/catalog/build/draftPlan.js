@@ -1,10 +1,9 @@
 // Drafts one plan into the cache. A draft runs this in several processes.
-import { writeFileSync } from "node:fs";
 import { Vector3 } from "three";
 import { drawPicture, QUALITY } from "../draw/picture.js";
 import { cameraAt } from "../shoot/camera.js";
 import { fingerprint, sceneFingerprint } from "./fingerprint.js";
-import { cached } from "./records.js";
+import { cached, writeWhole } from "./records.js";
 import { shootPlan } from "./shootPlan.js";
 
 /** The same scene from above and to one side, which shows what is really touching what. */
@@ -23,6 +22,6 @@ export default async function draftPlan({ plan, options }) {
   if (scene) await save(scene, `${plan.id}.jpg`);
   if (scene && options.side) await save(sideView(scene), `${plan.id}.side.jpg`);
   const record = { fingerprint: fingerprint(plan), scene: sceneFingerprint(plan), facts, faults };
-  writeFileSync(cached(`${plan.id}.json`), JSON.stringify(record));
+  writeWhole(cached(`${plan.id}.json`), JSON.stringify(record));
   return record;
 }
