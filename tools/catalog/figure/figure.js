@@ -33,6 +33,11 @@ export function poseMesh(mesh, skeleton, surroundings) {
 
 /** The figure's posed meshes, skin first. `look` is { expression, gaze }. */
 export function poseFigure({ body, bare, clothes, hair }, skeleton, look, surroundings) {
-  const painted = { ...bare, paint: withNails(paintSkin(body, look), body), isSkin: true };
+  const painted = {
+    ...bare,
+    positions: bare.drawnPositions(bare),
+    paint: withNails(paintSkin(body, look), body),
+    isSkin: true,
+  };
   return [painted, ...clothes, ...hair].map((mesh) => poseMesh(mesh, skeleton, surroundings));
 }

@@ -6,7 +6,7 @@
 //   reshape(point)   any last change of shape, with x signed
 //   give             how far it may sink where it is pulled taut
 //   posed(posture)   how one side hangs and is painted in a pose: see drape.js
-import { Vector3 } from "three";
+import { MathUtils, Vector3 } from "three";
 import { darken, smoothstep } from "../../draw/color.js";
 import { clip, relax, subdivide, vertexNormals } from "../../mesh/mesh.js";
 import { BONES } from "../bones.js";
@@ -102,16 +102,27 @@ const uncovered = (pieces) => (x, y, z) => {
   return least;
 };
 
-/** The skin that the pieces leave showing. It dips away under a sleeveless top, whose edges lie closest to it. */
-export function skinShowing(body, pieces) {
-  const bare = clip(body, uncovered(pieces));
-  const { positions: p, normals } = bare;
+/** The skin's positions, sunk under each sleeveless top by `depthAt` the distance inside its edge. */
+function dipped({ rest, normals }, pieces, depthAt) {
+  const p = rest.slice();
   for (const { covers } of pieces.filter((piece) => piece.isSleeveless))
     for (let i = 0; i < p.length; i += 3) {
-      const dip = 0.011 * smoothstep(0, OVERLAP, covers(Math.abs(p[i]), p[i + 1], p[i + 2]));
+      const dip = depthAt(covers(Math.abs(p[i]), p[i + 1], p[i + 2]));
       for (let k = i; k < i + 3; k++) p[k] -= normals[k] * dip;
     }
-  return bare;
+  return p;
+}
+
+/** The skin that the pieces leave showing. It dips away under a sleeveless top, whose edges lie closest to it. */
+export function skinShowing(body, pieces) {
+  const bare = clip({ ...body, rest: body.positions }, uncovered(pieces));
+  return {
+    ...bare,
+    positions: dipped(bare, pieces, (inside) => 0.011 * smoothstep(0, OVERLAP, inside)),
+    // A dip narrower than the skin's triangles inks as a ragged edge, so it is drawn as a long, even slope.
+    drawnPositions: (mesh) =>
+      dipped(mesh, pieces, (inside) => 0.15 * MathUtils.clamp(inside + 0.02, 0, 0.04)),
+  };
 }
 
 /** The piece's meshes, without the parts that the `outer` pieces hide. */
