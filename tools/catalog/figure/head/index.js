@@ -8,7 +8,15 @@ import { wear } from "./space.js";
 export { sculptHead } from "./sculpt.js";
 export { paintSkin } from "./skin.js";
 
-export const EXTRAS = [...Object.keys(HATS), "sunglasses", "glasses", "headphones", "tiedBack"];
+const TUCKS = { tuckedLeft: 1, tuckedRight: -1 };
+export const EXTRAS = [
+  ...Object.keys(HATS),
+  "sunglasses",
+  "glasses",
+  "headphones",
+  "tiedBack",
+  ...Object.keys(TUCKS),
+];
 
 const made = new Map();
 
@@ -17,8 +25,9 @@ function makeHead(body, extras) {
   const { accent } = body.person;
   const hat = HATS[extras.find((extra) => extra in HATS)];
   const limits = [hat && roomUnderHat, has("headphones") && roomUnderBand].filter(Boolean);
+  const tucks = extras.flatMap((extra) => TUCKS[extra] ?? []);
   return [
-    hairMeshes(body, { isTied: has("tiedBack"), hasHat: Boolean(hat), limits }),
+    hairMeshes(body, { isTied: has("tiedBack"), hasHat: Boolean(hat), tucks, limits }),
     ears(body),
     hat?.(accent),
     has("glasses") && glasses(body),

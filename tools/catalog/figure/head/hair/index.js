@@ -20,9 +20,12 @@ function press(positions, limits) {
 }
 
 /** A person's hair in head space. Each of `limits` gives the depth left at a point under something worn. */
-export function hairMeshes(body, { isTied, hasHat, limits }) {
+export function hairMeshes(body, { isTied, hasHat, tucks, limits }) {
   const { hair } = body.person;
-  const parts = STYLES[(isTied && hair.tied) || hair.style](body.person, { hasHat });
+  const style = (isTied && hair.tied) || hair.style;
+  if (tucks.length > 0 && !(style in loose))
+    throw new Error(`${body.person.name} has no long, loose hair to tuck`);
+  const parts = STYLES[style](body.person, { hasHat, tucks });
   const surface = parts.some(({ hanging }) => hanging) && trunkSurface(body);
   const paints = { strands: strandPaint(hair), curls: curlPaint(hair) };
   const seam = Symbol("hair");

@@ -5,6 +5,8 @@ import { fan } from "./locks.js";
 import { parted } from "./parting.js";
 import { scalp } from "./scalp.js";
 
+const onSide = (guides, sign) => withMirror(guides)[sign > 0 ? 0 : 1];
+
 /** Hair that falls to one side from a parting, as far as the ear. */
 const partedCrown = (part, sign) => [
   [
@@ -44,9 +46,34 @@ const partedCrown = (part, sign) => [
   ],
 ];
 
+/** The same hair swept over the top of the ear and down behind it. */
+function tuckedCrown(part, sign) {
+  const swept = [
+    [
+      [52, 32, 10],
+      [98, 15, 6],
+      [116, -50, 2],
+    ],
+    [
+      [68, 52, 19],
+      [108, 20, 15],
+      [122, -55, 11],
+    ],
+    [
+      [106, 54, 21],
+      [124, 6, 20],
+      [131, -55, 15],
+    ],
+  ];
+  return partedCrown(part, sign).map((stops, guide) =>
+    swept[guide] ? [...stops.slice(0, 2), ...onSide(swept, sign)[guide]] : stops,
+  );
+}
+
 const fullToTheEnd = (t) => smoothstep(-0.05, 0.22, t) * (1 - Math.max(0, t * 3.3 - 2.3) ** 2.4);
 
-export function waves(person) {
+/** `tucks` lists the sides where the hair goes behind the ear: 1 for their left, -1 for their right. */
+export function waves(person, { tucks }) {
   // The hair divides at the shoulder: no lock may land on top of it.
   const inFront = [
     [
@@ -95,6 +122,16 @@ export function waves(person) {
       [134, -200, 10],
     ],
   ];
+  const behindEar = [
+    [
+      [122, 30, 6],
+      [122, -40, 10],
+      [122, -115, 18],
+      [130, -190, 28],
+      [138, -258, 34],
+    ],
+    ...behind.slice(1),
+  ];
   const options = {
     width: 23,
     depth: 7,
@@ -105,13 +142,16 @@ export function waves(person) {
     shineAt: 95,
     taper: fullToTheEnd,
   };
-  const hang = (guides, count, wave) =>
-    withMirror(guides).flatMap((side) => fan(side, count, { ...options, wave }));
+  const untucked = [1, -1].filter((sign) => !tucks.includes(sign));
+  const hang = (signs, guides, count, wave) =>
+    signs.flatMap((sign) => fan(onSide(guides, sign), count, { ...options, wave }));
+  const crown = (sign) => (tucks.includes(sign) ? tuckedCrown : partedCrown)(-14, sign);
   return [
     scalp(person, () => 7),
-    ...parted(person, (sign) => partedCrown(-14, sign), 9, { rows: 22, rim: 6, ridge: 2.5, points: 0.22 }),
-    ...hang(inFront, 3, 7),
-    ...hang(behind, 5, 7),
-    ...hang(besideNeck, 1, 0),
+    ...parted(person, crown, 9, { rows: 22, rim: 6, ridge: 2.5, points: 0.22 }),
+    ...hang(untucked, inFront, 3, 7),
+    ...hang(untucked, behind, 5, 7),
+    ...hang(tucks, behindEar, 5, 7),
+    ...hang([1, -1], besideNeck, 1, 0),
   ];
 }
