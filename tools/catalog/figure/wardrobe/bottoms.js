@@ -62,6 +62,7 @@ export function bottom(size, choice) {
     garment: "bottom",
     color: choice.color,
     covers: between(size, topY, hemY),
+    hemRadius: cut.knee && !cut.gather && hemY < size.knee.y ? cut.cuff * size.knee.radius : undefined,
     ease: () => (cut.knee ? 0.006 : 0.004),
     reshape: cut.knee ? (point) => dropFork(size, point) : undefined,
     tube: cut.knee ? legOf(size, cut, hemY) : undefined,

@@ -23,7 +23,7 @@ function layersOf(body, form, outfit) {
   return [
     outfit.jacket && top(form, outfit.jacket),
     ...(isTucked ? [lower, upper] : [upper, lower]),
-    outfit.shoes && shoes(body, outfit.shoes),
+    outfit.shoes && shoes(body, outfit.shoes, lower?.hemRadius),
   ].filter(Boolean);
 }
 

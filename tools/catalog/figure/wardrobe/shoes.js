@@ -1,4 +1,5 @@
 // Shoes are built on a last, as level rings from the sole up to the ankle.
+import { Vector3 } from "three";
 import { smoothstep } from "../../draw/color.js";
 import { clip } from "../../mesh/mesh.js";
 import { BONE, SIDES, SIGN } from "../bones.js";
@@ -6,6 +7,7 @@ import { loft } from "./loft.js";
 import { paintShoe } from "./shoePaint.js";
 
 const AROUND = 40;
+const INSIDE_HEM = 0.008;
 // A ring is [height, heel, toe, width], as shares of the ankle's height and of the foot's length and width.
 const VAMP = [
   [0.1, -0.02, 1.035, 1],
@@ -143,12 +145,35 @@ function sandalStraps({ positions, normals, indices, weights }, foot) {
   return [strap(0.48, 0.58), strap(0.65, 0.75)];
 }
 
-/** Returns the pair's meshes, how far the soles lift the feet, and how much skin they cover. */
-export function shoes(body, choice) {
+/** Draws a boot's posed shaft in toward the shin, where it would come through a trouser leg. */
+const slimShaft =
+  (foot, side, hemRadius) =>
+  ({ positions, rest }, { at }) => {
+    const ankle = at[BONE[`foot${side}`]];
+    const shin = at[BONE[`shin${side}`]].clone().sub(ankle);
+    const [point, outward] = [new Vector3(), new Vector3()];
+    for (let i = 0; i < positions.length; i += 3) {
+      outward.subVectors(point.fromArray(positions, i), ankle).projectOnPlane(shin);
+      const excess = Math.max(0, outward.length() - hemRadius + INSIDE_HEM);
+      const share = smoothstep(0.75, 1.25, rest[i + 1] / foot.height);
+      point.addScaledVector(outward.normalize(), -excess * share).toArray(positions, i);
+    }
+  };
+
+/**
+ * Returns the pair's meshes, how far the soles lift the feet, and how much skin they cover.
+ * `hemRadius` is that of any trouser leg that hangs over them.
+ */
+export function shoes(body, choice, hemRadius) {
   const last = LASTS[choice.kind];
   const foot = footOf(body);
   const paint = paintShoe(choice, foot, last);
-  const pair = SIDES.map((side) => ({ ...shoe(foot, last, side), paint }));
+  const isUnderHem = choice.kind === "boots" && hemRadius;
+  const pair = SIDES.map((side) => ({
+    ...shoe(foot, last, side),
+    paint,
+    drape: isUnderHem ? slimShaft(foot, side, hemRadius) : undefined,
+  }));
   const isOpen = choice.kind === "sandals";
   const straps = isOpen ? sandalStraps(body, foot).map((strap) => ({ ...strap, paint: choice.color })) : [];
   const topline = last.rings.at(-1)[0] * foot.height;
