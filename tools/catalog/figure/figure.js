@@ -17,8 +17,9 @@ export function bodyOf(who) {
 
 export function dressFigure(who, outfit, extras = []) {
   const body = bodyOf(who);
-  const { meshes, bare, sole } = dress(body, outfit);
-  return { body, bare, clothes: meshes, hair: headMeshes(body, extras), sole };
+  const { meshes, bare, sole } = dress(body, outfit, { isTwirling: extras.includes("twirling") });
+  const onHead = extras.filter((extra) => extra !== "twirling");
+  return { body, bare, clothes: meshes, hair: headMeshes(body, onHead), sole };
 }
 
 /**

@@ -11,11 +11,13 @@ export { STYLES } from "./looks.js";
 export { chooseOutfit };
 
 /** The outfit's pieces, outermost first. */
-function layersOf(body, form, outfit) {
+function layersOf(body, form, outfit, isTwirling) {
   const { size } = form;
   const isSkirt = outfit.bottom?.kind in SKIRTS;
+  if (isTwirling && !isSkirt) throw new Error(`${body.person.name} has no skirt to twirl`);
   const isTucked = isSkirt || outfit.isTucked;
-  const lower = outfit.bottom && (isSkirt ? skirt(form, outfit.bottom) : bottom(size, outfit.bottom));
+  const lower =
+    outfit.bottom && (isSkirt ? skirt(form, outfit.bottom, isTwirling) : bottom(size, outfit.bottom));
   const upper = top(form, outfit.top, {
     tuckedAt: isTucked ? waistline(size) : 0,
     isUnderJacket: Boolean(outfit.jacket),
@@ -28,9 +30,9 @@ function layersOf(body, form, outfit) {
 }
 
 /** Returns the worn meshes, the skin that is left showing, and how far the soles lift the feet. */
-export function dress(body, outfit = chooseOutfit({ person: body.person })) {
+export function dress(body, outfit = chooseOutfit({ person: body.person }), { isTwirling } = {}) {
   const form = formOf(body);
-  const layers = layersOf(body, form, outfit);
+  const layers = layersOf(body, form, outfit, isTwirling);
   return {
     meshes: layers.flatMap((piece, depth) => piece.meshes ?? sew(form, piece, layers.slice(0, depth))),
     bare: skinShowing(body, layers),

@@ -9,6 +9,7 @@ import { printOf } from "./prints.js";
 const AROUND = 88;
 const RINGS = 24;
 const FLUTES = 11;
+const UP = new Vector3(0, 1, 0);
 export const SKIRTS = {
   sundress: { belowKnee: 0.04, flare: 0.17 },
   midiSkirt: { belowKnee: 0.15, flare: 0.12 },
@@ -79,6 +80,24 @@ function drapeOver({ positions }, balls) {
   }
 }
 
+/** Flings a posed skirt out from the hips. Its hem rises in waves and trails behind the turn. */
+function twirl({ positions }, { at }) {
+  const hips = at[BONE.thighL].clone().lerp(at[BONE.thighR], 0.5);
+  const [point, outward] = [new Vector3(), new Vector3()];
+  for (let i = 0; i < positions.length; i += 3) {
+    const bearing = ((i / 3) * 2 * Math.PI) / AROUND;
+    const loose = Math.max(0, 0.06 - point.fromArray(positions, i).sub(hips).y);
+    const billow = 0.13 * Math.sin(6 * bearing + Math.sin(2 * bearing)) + 0.1 * Math.sin(bearing);
+    const swing = 0.2 + (0.3 + billow) * smoothstep(0, 0.55, loose);
+    point.addScaledVector(outward.copy(point).setY(0).normalize(), loose * Math.sin(swing));
+    point.y += loose * swing ** 2 * 0.8;
+    point
+      .applyAxisAngle(UP, 2.2 * loose ** 2)
+      .add(hips)
+      .toArray(positions, i);
+  }
+}
+
 function paintSkirt(choice, { waist }, topY, hemY) {
   const print = printOf(choice);
   return (x, y, z, pixel) => {
@@ -91,7 +110,7 @@ function paintSkirt(choice, { waist }, topY, hemY) {
 }
 
 /** Returns the skirt's meshes, and what it covers. */
-export function skirt(form, choice) {
+export function skirt(form, choice, isTwirling) {
   const { size, closeGirth } = form;
   const { belowKnee, flare } = SKIRTS[choice.kind];
   const topY = waistline(size);
@@ -114,7 +133,10 @@ export function skirt(form, choice) {
     weights[BONE.thighR] += free * onLegs * (1 - onLeft);
     return place;
   });
-  const drape = (posed, skeleton) => drapeOver(posed, legBalls(skeleton, size, hemY));
+  const drape = (posed, skeleton) => {
+    drapeOver(posed, legBalls(skeleton, size, hemY));
+    if (isTwirling) twirl(posed, skeleton);
+  };
   return {
     meshes: [{ ...mesh, garment: "skirt", paint: paintSkirt(choice, size, topY, hemY), drape }],
     covers: between(size, topY, hemY + 0.2),
