@@ -33,16 +33,8 @@ function sign(at, kind, color, isNight) {
     cylinder(0.34, 0.05, isNight ? mix(0x382858, NEON[kind], 0.25) | GLOW : color, { turn: [90, 0, 0] }),
     tube(emblem, 0.017, gas(kind), { closed: true, sides: 4, ink: "none" }),
     ring(0.33, 0.014, gas(kind + 1), { at: [0, 0, 0.04], ink: "none" }),
-    tube(
-      [
-        [0, 0.33, 0],
-        [0, 0.5, -0.2],
-        [0, 0.45, -0.9],
-      ],
-      0.015,
-      IRON,
-      { sides: 4 },
-    ),
+    rod([0, 0.3, 0], [0, 0.42, 0], 0.03, IRON),
+    rod([0, 0.4, 0.04], [0, 0.4, -1.15], 0.024, IRON),
   ];
   return group(parts, { at });
 }

@@ -12,6 +12,7 @@ export default [
         at: [-0.42, -0.05],
         turn: 68,
         stance: "oneKnee",
+        rightLeg: { foot: "rests", point: 55, knee: 96 },
         wear: "smart",
         right: { hold: "ringBox", at: [2, 6, 40] },
         left: "thigh",

@@ -4,10 +4,10 @@ export default [
     set: "park",
     light: "shade",
     mood: "friends",
-    camera: { height: "overhead", crop: "chest", lens: 1, room: 0.96 },
+    camera: { height: "overhead", crop: "chest", lens: 1, room: 1.14 },
     people: [
       { who: "nia", at: [0, 0.9], turn: 0, stance: "back", face: "grin", arms: "belly" },
-      { who: "finn", at: [0.92, 0.3], turn: 72, stance: "back", face: "grin", arms: "folded" },
+      { who: "finn", at: [0.92, 0.3], turn: 72, stance: "back", face: "grin", left: "chest", right: "belly" },
       {
         who: "mei",
         at: [0.58, -0.6],
@@ -26,7 +26,15 @@ export default [
         left: "chest",
         right: "belly",
       },
-      { who: "sofia", at: [-0.83, 0.27], turn: 288, stance: "back", face: "laugh", arms: "folded" },
+      {
+        who: "sofia",
+        at: [-0.83, 0.27],
+        turn: 288,
+        stance: "back",
+        face: "laugh",
+        left: "belly",
+        right: "handOnHeart",
+      },
     ],
     body: "Lie on your backs with your heads almost touching in the middle and your legs pointing outward, evenly spaced.",
     recipe:

@@ -6,7 +6,7 @@ export default [
     variant: 0,
     seed: 1,
     things: { towel: { length: 2.3, width: 1.3, turn: -32, color: 0xe8b04a } },
-    camera: { crop: "full", height: 0.9, around: 6, room: 0.98 },
+    camera: { crop: "full", height: 1.6, around: 6, room: 0.98 },
     people: [
       {
         who: "nia",
@@ -19,8 +19,8 @@ export default [
         left: { do: "onForearm", fore: "heading down" },
         head: { tilt: -12 },
         chest: { side: -9 },
-        rightLeg: { lift: 50, knee: 72, out: -28 },
-        leftLeg: { lift: 6, knee: 14 },
+        rightLeg: { lift: 74, knee: 84, out: -24 },
+        leftLeg: { lift: -4, knee: 3, point: 35 },
         isBarefoot: true,
       },
     ],

@@ -6,17 +6,24 @@ export default [
     things: {
       chair: { at: [0, -0.55] },
       desk: { color: 0xf3e6d8 },
-      openBox: { on: "desk.top", at: [0, -0.1], color: 0x5a9aa8 },
+      parcel: { on: "desk.top", at: [0, -0.1], open: 55, color: 0xe8a040 },
     },
-    camera: { crop: "half", height: 1.35, around: 9, keep: ["openBox"] },
+    camera: { crop: "half", height: 1.2, around: 9, keep: ["parcel"] },
     people: [
       {
         who: "zoe",
         on: "chair.seat",
         stance: "sit",
         lean: 10,
-        left: "openBox",
-        right: { hold: "lid", color: 0x5a9aa8, near: "openBox", at: [7, 21, -8] },
+        left: "parcel",
+        right: {
+          near: "parcel",
+          at: [15, 17, -2],
+          palm: "in",
+          fingers: "forward up",
+          shape: "edges",
+          isExact: true,
+        },
         face: "grin",
         head: { tilt: 10 },
         chest: { side: 5 },

@@ -12,7 +12,7 @@ export default [
         stance: "sit",
         lean: 22,
         left: { on: "chin", elbowOn: "table.top", shift: [2, 1, 0] },
-        right: { hold: "cup", rest: "table.top", fore: "forward in" },
+        right: { hold: "cup", rest: "table.top", fore: "forward forward in", fingers: "forward forward in" },
         face: "smile",
         head: { tilt: 13 },
         turn: -8,

@@ -1,17 +1,17 @@
 export default [
   {
     title: "Railing lean",
-    set: "viewpoint",
+    set: "lake",
     light: "golden",
     variant: 0,
-    things: { railing: { turn: 62, length: 4.6, height: 1.1 } },
-    camera: { crop: "threeQuarter", room: 1.12, place: "left" },
+    things: { railing: { turn: 118, length: 8, height: 1.1 } },
+    camera: { crop: "threeQuarter", room: 1.2 },
     people: [
       {
         who: "arjun",
         stance: "leanForward",
-        turn: 62,
-        at: [-0.42, -0.22],
+        turn: 112,
+        at: [-0.44, 0.18],
         arms: { rest: "railing.top", fore: "forward in" },
         look: "forward forward forward right",
         face: "smile",
@@ -22,7 +22,7 @@ export default [
     body: "Rest both forearms on the rail, hands loosely together, and look out at the view.",
     recipe:
       "Stand a step back from a solid railing and hinge at the hips. Let your forearms take some weight, wrists hanging over. Soften one knee and keep your neck long. Easier: stand upright with your hands on it.",
-    expression: "Follow the river as far as you can see.",
+    expression: "Follow the shoreline as far as you can see.",
     capture: "Shoot once they've really started looking.",
     frame: "Run the rail diagonally, with space ahead of the face.",
     mistake: "Standing too close humps the back. Walk your feet away.",
