@@ -73,7 +73,7 @@ export default [
     ],
     body: "Lift your joined hands right above one person's head. They turn slowly underneath, free arm flying out; the other stands still and watches.",
     recipe:
-      "Stand half a step apart and hook your inner fingers loosely. The leader raises them above the partner's head, free hand in a pocket. The partner pivots on the ball of one foot, the other trailing, outer arm away from the body. Easier: hold the arch and just swish.",
+      "Stand half a step apart and hook your inner fingers loosely. The leader raises them above the partner's head, free hand in a pocket. The partner crosses one foot over and pivots, outer arm away from the body. Easier: hold the arch and just swish.",
     expression: "Spin once more than you meant to.",
     capture: "Shoot a burst, and keep the frame where the face comes around.",
     frame: "Keep the raised hands and all the feet in, with the skyline behind.",

@@ -31,7 +31,7 @@ export default [
     capture: "Shoot as the ribs lift on a breath in.",
     frame: "Angle the body so that the face is nearest, with sea above it.",
     mistake: "Sagging into the shoulder swallows the neck. Press the forearm down.",
-    keywords: "side lying, towel, swimsuit, recline, sunbathing, classic",
+    keywords: "side lying, towel, recline, sunbathing, classic",
   },
   {
     title: "Sunbathing from above",

@@ -30,7 +30,7 @@ export default [
     capture: "Shoot the moment the hip settles.",
     frame: "Leave a little ground under the shoes and sky over the head.",
     mistake: "Two locked knees look like a lineup. You should be able to tap the front foot.",
-    keywords: "contrapposto, weight shift, hand on hip, classic, outfit, easy",
+    keywords: "contrapposto, weight shift, hip pop, classic, outfit, easy",
   },
   {
     title: "Hands in pockets",

@@ -6,7 +6,7 @@ export default [
     variant: 1,
     seed: 1,
     things: { mat: { turn: -18, length: 2.3, width: 0.8 } },
-    camera: { crop: "full", height: 0.3, lens: 2, room: 0.96 },
+    camera: { crop: "full", height: 0.3, lens: 2, room: 1.02 },
     people: [
       {
         who: "mateo",

@@ -3,7 +3,7 @@ export default [
     title: "Bench rest",
     set: "weightRoom",
     light: "window",
-    things: { gymBench: { turn: 40 } },
+    things: { gymBench: { turn: 50 } },
     camera: { crop: "full", height: "hip" },
     people: [
       {
@@ -11,7 +11,8 @@ export default [
         on: "gymBench.top",
         stance: "sitForward",
         right: { rest: "knee", elbowOn: "thigh", fore: "forward forward forward in", hold: "bottle" },
-        lean: 16,
+        lean: 14,
+        chest: { bend: 16 },
         left: { do: "forearmOnKnee", fore: "forward forward forward in", fingers: "forward down" },
         face: "smile",
         head: { tilt: -6 },
