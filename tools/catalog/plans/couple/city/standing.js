@@ -52,6 +52,7 @@ export default [
         turn: 30,
         stance: "anklesCrossed",
         wear: "dress",
+        extras: ["twirling"],
         left: { join: "finn.handR", near: "crown", at: [2, 19, 0], upper: "up up up out", fore: "up up in" },
         right: { do: "float", upper: "down out", fore: "out out down" },
         head: { tilt: -8 },

@@ -133,6 +133,7 @@ export default [
         turn: 25,
         stance: "stroll",
         wear: "dress",
+        extras: ["twirling"],
         isBarefoot: true,
         chest: { twist: -20 },
         right: { join: "arjun.handL", at: [40, -30, -18] },

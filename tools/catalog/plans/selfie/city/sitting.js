@@ -103,9 +103,9 @@ export default [
         wear: "casual",
       },
     ],
-    body: "Sit side-on in the grass with both knees drawn up. Prop your free elbow on them and lean your cheek into that hand.",
+    body: "Sit side-on in the grass with both knees drawn up. Prop your free elbow on your leg and lean your cheek into that hand.",
     recipe:
-      "Sit with your feet flat and knees together, pointing away from the lens. Lean toward them and set your free elbow on the far knee, palm against your cheek. Hold the phone out to the side, just above your eyes, and look over that shoulder. Easier: cross your legs instead.",
+      "Sit with your feet flat and knees together, pointing away from the lens. Lean toward them and set your free elbow on the far thigh, palm against your cheek. Hold the phone out to the side, just above your eyes, and look over that shoulder. Easier: cross your legs instead.",
     expression: "Notice how far away the traffic sounds from here.",
     capture: "Tap as your head finishes turning.",
     frame: "Sit to one side, knees toward the middle and towers above the trees.",

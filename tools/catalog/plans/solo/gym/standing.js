@@ -13,7 +13,7 @@ export default [
         stance: "stand",
         at: [-0.62, 0],
         turn: 16,
-        arms: { do: "flex", fore: "up up up in in" },
+        arms: { do: "flex", fore: "up up up in" },
         face: "grin",
         head: { tilt: -4 },
       },
