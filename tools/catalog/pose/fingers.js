@@ -31,7 +31,7 @@ function digit({ skeleton, figure }, side, index, distance) {
   };
 }
 
-/** Curls every joint together. A bone that touches stops the joints behind it. Returns whether any touched. */
+/** Curls every joint together. A bone that touches stops the joints behind it. Returns the curls if any touched. */
 function closeFinger(bend, wanted) {
   let curls = OPEN;
   let firstFree = 0;
@@ -46,10 +46,11 @@ function closeFinger(bend, wanted) {
     else [curls, before, step] = [next, after, step + 1];
   }
   bend(curls);
-  return firstFree > 0;
+  return firstFree > 0 ? curls : undefined;
 }
 
-function curlFinger(finger, { fingers, palm, thumbSide }, shape, index) {
+/** Returns the curls of a finger that closed, which are the next one's `neighbour`. */
+function curlFinger(finger, { fingers, palm, thumbSide }, shape, index, neighbour) {
   const wanted = shape.fingers[index];
   const fan = (1.2 - index) * shape.spread + (shape.fan?.[index] ?? 0);
   const ahead = fingers
@@ -72,25 +73,31 @@ function curlFinger(finger, { fingers, palm, thumbSide }, shape, index) {
     return finger.clearances();
   };
   if (shape.closes) {
-    if (!closeFinger(bend, wanted) && shape.idle) bend(shape.idle[index]);
-    return;
+    // A finger that misses what the others hold stays beside them, rather than rolling up into the palm.
+    const curls =
+      closeFinger(bend, wanted) ??
+      shape.idle?.[index] ??
+      (neighbour && (closeFinger(bend, neighbour) ?? neighbour));
+    if (curls) bend(curls);
+    return curls;
   }
   const isClear = (share) => Math.min(...bend(wanted.map((curl) => curl * share))) > -0.003;
   if (!(shape.yields && [1, 0.8, 0.6, 0.4, 0.2, 0, -0.3].some(isClear))) bend(wanted);
 }
 
-function aimThumb(thumb, { fingers, palm, thumbSide }, { thumb: wanted, openThumb = wanted }) {
-  const direction = ([along, out, aside]) =>
-    fingers
-      .clone()
-      .multiplyScalar(along)
-      .addScaledVector(palm, out)
-      .addScaledVector(thumbSide, aside)
-      .normalize();
+const direction = ({ fingers, palm, thumbSide }, [along, out, aside]) =>
+  fingers
+    .clone()
+    .multiplyScalar(along)
+    .addScaledVector(palm, out)
+    .addScaledVector(thumbSide, aside)
+    .normalize();
+
+function aimThumb(thumb, axes, { thumb: wanted, openThumb = wanted }) {
   const aim = (share) => {
     const turn = new Quaternion();
     const turns = thumb.restDirections.map((rest, n) => {
-      const to = direction(openThumb[n]).lerp(direction(wanted[n]), share).normalize();
+      const to = direction(axes, openThumb[n]).lerp(direction(axes, wanted[n]), share).normalize();
       return turn
         .premultiply(new Quaternion().setFromUnitVectors(rest.clone().applyQuaternion(turn), to))
         .clone();
@@ -113,14 +120,31 @@ export function handShapeOf({ shape = "relaxed" }) {
   return HAND_SHAPES[shape];
 }
 
+/** Takes the first of the aims that sinks the hand least, since the solver's capsules are too coarse to find a gap. */
+function bendWrist(skeleton, side, axes, aims, distance) {
+  const hand = BONE[`hand${side}`];
+  const solved = skeleton.spin[hand].clone();
+  const knuckles = ["index1", "middle1", "little1", "index2", "little2"].map((name) => BONE[name + side]);
+  const sink = (aim) => {
+    const bend = new Quaternion().setFromUnitVectors(axes.fingers, direction(axes, aim));
+    skeleton.spin[hand].multiplyQuaternions(solved, bend);
+    return knuckles
+      .map((bone) => FINGER_RADIUS - distance(skeleton.carry(hand, skeleton.rest[bone])))
+      .reduce((sum, depth) => sum + Math.max(0, depth), 0);
+  };
+  const depths = aims.map(sink);
+  sink(aims[depths.indexOf(Math.min(...depths))]);
+}
+
 /** `distance(point)` is the signed distance to all that this hand could touch. Returns the same for its own fingers. */
 export function shapeHand(actor, side, distance) {
   const shape = handShapeOf(actor.arms[side]);
   const { fingers, palm } = actor.skeleton.limbs[side];
   const axes = { fingers, palm, thumbSide: palm.clone().cross(fingers).multiplyScalar(SIGN[side]) };
+  if (shape.aims) bendWrist(actor.skeleton, side, axes, shape.aims, distance);
   const [thumb, ...others] = FINGERS.map((_, index) => digit(actor, side, index, distance));
   aimThumb(thumb, axes, shape);
-  others.forEach((finger, index) => curlFinger(finger, axes, shape, index));
+  others.reduce((neighbour, finger, index) => curlFinger(finger, axes, shape, index, neighbour), undefined);
   const lines = [thumb, ...(shape.hiddenFrom ? [] : others)].flatMap((one) => one.lines());
   const nearest = new Vector3();
   return (point) =>

@@ -2,7 +2,7 @@
 import { MathUtils, Quaternion, Vector3 } from "three";
 import { BONE, BONES, influence, SIDES } from "../figure/bones.js";
 import { poseFigure, poseMesh } from "../figure/figure.js";
-import { clip, subdivide } from "../mesh/mesh.js";
+import { clip, subdivide, vertexNormals } from "../mesh/mesh.js";
 import { solidBody } from "../scenery/solids.js";
 import { footSurface } from "./bodyGoals.js";
 import { handShapeOf, shapeHand } from "./fingers.js";
@@ -16,6 +16,7 @@ const HAND_REACH = 0.17;
 export const PHONE_ARM_STRETCH = 0.15;
 /** What the visible field reads on skin that is well clear of a cut. */
 const CLEAR_OF_CUT = 0.018;
+const THUMB_PADDING = 0.0014;
 const TOE_BEND = MathUtils.degToRad(62);
 
 function stretchPhoneArm({ arms, skeleton: { at } }, side) {
@@ -89,20 +90,29 @@ function visibleField({ arms, figure: { bare, body }, skeleton }, side) {
   const hand = influence(new RegExp(`^(hand|index.|middle.|ring.|little.)${side}$`));
   const thumb = influence(new RegExp(`^thumb.${side}$`));
   if (arms[side].holdsCamera) return (vertex) => 0.8 - hand(bare, vertex) - thumb(bare, vertex);
-  const { hiddenFrom, hidesThumb } = handShapeOf(arms[side]);
+  const { hiddenFrom } = handShapeOf(arms[side]);
   if (!hiddenFrom) return [];
   const point = new Vector3();
   return (vertex) => {
-    if (hidesThumb && thumb(bare, vertex) > 0.6) return -CLEAR_OF_CUT;
     if (hand(bare, vertex) < 0.25) return CLEAR_OF_CUT;
     point.fromArray(bare.positions, vertex * 3).sub(body.joints[`middle1${side}`]);
     return hiddenFrom - point.dot(skeleton.limbs[side].fingers);
   };
 }
 
+/** The base mesh's thumbs taper so much that, once inked, they look like spikes. */
+function withFullThumbs(bare) {
+  const thumb = influence(/^thumb[23]/);
+  const normals = vertexNormals(bare);
+  const positions = bare.positions.map(
+    (value, i) => value + normals[i] * THUMB_PADDING * thumb(bare, Math.floor(i / 3)),
+  );
+  return { ...bare, positions };
+}
+
 function visibleSkin(actor) {
   const fields = SIDES.flatMap((side) => visibleField(actor, side));
-  const { bare } = actor.figure;
+  const bare = withFullThumbs(actor.figure.bare);
   if (fields.length === 0) return bare;
   return clip(bare, (_x, _y, _z, vertex) => Math.min(...fields.map((field) => field(vertex))));
 }

@@ -2,7 +2,8 @@
 // The thumb's three bones each point along [fingers, out of the palm, thumb side].
 // A shape that `closes` starts open and curls only until it meets something; a finger that meets nothing
 // goes back to its `idle` curl. One that `yields` straightens rather than sink into a thigh or a table.
-// A tucked hand is `hiddenFrom` so many metres past its knuckles.
+// A pocketed hand is `hiddenFrom` so many metres past its knuckles.
+// `aims` are ways that the whole hand may turn once the arm has settled, on the same axes as the thumb.
 const THUMBS = {
   easy: [
     [0.76, 0.4, 0.5],
@@ -90,9 +91,29 @@ const THUMBS = {
     [0.96, 0.24, -0.12],
   ],
   level: [
-    [0.86, 0, 0.5],
-    [0.97, -0.16, 0.14],
-    [0.99, -0.1, 0],
+    [0.78, 0, 0.62],
+    [0.88, -0.16, 0.44],
+    [0.96, -0.1, 0.26],
+  ],
+  resting: [
+    [0.76, 0.3, 0.58],
+    [0.88, 0.3, 0.36],
+    [0.94, 0.3, 0.16],
+  ],
+  tucked: [
+    [0.8, 0.55, 0.22],
+    [0.9, 0.38, -0.2],
+    [0.88, 0.25, -0.4],
+  ],
+  bracing: [
+    [0.55, 0.68, 0.48],
+    [0.75, 0.5, 0.42],
+    [0.85, 0.25, 0.45],
+  ],
+  bracingWide: [
+    [0.35, 0.7, 0.62],
+    [0.4, 0.55, 0.72],
+    [0.55, 0.3, 0.78],
   ],
   close: [
     [0.8, 0.22, 0.52],
@@ -146,6 +167,17 @@ export const HAND_SHAPES = {
     "beside",
     -2,
   ),
+  // Under a chin or jaw. The tips stay nearly straight, since hooked ones make a claw.
+  propping: shape(
+    [
+      [54, 40, 12],
+      [60, 44, 14],
+      [62, 50, 16],
+      [62, 54, 16],
+    ],
+    "tucked",
+    -4,
+  ),
   fist: shape(all(SHUT), "across", -1),
   point: shape([STRAIGHT, SHUT, SHUT, SHUT], "across"),
   peace: shape([STRAIGHT, STRAIGHT, SHUT, SHUT], "across", 0, { fan: [13, -10, 0, 0] }),
@@ -164,19 +196,27 @@ export const HAND_SHAPES = {
   fingerHeart: shape([[66, 28, 4], SHUT, SHUT, SHUT], "crossing"),
   halfHeart: shape(all([30, 66, 42]), "low", -3),
   frame: shape([STRAIGHT, SHUT, SHUT, SHUT], "up"),
-  pocket: shape(all([6, 4, 0]), "hooked", -3, { hiddenFrom: 0.004, openThumb: THUMBS.hookedHigh }),
-  buried: shape(all([14, 4, 0]), "alongside", -1, { hiddenFrom: -0.018, hidesThumb: true }),
+  pocket: shape(all([6, 4, 0]), "hooked", -3, {
+    hiddenFrom: -0.012,
+    aims: [[1, 0.1, 0]],
+    openThumb: THUMBS.hookedHigh,
+  }),
+  // Lies on the ribs under the other elbow, where its fingers can be seen.
+  buried: shape(all([20, 22, 10]), "tucked", -5, {
+    yields: true,
+    aims: [-0.35, -0.55, -0.8].flatMap((out) => [-0.25, -0.45, 0].map((aside) => [1, out, aside])),
+  }),
   rest: shape(all([52, 52, 26]), "easy", -4, { ...closing("lifted"), idle: EASY }),
-  draped: shape(all([62, 40, 18]), "alongside", -6, { ...closing("level"), idle: EASY, fan: [0, 0, 0, -3] }),
+  draped: shape(all([62, 40, 18]), "resting", -6, { ...closing("level"), idle: EASY, fan: [0, 0, 0, -3] }),
   // The thumb never lifts here, since the chest is right behind it.
   folded: shape(all([62, 40, 18]), "alongside", -5, { closes: true, idle: EASY }),
-  span: shape(all([40, 36, 18]), "up", -3.5, { closes: true, idle: EASY }),
+  span: shape(all([40, 36, 18]), "resting", -3.5, { ...closing("level"), idle: EASY }),
   display: shape(
     [
       [44, 46, 22],
       [50, 56, 26],
-      [56, 70, 34],
-      [56, 76, 38],
+      [52, 56, 24],
+      [46, 48, 20],
     ],
     "pinching",
     -3,
@@ -184,6 +224,8 @@ export const HAND_SHAPES = {
   ),
   clasp: shape(all([52, 72, 40]), "beside", -2, closing("close")),
   grip: shape(all([72, 88, 50]), "wrapped", -3, closing("opposed")),
+  // The thumb runs up the back of a bottle, since a wrapped one shows as a loose tip on the far side.
+  presenting: shape(all([52, 58, 26]), "bracing", -4, closing("bracingWide")),
   wideGrip: shape(all([72, 88, 50]), "wrapped", -3, closing("drawnBack")),
   // Set rather than closed by touch, since opening fingers would catch on the load or on a thigh.
   carry: shape(
@@ -196,5 +238,11 @@ export const HAND_SHAPES = {
     "wrapped",
     -2,
   ),
+  // The index finger steadies the back, while the others and the thumb reach round opposite edges.
+  phone: shape(all([50, 80, 55]), "pinching", -3, {
+    ...closing("wide"),
+    aims: [[1, 0, -0.16]],
+    fan: [8, -8, -8, -8],
+  }),
   edges: shape(all([50, 70, 40]), "beside", -3, closing("flat")),
 };

@@ -98,13 +98,13 @@ export const LANDMARKS = {
   }),
   jaw: onHead([0, -0.06, -0.04], [0.8, -0.8, 0.4], {
     with: "knuckles",
-    shape: "curl",
+    shape: "propping",
     palm: "back in",
     elbow: "down",
   }),
   chin: onHead([0.004, -0.07, -0.015], [0.1, -1, 0.3], {
     with: "knuckles",
-    shape: "curl",
+    shape: "propping",
     palm: "back in",
     elbow: "down",
   }),

@@ -5,9 +5,11 @@ import { BONE, SIDES } from "../figure/bones.js";
 
 const STEPS = 14;
 /** In metres: from the knuckles back to the mouth, then the patch's length, and its spread past each side of the hand. */
-const [MOUTH, LENGTH, MARGIN] = [0.006, 0.1, 0.034];
+const [MOUTH, LENGTH, MARGIN] = [0.026, 0.13, 0.03];
 /** From the knuckles' centres to the cloth that lies over them. */
-const OVER_KNUCKLES = 0.015;
+const OVER_KNUCKLES = 0.017;
+/** How far the cloth falls by the patch's sides, as the back of a hand does. */
+const ARCH = 0.03;
 const BLEND_RADIUS = 0.011;
 
 function clothAround({ positions, normals, rest }, centre) {
@@ -62,7 +64,7 @@ function withPocket(trousers, { at, spin, limbs }, side) {
         .clone()
         .addScaledVector(across, aside)
         .addScaledVector(fingers, (row / STEPS) * LENGTH - MOUTH)
-        .addScaledVector(palm, -OVER_KNUCKLES);
+        .addScaledVector(palm, ARCH * (aside / half) ** 2 - OVER_KNUCKLES);
       const [position, normal, restPosition] = beneath(cloth, overHand);
       const lift = smoothstep(half, half - MARGIN * 0.8, Math.abs(aside)) * smoothstep(1, 0.05, row / STEPS);
       // The edges end just under the trousers, so that no seam shows.
