@@ -22,7 +22,7 @@ export const phone = ({ color = 0x7a8cc0 }) => ({
       at: [0.034, -0.058, -0.014],
       palm: [-0.25, 0, 1],
       fingers: [-0.72, 0.68, -0.18],
-      shape: "edges",
+      shape: "phone",
       top: "up forward",
       front: "back up",
     },

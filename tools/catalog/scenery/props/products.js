@@ -1,9 +1,10 @@
-import { darken, lighten, region } from "../../draw/color.js";
-import { ball, box, cylinder, group, lathe, rod, tube } from "../../mesh/shapes.js";
+import { darken, lighten, mix, region, smoothstep } from "../../draw/color.js";
+import { ball, box, cylinder, group, lathe, ring, rod, slab, tube } from "../../mesh/shapes.js";
 import { aroundGrips, displayGrip, onPalm, sideGrip, upright } from "./grips.js";
 
 const CREAM = 0xfaf3e6;
 const GOLD = 0xdcae58;
+const GEM = 0xdff4ff;
 
 /** A cream label with an emblem and two rules, on the front of a product. */
 const labelled = (color, centre, halfWidth, halfHeight) => (x, y, z) => {
@@ -14,11 +15,16 @@ const labelled = (color, centre, halfWidth, halfHeight) => (x, y, z) => {
   return region(isEmblem || isRule ? color : CREAM, 1);
 };
 
+function presentingGrips(radius, y) {
+  const grips = aroundGrips(radius, y);
+  return { ...grips, raised: { ...grips.raised, shape: "presenting" } };
+}
+
 // `facesLens` turns a round product about its own axis, as a presenter would, so that its label shows.
 const product = (meshes, radius, height, gripY) => ({
   meshes,
   solids: upright(radius, height),
-  grips: aroundGrips(radius, gripY),
+  grips: presentingGrips(radius, gripY),
   facesLens: true,
   hasLabel: true,
 });
@@ -123,27 +129,56 @@ export const lipstick = ({ color = 0xc8323c }) => ({
   hasLabel: false,
 });
 
+/** Dark at the roots and dusted with colour at the tips, in streaks. */
+const bristles = (color) => (x, y, z) =>
+  mix(0x5a3c34, color, smoothstep(0.15, 0.178, y + Math.sin(Math.atan2(x, z) * 17) * 0.007));
+
 export const brush = ({ color = 0xe8a090 }) => ({
   meshes: [
-    rod([0, 0, 0], [0, 0.14, 0], 0.005, 0x4a3040, { top: 0.009 }),
-    ball(0.02, color, { at: [0, 0.16, 0], scale: [1, 1.4, 1] }),
+    rod([0, 0, 0], [0, 0.11, 0], 0.004, 0x4a3040, { top: 0.008 }),
+    rod([0, 0.11, 0], [0, 0.138, 0], 0.0085, GOLD, { top: 0.0095 }),
+    lathe(
+      [
+        [0.009, 0.138],
+        [0.016, 0.158],
+        [0.022, 0.179],
+        [0.013, 0.187],
+        [0, 0.189],
+      ],
+      bristles(color),
+    ),
   ],
   solids: upright(0.008, 0.18),
   grips: aroundGrips(0.008, 0.035),
 });
 
-/** Four walls around a jar that stands in crumpled tissue. */
+const TISSUE = 0xfbdcdc;
+
+/** A leaf of tissue with its corners up, and creases that fan out from its foot. */
+const tissue = (color, options) =>
+  slab(
+    [
+      [-0.03, 0],
+      [0.03, 0],
+      [0.05, 0.066],
+      [0.026, 0.072],
+      [0.004, 0.094],
+      [-0.024, 0.074],
+      [-0.048, 0.078],
+    ],
+    0.0008,
+    (x, y) => (Math.sin(Math.atan2(x, y + 0.02) * 15) > 0.45 ? darken(color, 0.07) : color),
+    { casts: false, ...options },
+  );
+
+/** Four walls around a jar that stands in tissue. */
 const hollowBox = (color) => [
   [-1, 1].map((side) => [
     box([0.26, 0.1, 0.006], labelled(color, 0, 0.05, 0.03), { at: [0, 0.05, side * 0.092] }),
     box([0.006, 0.1, 0.19], color, { at: [side * 0.127, 0.05, 0] }),
-    [-1, 1].map((end) =>
-      ball(0.042, 0xf8d0d0, {
-        at: [side * 0.082, 0.068, end * 0.042],
-        turn: [20 * end, 40, 25 * side],
-        sides: 5,
-      }),
-    ),
+    tissue(TISSUE, { at: [side * 0.045, 0.05, -0.06], turn: [-16, 0, side * -10] }),
+    tissue(CREAM, { at: [side * 0.078, 0.05, -0.01], turn: [-14, side * -45, 0] }),
+    tissue(TISSUE, { at: [side * 0.07, 0.04, 0.055], turn: [22, side * 15, side * -6] }),
   ]),
   box([0.25, 0.05, 0.18], darken(color, 0.45), { at: [0, 0.025, 0] }),
   group(jar({ color: 0x4f9a8c }).meshes, { at: [0, 0.06, 0] }),
@@ -232,7 +267,10 @@ export const ringBox = () => ({
   meshes: [
     box([0.055, 0.028, 0.055], 0x9c2c44, { at: [0, 0.014, 0], round: 0.006 }),
     box([0.055, 0.05, 0.014], 0x9c2c44, { at: [0, 0.05, -0.03], round: 0.006 }),
-    ball(0.01, 0xf4fbff, { at: [0, 0.04, 0.004], sides: 6 }),
+    // Larger than life and turned aside, so that the band's hole shows to a lens at either side or in front.
+    ring(0.013, 0.003, GOLD, { at: [0, 0.04, 0.004], turn: -45, ink: "none" }),
+    cylinder(0.002, 0.008, GEM, { top: 0.009, at: [0, 0.058, 0.004], sides: 6 }),
+    cylinder(0.009, 0.004, GEM, { top: 0.005, at: [0, 0.064, 0.004], sides: 6 }),
   ],
   solids: [{ box: [0.055, 0.03, 0.055], at: [0, 0.015, 0] }],
   grips: { palm: { ...onPalm, fingers: [0.2, 0, 1] } },
