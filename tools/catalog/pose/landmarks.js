@@ -170,6 +170,11 @@ function furthestAbove({ hair }, eyes, outward) {
   return furthest;
 }
 
+/** Women's trousers have their pockets this much higher, but a hand can only go there when no hem hangs over them. */
+const HIGH_POCKET = 0.07;
+const showsHighWaist = ({ body, clothes: [outermost] }) =>
+  body.person.sex === "female" && outermost.garment === "bottom";
+
 const carried = new Vector3();
 
 /** A hand rests on whichever side of a thigh is uppermost, however the leg is turned. */
@@ -184,6 +189,7 @@ const trackThighTop = (skeleton, thigh, centre, front, radius) => (point, normal
 export function trackLandmark({ figure, skeleton, probe }, name, side) {
   const landmark = LANDMARKS[name];
   const start = rayStart(figure.body, landmark);
+  if (name === "pocket" && showsHighWaist(figure)) start.y += HIGH_POCKET;
   const outward = new Vector3(...landmark.outward).normalize();
   if (landmark.limb && !landmark.areas) {
     const [from, to] = landmark.limb.map((joint) => figure.body.joints[`${joint}L`]);
