@@ -39,7 +39,7 @@ export default [
     capture: "Shoot right after the squawk.",
     frame: "Run the rail across the lower part of the picture.",
     mistake: "Hanging off the rail hunches the back. Keep the chest long.",
-    keywords: "railing, candid, laughing, date, easy",
+    keywords: "railing, candid, laughing, date, easy, height difference",
   },
   {
     title: "Either side of the palm",
@@ -171,6 +171,6 @@ export default [
     capture: "Shoot as the heel lifts, while a strip of sky separates the faces.",
     frame: "Set both profiles against open sky.",
     mistake: "Faces that overlap lose their outline. Hold a hand's width between them.",
-    keywords: "sunset, heel pop, embrace, post, date, ferris wheel",
+    keywords: "sunset, heel pop, embrace, post, date, ferris wheel, date night",
   },
 ];

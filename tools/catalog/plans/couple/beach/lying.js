@@ -96,7 +96,7 @@ export default [
     seed: 1,
     mood: "romantic",
     things: { towel: { length: 1.6, width: 2.1 } },
-    camera: { height: "overhead", crop: "chest", around: -12, room: 1.08 },
+    camera: { height: "overhead", crop: "half", around: -12, room: 1.14 },
     people: [
       {
         who: "finn",
@@ -105,7 +105,7 @@ export default [
         wear: "swim",
         isBarefoot: true,
         left: { on: "belly", shift: [0, 6, 0] },
-        right: "hang",
+        right: { join: "mei" },
         look: "lens",
         face: "grin",
         on: "towel.top",
@@ -122,7 +122,7 @@ export default [
         wear: "summer",
         isBarefoot: true,
         right: { on: "belly", shift: [0, 4, 0] },
-        left: "hang",
+
         look: "lens",
         face: "dreamy",
         on: "towel.top",
@@ -135,7 +135,7 @@ export default [
     ],
     body: "Share one towel, flat on your backs with your heads touching. One dozes; the other, in sunglasses, grins up at me.",
     recipe:
-      "Lie shoulder to shoulder with your inner arms long. Rest the outer hands on your stomachs. The sleeper shuts their eyes and lets a temple settle against the other's cheek. Easier: both close your eyes.",
+      "Lie shoulder to shoulder and hold hands between you. Rest the outer hands on your stomachs. The sleeper shuts their eyes and lets a temple settle against the other's cheek. Easier: both close your eyes.",
     expression: "Tell a bedtime story about a very lazy crab.",
     capture: "Shoot when the sleeper starts to smile.",
     frame: "Tilt the stripes a little, with a band of sand above the towel.",

@@ -42,7 +42,7 @@ export default [
     capture: "Shoot when the glow sits under the hands.",
     frame: "Keep both heads and the joined hands above the sea.",
     mistake: "From standing, you sink into the dark sand. The phone has to go low.",
-    keywords: "silhouette, sunset, face to face, holding hands, sand",
+    keywords: "silhouette, sunset, face to face, holding hands, sand, shy",
   },
   {
     title: "Back to back on the sand",
@@ -177,7 +177,7 @@ export default [
         face: "dreamy",
       },
     ],
-    body: "Sit close on the log. One leans a forearm on a knee; the other holds their arm and dozes on that shoulder.",
+    body: "Sit close on the log. One rests both hands on their knees; the other holds their arm and dozes on that shoulder.",
     recipe:
       "Sit with your hips touching. The taller partner tips forward slightly and looks at the lens. The other slants their knees, holds the near arm with one hand and closes their eyes. Easier: keep your head up.",
     expression: "Breathe in time with each other.",
@@ -277,7 +277,7 @@ export default [
     capture: "Shoot on the punch line.",
     frame: "Let the pool stretch behind both shoulders.",
     mistake: "Matching glasses held alike look staged. Keep one high and one low.",
-    keywords: "drinks, arm around, men, resort, cheers, honeymoon",
+    keywords: "drinks, arm around, men, resort, cheers, honeymoon, date night",
   },
   {
     title: "Leaning back into you",

@@ -96,7 +96,7 @@ export default [
     capture: "Shoot as the lips barely meet.",
     frame: "Keep both heads above the horizon.",
     mistake: "Pressed together, you make one dark lump. Let light through between you.",
-    keywords: "kiss, silhouette, sunset, foot pop, engagement, honeymoon",
+    keywords: "kiss, silhouette, sunset, foot pop, engagement, honeymoon, wedding",
   },
   {
     title: "Held close in the dunes",
@@ -147,7 +147,7 @@ export default [
     light: "golden",
     variant: 0,
     mood: "romantic",
-    camera: { crop: "half", room: 1.04 },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "sofia",
@@ -388,7 +388,7 @@ export default [
     capture: "Shoot at the end of a sway, when you are briefly still.",
     frame: "Put the glowing pool behind the waists.",
     mistake: "Near hands raised would block both faces. Join the far pair.",
-    keywords: "slow dance, evening, honeymoon, resort, dancing",
+    keywords: "slow dance, evening, honeymoon, resort, dancing, wedding, anniversary, date night",
   },
   {
     title: "Ice creams back to back",
@@ -507,7 +507,7 @@ export default [
     capture: "Shoot when the hands reach the top.",
     frame: "Center the peak of the arms between the palms.",
     mistake: "Standing too close fills in the arch. Take another half step apart.",
-    keywords: "silhouette, sunset, holding hands, arms up, from behind, faceless",
+    keywords: "silhouette, sunset, holding hands, arms up, from behind, faceless, shy",
   },
   {
     title: "One heart, two hands",
@@ -565,6 +565,6 @@ export default [
     capture: "Shoot once the fingertips and thumbs both meet.",
     frame: "Center the heart below the two faces, with the sea behind.",
     mistake: "Level thumbs make a circle. Point them down to get the tip.",
-    keywords: "heart hands, hand heart, love sign, valentine, honeymoon, cute",
+    keywords: "heart hands, hand heart, love sign, valentine, honeymoon, cute, anniversary",
   },
 ];

@@ -39,7 +39,7 @@ export default [
     capture: "Shoot a burst and keep a frame with both strides open.",
     frame: "Leave sand ahead of the feet and sea behind.",
     mistake: "Normal speed looks like marching. Walk at half of it.",
-    keywords: "holding hands, stroll, barefoot, candid, engagement, easy",
+    keywords: "holding hands, stroll, barefoot, candid, engagement, easy, wedding, shy",
   },
   {
     title: "Race you to the sea",
@@ -65,6 +65,7 @@ export default [
         at: [-0.5, -0.4],
         turn: 62,
         stance: "run",
+        flip: true,
         wear: "swim",
         look: "freya",
         face: "grin",
@@ -119,7 +120,7 @@ export default [
     capture: "Shoot when all four legs show separately.",
     frame: "Keep the linked hands against the bright sky.",
     mistake: "Side by side, you merge into one shape. Stagger by a full step.",
-    keywords: "silhouette, sunset, holding hands, older, profile, shy",
+    keywords: "silhouette, sunset, holding hands, older, profile, shy, anniversary",
   },
   {
     title: "Towed down the boardwalk",

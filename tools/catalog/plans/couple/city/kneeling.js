@@ -87,7 +87,7 @@ export default [
       {
         who: "theo",
         at: [0, 0.1],
-        turn: -20,
+        turn: -38,
         stance: "crossLegged",
         left: "knee",
         right: "knee",

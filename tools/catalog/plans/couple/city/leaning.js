@@ -76,7 +76,7 @@ export default [
     capture: "Shoot on the answer.",
     frame: "Run the post straight up the middle, clear of both faces.",
     mistake: "Standing behind the post slices a shoulder off. Line your toes up with its base.",
-    keywords: "flirty, pockets, hand on hip, skyline, vintage, dress, easy",
+    keywords: "flirty, pockets, hand on hip, skyline, vintage, dress, easy, date night",
   },
   {
     title: "Backs to the rooftop rail",

@@ -88,13 +88,13 @@ export default [
     light: "golden",
     mood: "friends",
     things: { blanket: { length: 2.2, width: 2.2 } },
-    camera: { crop: "half", height: "knee" },
+    camera: { crop: "full", height: "knee" },
     people: [
       {
         who: "nia",
         on: "blanket.top",
-        at: [-0.44, -0.2],
-        turn: 20,
+        at: [-0.14, -0.2],
+        turn: -14,
         stance: "anklesUp",
         arms: { on: "jaw", elbowOn: "floor" },
         face: "grin",
@@ -102,8 +102,8 @@ export default [
       {
         who: "omar",
         on: "blanket.top",
-        at: [0.32, -0.24],
-        turn: -8,
+        at: [0.46, -0.24],
+        turn: -24,
         stance: "front",
         arms: { do: "onForearm", fore: "heading in" },
         look: "lens lens right",

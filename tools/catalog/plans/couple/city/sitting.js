@@ -40,7 +40,7 @@ export default [
     capture: "Shoot after the shoulders drop.",
     frame: "Set the heads on a diagonal, with the brickwork above.",
     mistake: "Sitting directly behind hides the upper person. Move over by one body width.",
-    keywords: "stairs, stoop, hand on shoulder, new home, casual, portrait, easy",
+    keywords: "stairs, stoop, hand on shoulder, new home, casual, portrait, easy, height difference",
   },
   {
     title: "Lunch on the plaza steps",
@@ -94,7 +94,7 @@ export default [
     light: "backlight",
     mood: "romantic",
     things: { ledge: {} },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "zoe",
@@ -127,7 +127,7 @@ export default [
     capture: "Shoot while the other one is thinking.",
     frame: "Let the glowing sky fill the gap between the profiles.",
     mistake: "Legs crossed away from a partner look cold. Cross toward them.",
-    keywords: "date, skyline, face to face, legs crossed, conversation, candid",
+    keywords: "date, skyline, face to face, legs crossed, conversation, candid, date night",
   },
   {
     title: "One playlist, last train",
@@ -161,7 +161,7 @@ export default [
         tip: -9,
         extras: ["headphones", "tiedBack"],
         left: "ear",
-        right: { on: "knee", elbow: "down back" },
+        right: "thighFar",
         head: { tilt: -12 },
         look: "lens",
         face: "laugh",
@@ -169,12 +169,12 @@ export default [
     ],
     body: "One picks a song on the phone and watches for the reaction. The other presses a headphone to their ear and laughs.",
     recipe:
-      "Sit shoulder to shoulder on the bench. One holds the phone in the outer hand and slips the other behind their partner. The listener crosses their legs, outer hand at their ear and inner hand on a knee. Easier: both just look at the phone.",
+      "Sit shoulder to shoulder on the bench. One holds the phone in the outer hand and slips the other behind their partner. The listener crosses their legs, outer hand at their ear and inner hand in their lap. Easier: both just look at the phone.",
     expression: "Play the most embarrassing song you secretly love.",
     capture: "Shoot when they recognize the intro.",
     frame: "Keep the phone in, with the train windows behind the heads.",
     mistake: "Watching the screen drags both faces down. Press play, then look up.",
-    keywords: "music, headphones, commute, candid, legs crossed, shy, easy",
+    keywords: "music, headphones, commute, candid, legs crossed, shy, easy, date night",
   },
   {
     title: "Sidewalk table for two",
@@ -218,7 +218,7 @@ export default [
     capture: "Shoot when the story goes too far.",
     frame: "Center the table under the awning and keep the chair legs in.",
     mistake: "Chairs facing each other show only ears. Turn them out toward the street.",
-    keywords: "cafe, coffee date, older couple, paris, people watching, candid, easy",
+    keywords: "cafe, coffee date, older couple, paris, people watching, candid, easy, anniversary",
   },
   {
     title: "Shoulder lean on the lawn",

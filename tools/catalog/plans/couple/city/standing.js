@@ -36,7 +36,7 @@ export default [
     capture: "Shoot right after the squeeze.",
     frame: "Center the heads, with the buildings well behind them.",
     mistake: "A gap at the hips looks like coworkers. Close it first, then turn.",
-    keywords: "v pose, hand on chest, classic, engagement, prom, wedding guest, easy",
+    keywords: "v pose, hand on chest, classic, engagement, prom, wedding guest, easy, height difference",
   },
   {
     title: "Twirl under the arm",
@@ -79,7 +79,7 @@ export default [
     capture: "Shoot a burst, and keep the frame where the face comes around.",
     frame: "Keep the raised hands and all the feet in, with the skyline behind.",
     mistake: "A tight grip twists the wrist. Let the fingers slide around each other.",
-    keywords: "twirl, dance, spin, dress, holding hands, engagement, playful",
+    keywords: "twirl, dance, spin, dress, holding hands, engagement, playful, wedding, prom",
   },
   {
     title: "Kiss at the crosswalk",
@@ -118,7 +118,7 @@ export default [
     capture: "Shoot as the lips first touch, then clear the road.",
     frame: "Center the pair on the stripes, with the street lights behind.",
     mistake: "Kissing hard flattens both faces. Barely touch, and hold still.",
-    keywords: "kiss, tiptoe, flowers, date night, cinematic, engagement, street",
+    keywords: "kiss, tiptoe, flowers, date night, cinematic, engagement, street, height difference",
   },
   {
     title: "Album cover stare",
@@ -284,7 +284,7 @@ export default [
         at: [-0.13, 0.05],
         turn: 0,
         right: "handOnHeart",
-        left: "hang",
+        left: "belly",
         head: { tilt: 8 },
         face: "laugh",
       },
@@ -304,7 +304,7 @@ export default [
     ],
     body: "One leans in and whispers behind a cupped hand. The other faces me and cracks up, hand on their chest.",
     recipe:
-      "The listener stands square with their head tipped toward the friend and the outer palm below the collarbone. The whisperer turns side-on, rests the far hand on their back and lifts the near one beside their own mouth. Easier: whisper without the hand.",
+      "The listener stands square with their head tipped toward the friend, one palm below the collarbone and one on the stomach. The whisperer turns side-on, rests the far hand on their back and lifts the near one beside their own mouth. Easier: whisper without the hand.",
     expression: "Whisper what you really think of the outfit in that window.",
     capture: "Shoot the instant the listener bursts.",
     frame: "Keep both heads under the awning, with the shop window behind.",
@@ -382,7 +382,8 @@ export default [
     capture: "Shoot as the rocking stops.",
     frame: "Put the faces low, with the bridge lights above them.",
     mistake: "A high arm looks like a headlock. Keep it well below the throat.",
-    keywords: "hug from behind, portrait, cuddle, date night, city lights, profile picture",
+    keywords:
+      "hug from behind, portrait, cuddle, date night, city lights, profile picture, height difference",
   },
   {
     title: "Taxi for two",
@@ -424,7 +425,7 @@ export default [
     capture: "Shoot when the arm is at full stretch.",
     frame: "Let the avenue run away behind them, with the raised hand in.",
     mistake: "Lifting the inner arm hides your partner. Use the one on the outside.",
-    keywords: "taxi, new york, street style, arm up, outfit, side hug, candid",
+    keywords: "taxi, new york, street style, arm up, outfit, side hug, candid, date night",
   },
   {
     title: "Swaying under string lights",
@@ -464,7 +465,8 @@ export default [
     capture: "Shoot at the end of a sway, when you are both still.",
     frame: "Hang the bulbs across the top and keep the skyline behind the faces.",
     mistake: "Moving in dim light blurs. Sway, stop, then shoot.",
-    keywords: "slow dance, girlfriends, date night, embrace, fairy lights, eye contact, engagement",
+    keywords:
+      "slow dance, girlfriends, date night, embrace, fairy lights, eye contact, engagement, anniversary",
   },
   {
     title: "Kiss on the hand",
@@ -522,7 +524,7 @@ export default [
     capture: "Shoot as the lips land and the laugh begins.",
     frame: "Put the hands in the gap between the two faces.",
     mistake: "Bowing to a low hand shows only hair. Bring the hand up to you.",
-    keywords: "hand kiss, knuckles, date night, engagement, prom, old-fashioned",
+    keywords: "hand kiss, knuckles, date night, engagement, prom, old-fashioned, wedding, anniversary",
   },
   {
     title: "Chin lift before the kiss",
@@ -565,6 +567,7 @@ export default [
     capture: "Shoot in the pause, while there is still a gap.",
     frame: "Come in close on the two profiles, with the towers behind.",
     mistake: "Gripping the chin looks stern. Touch it with one knuckle.",
-    keywords: "chin lift, almost kiss, close-up, eye contact, engagement, movie moment",
+    keywords:
+      "chin lift, almost kiss, close-up, eye contact, engagement, movie moment, wedding, date night, height difference",
   },
 ];

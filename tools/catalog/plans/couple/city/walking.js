@@ -187,7 +187,7 @@ export default [
     capture: "Shoot on the second step from the bottom.",
     frame: "Keep the steps level, with the joined hands in the middle.",
     mistake: "Watching your feet hides your face. Step, stop, then look.",
-    keywords: "stairs, holding hands, elegant, prom, dress, engagement, formal",
+    keywords: "stairs, holding hands, elegant, prom, dress, engagement, formal, wedding",
   },
   {
     title: "Walking the bike home",

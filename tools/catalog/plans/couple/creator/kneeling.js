@@ -9,8 +9,8 @@ export default [
     people: [
       {
         who: "freya",
-        at: [-0.3, 0],
-        turn: 22,
+        at: [-0.38, 0],
+        turn: 32,
         stance: "onHeels",
         on: "rug.top",
         right: { hold: "vase", at: [0, -16, 28] },
@@ -20,8 +20,8 @@ export default [
       },
       {
         who: "omar",
-        at: [0.33, -0.08],
-        turn: -26,
+        at: [0.42, -0.08],
+        turn: -46,
         stance: "onHeels",
         on: "rug.top",
         left: { hold: "parcel", at: [0, -14, 32] },

@@ -56,7 +56,7 @@ export default [
       desk: {},
       mic: { is: "micStand", on: "desk.top", at: [0.04, 0.03], height: 0.32 },
     },
-    camera: { crop: "chest", height: 1.38, room: 0.94 },
+    camera: { crop: "chest", height: 1.38, room: 0.94, around: 8 },
     people: [
       {
         who: "mateo",
@@ -217,7 +217,7 @@ export default [
     capture: "Take it in the quiet after that thought.",
     frame: "Set the two heads on a slant.",
     mistake: "One head straight above the other looks stacked. Step sideways.",
-    keywords: "studio portrait, formal, engagement, classic, stool, easy",
+    keywords: "studio portrait, formal, engagement, classic, stool, easy, anniversary, height difference",
   },
   {
     title: "Studio cubes, high and low",

@@ -69,7 +69,8 @@ export default [
     capture: "Take it after a slow breath out.",
     frame: "Use only plain backdrop behind you.",
     mistake: "A flat, pressed hand looks stiff. Let the fingers curve.",
-    keywords: "engagement, studio portrait, formal, anniversary, hand on chest",
+    keywords:
+      "engagement, studio portrait, formal, anniversary, hand on chest, wedding, prom, height difference",
   },
   {
     title: "Rival products, side by side",
@@ -361,7 +362,7 @@ export default [
         turn: -62,
         stance: "stand",
         lean: 2,
-        left: "hang",
+        left: "pocket",
         right: "kenji.backL",
         look: "kenji",
         face: "kiss",
@@ -370,7 +371,7 @@ export default [
     ],
     body: "One shows me the packed parcel in both hands. The other turns in and celebrates with a kiss on the temple.",
     recipe:
-      "Hold the box at your stomach, tipping your head sideways. Kisser, stand side-on, one hand on their back and the other loose. Cover any address. Easier: lean heads together.",
+      "Hold the box at your stomach, tipping your head sideways. Kisser, stand side-on, one hand on their back and the other in a pocket. Cover any address. Easier: lean heads together.",
     expression: "Shout the words we sold one.",
     capture: "Press as the kiss lands.",
     frame: "Include the whole box under the faces.",

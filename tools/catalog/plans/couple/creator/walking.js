@@ -116,12 +116,12 @@ export default [
     set: "backdrop",
     light: "studio",
     mood: "friends",
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "sofia",
         at: [-0.26, 0.08],
-        turn: 32,
+        turn: 14,
         stance: "stroll",
         left: { hold: "microphone", at: [14, 4, 30], top: "up up out" },
         right: "swingBack",
@@ -131,7 +131,7 @@ export default [
       {
         who: "omar",
         at: [0.24, 0],
-        turn: -14,
+        turn: -2,
         stance: "walk",
         flip: true,
         left: { at: [14, -16, 28], palm: "up", fingers: "forward out", shape: "open", elbow: "down" },
@@ -153,7 +153,7 @@ export default [
     set: "boutique",
     light: "window",
     mood: "romantic",
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "ruth",
@@ -191,7 +191,7 @@ export default [
     set: "homeOffice",
     light: "window",
     mood: "romantic",
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "full" },
     people: [
       {
         who: "kenji",

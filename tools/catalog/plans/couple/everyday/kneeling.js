@@ -38,7 +38,7 @@ export default [
     capture: "Shoot as the answer comes.",
     frame: "Keep the joined hands in the middle and the back foot in.",
     mistake: "Kneeling too close means talking to a waistband. Leave a full step.",
-    keywords: "one knee, holding hands, anniversary, engagement, valentine, gallant",
+    keywords: "one knee, holding hands, anniversary, engagement, valentine, gallant, prom",
   },
   {
     title: "A present by the fire",
@@ -99,7 +99,7 @@ export default [
       {
         who: "finn",
         at: [-0.2, -0.12],
-        turn: -10,
+        turn: -28,
         stance: "kneeLow",
         flip: true,
         wear: "street",
@@ -112,7 +112,7 @@ export default [
       {
         who: "omar",
         at: [0.22, 0.04],
-        turn: 20,
+        turn: 36,
         stance: "kneeLow",
         wear: "street",
         face: "grin",

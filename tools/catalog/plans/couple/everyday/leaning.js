@@ -84,7 +84,7 @@ export default [
     capture: "Shoot as their face turns to the lens.",
     frame: "Run the trunk up one side, with open parkland on the other.",
     mistake: "Hips left far apart make a tent shape. Step in before you lean.",
-    keywords: "tree, hand on chest, embrace, engagement, outdoors, dress",
+    keywords: "tree, hand on chest, embrace, engagement, outdoors, dress, height difference",
   },
   {
     title: "Catching up at the counter",
@@ -135,7 +135,7 @@ export default [
     seed: 1,
     mood: "romantic",
     things: { chair: { turn: -28 } },
-    camera: { crop: "half", height: "chest" },
+    camera: { crop: "full", height: "chest" },
     people: [
       {
         who: "freya",

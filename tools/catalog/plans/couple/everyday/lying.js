@@ -90,7 +90,7 @@ export default [
     light: "window",
     mood: "romantic",
     things: { bed: {} },
-    camera: { height: "overhead", crop: "chest", around: -6, room: 1.02 },
+    camera: { height: "overhead", crop: "half", around: -6, room: 1.05 },
     people: [
       {
         who: "kenji",

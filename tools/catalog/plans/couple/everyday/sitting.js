@@ -45,7 +45,7 @@ export default [
     capture: "Shoot from the next table once they've forgotten you.",
     frame: "Center the table, so that you lean in from either side.",
     mistake: "Sitting back makes it look like an interview. Bring both heads over the table's edge.",
-    keywords: "coffee date, holding hands, table, first date, candid, chin on hand",
+    keywords: "coffee date, holding hands, table, first date, candid, chin on hand, date night",
   },
   {
     title: "Sofa snuggle",
@@ -150,7 +150,7 @@ export default [
         who: "mei",
         on: "bed.top",
         at: [-0.18, 0.25],
-        turn: 12,
+        turn: -8,
         stance: "crossLegged",
         wear: "cozy",
         isBarefoot: true,
@@ -182,7 +182,7 @@ export default [
     capture: "Shoot as the listener starts to grin.",
     frame: "Keep the book and knees in, with the headboard behind.",
     mistake: "A book in the lap shows only foreheads. Lift it to the ribs.",
-    keywords: "reading, book, bed, cozy, girlfriends, candid, cross legged",
+    keywords: "reading, book, bed, cozy, girlfriends, candid, cross legged, shy",
   },
   {
     title: "Picnic toast",

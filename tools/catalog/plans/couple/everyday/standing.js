@@ -37,13 +37,14 @@ export default [
     ],
     body: "Back person, wrap both arms around their waist and bring your cheek alongside. Front person, lean back and cover their hands with yours.",
     recipe:
-      "Stand one behind the other, half a head to the side. The back person stoops a little and rests both hands on the other's middle. The front person lays a hand over each of them, elbows down. Eyes to the lens. Easier: wrap just one arm around.",
+      "Stand one behind the other, half a head to the side. The back person stoops a little and rests both hands on the other's middle. The front person lays a hand over each of them, elbows loose. Eyes to the lens. Easier: wrap just one arm around.",
     expression: "Back person, murmur what you want for dinner in your most serious voice.",
     capture: "Count a slow squeeze, then shoot as the front person smiles.",
     frame: "Keep all four hands in, with the two heads side by side.",
     mistake:
       "Standing directly behind hides a face. Shift over until the back person's chin clears the shoulder.",
-    keywords: "hug from behind, back hug, cuddle, embrace, engagement, easy",
+    keywords:
+      "hug from behind, back hug, cuddle, embrace, engagement, easy, wedding, anniversary, prom, height difference",
   },
   {
     title: "Forehead kiss",
@@ -84,7 +85,7 @@ export default [
     capture: "Shoot just as the lips land, before they press.",
     frame: "Frame both profiles inside an arch or a gap in the greenery.",
     mistake: "A real kiss squashes the nose. Touch as lightly as you can and hold still.",
-    keywords: "forehead kiss, kiss, tender, engagement, height difference, anniversary",
+    keywords: "forehead kiss, kiss, tender, engagement, height difference, anniversary, wedding",
   },
   {
     title: "Slow dance in the kitchen",
@@ -124,7 +125,7 @@ export default [
     capture: "Shoot at the end of a sway, when you're both still.",
     frame: "Keep both profiles clear, with the window and stove behind.",
     mistake: "Lifted elbows block the faces. Let them drop.",
-    keywords: "slow dance, dancing, embrace, older couple, anniversary, at home",
+    keywords: "slow dance, dancing, embrace, older couple, anniversary, at home, date night",
   },
   {
     title: "Welcome home heel pop",
@@ -170,6 +171,7 @@ export default [
     title: "Back to back, arms folded",
     set: "park",
     light: "day",
+    seed: 1,
     mood: "friends",
     camera: { crop: "threeQuarter" },
     people: [
@@ -191,7 +193,7 @@ export default [
     capture: "Shoot when the first of you cracks a grin.",
     frame: "Put the line where the shoulders meet in the middle.",
     mistake: "Facing fully sideways strains the neck. Open both chests toward the lens.",
-    keywords: "back to back, arms crossed, best friends, brothers, men, easy",
+    keywords: "back to back, arms crossed, best friends, brothers, men, easy, prom",
   },
   {
     title: "Surprise flowers",
@@ -232,7 +234,7 @@ export default [
     capture: "Keep the flowers hidden, then shoot a burst as they appear.",
     frame: "Leave the bouquet in the gap between you, below both faces.",
     mistake: "Flowers thrust too high cover a chin. Offer them at rib height.",
-    keywords: "flowers, surprise, giving flowers, valentine, date, birthday",
+    keywords: "flowers, surprise, giving flowers, valentine, date, birthday, anniversary, prom",
   },
   {
     title: "Morning mugs, side hug",
@@ -388,7 +390,7 @@ export default [
     capture: "Shoot a burst on the way down, and stop while it's comfortable.",
     frame: "Shoot side-on, with the arch overhead.",
     mistake: "Going deep makes both faces strain. A hand's length of lean is plenty.",
-    keywords: "dip, dance, dramatic, engagement, prom, roses",
+    keywords: "dip, dance, dramatic, engagement, prom, roses, wedding",
   },
   {
     title: "Dressed and ready to go",
@@ -427,7 +429,7 @@ export default [
     capture: "Shoot as both grins break.",
     frame: "Show both outfits down to the shoes.",
     mistake: "Real weight makes your friend slump. Hold your own arm up and only touch.",
-    keywords: "best friends, outfit, getting ready, sisters, pockets, hand on hip",
+    keywords: "best friends, outfit, getting ready, sisters, pockets, hand on hip, prom",
   },
   {
     title: "Both hands, face to face",
@@ -465,7 +467,7 @@ export default [
     capture: "Shoot while one is listening and the other has just finished.",
     frame: "Center the joined hands, with open sky between the faces.",
     mistake: "Locked arms look like a tug of war. Step in until the elbows bend.",
-    keywords: "holding hands, face to face, eye contact, engagement, vows, easy",
+    keywords: "holding hands, face to face, eye contact, engagement, vows, easy, wedding",
   },
   {
     title: "Cheek to cheek",

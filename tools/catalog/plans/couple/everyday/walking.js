@@ -80,7 +80,7 @@ export default [
     capture: "Shoot just after a bump.",
     frame: "Leave some ground in front to walk into.",
     mistake: "A heavy arm drags the neck forward. Rest only the hand.",
-    keywords: "arm around shoulder, stroll, coffee, candid, weekend, laughing",
+    keywords: "arm around shoulder, stroll, coffee, candid, weekend, laughing, height difference",
   },
   {
     title: "Home through the arch",
@@ -118,7 +118,7 @@ export default [
     capture: "Shoot when both faces turn in and a back heel lifts.",
     frame: "Line up the joined hands with the middle of the arch.",
     mistake: "Looking ahead leaves two backs of heads. Keep talking to each other.",
-    keywords: "walking away, from behind, holding hands, gay couple, shy, path",
+    keywords: "walking away, from behind, holding hands, gay couple, shy, path, wedding",
   },
   {
     title: "Come and dance",

@@ -91,7 +91,7 @@ export default [
         flip: true,
         leftLeg: { on: "crate.top", lift: 58, knee: 62 },
         left: "thigh",
-        right: "hang",
+        right: "hip",
         look: "mateo",
         face: "laugh",
       },

@@ -5,7 +5,7 @@ export default [
     light: "golden",
     mood: "romantic",
     things: { rack: { turn: 0, height: 1.2 } },
-    camera: { crop: "half" },
+    camera: { crop: "half", around: -8 },
     people: [
       {
         who: "sofia",
@@ -37,7 +37,7 @@ export default [
       "Set the bar just under chest level, cross your ankles and tip into it. Each lay one forearm along it and let your shoulders drop. Easier: just hold the bar.",
     expression: "Ask how many sets they have left, as a pickup line.",
     capture: "Shoot as the answer lands.",
-    frame: "Run the bar level across the picture, with the gym behind.",
+    frame: "Run the bar across the picture, with the gym behind.",
     mistake: "A loose bar rolls. Push it to the back of its hooks first.",
     keywords: "barbell, squat rack, flirting, gym date, relaxed",
   },

@@ -345,7 +345,7 @@ export default [
     ],
     body: "Hold inner hands down low. Sweep your outer arms overhead and bend toward each other to make an arch.",
     recipe:
-      "Stand a long step apart with your feet flat. Keep the joined hands loose, reach the outer arm over your ear and curve inward. Faces stay forward. Easier: bend only halfway.",
+      "Stand a small step apart with your feet flat. Keep the joined hands loose, reach the outer arm over your ear and curve inward. Faces stay forward. Easier: bend only halfway.",
     expression: "Breathe out as though it's the first stretch of the morning.",
     capture: "Shoot at the bottom of that breath.",
     frame: "Keep the whole arch in, with air above it.",

@@ -82,7 +82,7 @@ export default [
     capture: "Shoot when the one standing sees through it.",
     frame: "Stack the heads on a diagonal, with the ridge behind.",
     mistake: "Bending straight over the kneeler shades their face. Come in from the side.",
-    keywords: "hiking, one knee, exploring, mountains, candid, adventure",
+    keywords: "hiking, one knee, exploring, mountains, candid, adventure, shy",
   },
   {
     title: "Gathering wildflowers",

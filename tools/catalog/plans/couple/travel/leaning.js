@@ -42,7 +42,7 @@ export default [
     capture: "Shoot as the singing falls apart.",
     frame: "Shoot square to the car, with desert showing above its roof.",
     mistake: "Sliding down the door shortens the legs. Keep your heels near the car.",
-    keywords: "road trip, sunglasses, arm around shoulder, pockets, adventure, easy",
+    keywords: "road trip, sunglasses, arm around shoulder, pockets, adventure, easy, height difference",
   },
   {
     title: "Sharing the lookout rail",

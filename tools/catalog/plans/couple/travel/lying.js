@@ -48,7 +48,7 @@ export default [
       blanket: { length: 1.7, width: 2.6 },
       map: { on: "blanket.top", at: [0.05, 0.92], isFlat: true },
     },
-    camera: { crop: "half", height: "hip", around: 10, keep: ["map"] },
+    camera: { crop: "full", height: "hip", around: 10, keep: ["map"] },
     people: [
       {
         who: "freya",
@@ -63,7 +63,8 @@ export default [
       {
         who: "arjun",
         on: "blanket.top",
-        at: [0.27, -0.13],
+        at: [0.38, -0.13],
+        turn: -12,
         stance: "front",
         left: { do: "onForearm", fore: "heading in" },
         right: { do: "onForearm" },

@@ -45,7 +45,7 @@ export default [
     capture: "Shoot once the head has gone properly heavy.",
     frame: "Stand directly behind, with the lake and mountains filling the rest.",
     mistake: "Both slumping makes one round lump. The one being leaned on sits tall.",
-    keywords: "back view, cuddle, view, peaceful, shy, easy, honeymoon, mountains",
+    keywords: "back view, cuddle, view, peaceful, shy, easy, honeymoon, mountains, height difference",
   },
   {
     title: "Nap at the gate",
@@ -138,7 +138,7 @@ export default [
     set: "meadow",
     light: "golden",
     mood: "romantic",
-    camera: { crop: "half", height: "theirEyes", room: 0.98 },
+    camera: { crop: "half", height: "theirEyes", room: 1.06 },
     people: [
       {
         who: "mei",
@@ -159,7 +159,7 @@ export default [
         left: "mei.shoulderL",
         right: { on: "mei.upperArmR", with: "fingertips" },
         look: "mei",
-        rightLeg: { lift: 88, out: 34, knee: 50 },
+        rightLeg: { lift: 104, out: 34, knee: 85 },
       },
     ],
     body: "Back person, sit with your knees apart and hold them close. Front person, settle in between, legs long and flowers in your lap.",
@@ -178,7 +178,7 @@ export default [
     seed: 2,
     mood: "romantic",
     things: { scooter: { turn: -35 } },
-    camera: { crop: "full", keep: ["scooter"] },
+    camera: { crop: "full", around: 4, keep: ["scooter"] },
     people: [
       {
         who: "mateo",
@@ -311,7 +311,7 @@ export default [
     light: "shade",
     mood: "romantic",
     things: { steps: {} },
-    camera: { crop: "threeQuarter" },
+    camera: { crop: "threeQuarter", around: -5 },
     people: [
       {
         who: "zoe",
@@ -331,7 +331,7 @@ export default [
         who: "mateo",
         on: "steps.step2",
         at: [0.26, 0.06],
-        turn: -12,
+        turn: -20,
         stance: "sitForward",
         wear: "casual",
         look: "zoe",

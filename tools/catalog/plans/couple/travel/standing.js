@@ -37,7 +37,8 @@ export default [
     capture: "Shoot on the third slow breath, once the eyelids stop fluttering.",
     frame: "Keep both profiles whole, with a sliver of light between the chins.",
     mistake: "Pressing hard squashes brows and noses. Touch as lightly as you can.",
-    keywords: "foreheads together, eyes closed, intimate, engagement, embrace, profile, honeymoon",
+    keywords:
+      "foreheads together, eyes closed, intimate, engagement, embrace, profile, honeymoon, wedding, anniversary, shy",
   },
   {
     title: "Lost with one map",
@@ -116,7 +117,7 @@ export default [
     capture: "Shoot once both heads have turned the same way.",
     frame: "Leave open sky on the side they point to.",
     mistake: "Pointing at the phone makes a stump of the arm. Point across the picture.",
-    keywords: "pointing, mountains, hiking, view, looking away, arm around shoulder, easy",
+    keywords: "pointing, mountains, hiking, view, looking away, arm around shoulder, easy, height difference",
   },
   {
     title: "Arrivals hall hug",
@@ -234,7 +235,7 @@ export default [
     capture: "Shoot at the top of the cheer.",
     frame: "Set the joined hands against the sky, above the ridge.",
     mistake: "Standing too close folds the arms over your heads. Step apart until they make a peak.",
-    keywords: "summit, hiking, arms up, from behind, celebration, holding hands, mountains",
+    keywords: "summit, hiking, arms up, from behind, celebration, holding hands, mountains, shy",
   },
   {
     title: "Ta-da at the monument",
@@ -464,7 +465,7 @@ export default [
     capture: "Shoot as the laugh breaks.",
     frame: "Let the monument rise beside their heads.",
     mistake: "A low screen shows only the tops of heads. Lift it to the breastbone.",
-    keywords: "father and son, dad, men, candid, tourists, laughing, easy",
+    keywords: "father and son, dad, men, candid, tourists, laughing, easy, shy",
   },
   {
     title: "Head on your chest",
@@ -508,7 +509,8 @@ export default [
     capture: "Shoot on the fifth beat, when both faces have gone soft.",
     frame: "Keep both heads and the hands in, with the lake behind.",
     mistake: "Burrowing in squashes the cheek. Rest only the temple.",
-    keywords: "head on chest, heartbeat, hug, embrace, eyes closed, engagement, height difference",
+    keywords:
+      "head on chest, heartbeat, hug, embrace, eyes closed, engagement, height difference, anniversary, shy",
   },
   {
     title: "Temple kiss",
@@ -549,6 +551,6 @@ export default [
     capture: "Shoot as the shoulders scrunch with the giggle.",
     frame: "Keep the bouquet in, with the field stretching behind.",
     mistake: "Kissing from the front hides half a face. Come in from the side.",
-    keywords: "temple kiss, side of head, nuzzle, flowers, engagement, wedding",
+    keywords: "temple kiss, side of head, nuzzle, flowers, engagement, wedding, height difference",
   },
 ];

@@ -152,7 +152,7 @@ export default [
     capture: "Shoot on the first wobble.",
     frame: "Run the log toward a bottom corner, with the lake behind.",
     mistake: "Staring at your shoes hides your face. Look at the far end of the log.",
-    keywords: "holding hands, playful, hiking, outdoors, candid, laughing, camping",
+    keywords: "holding hands, playful, hiking, outdoors, candid, laughing, camping, height difference",
   },
   {
     title: "Sightseeing with Mom",
