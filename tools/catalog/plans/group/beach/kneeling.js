@@ -245,6 +245,6 @@ export default [
     capture: "Set the top person last and shoot as the arms go up.",
     frame: "Stand dead center, so that the faces stack three, two, one.",
     mistake: "The bottom row stares at the sand. Call their names just before you shoot.",
-    keywords: "pyramid, six people, big group, team building, funny, classic, summer",
+    keywords: "pyramid, six people, big group, team building, funny, classic, summer, reunion",
   },
 ];

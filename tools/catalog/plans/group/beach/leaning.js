@@ -147,6 +147,7 @@ export default [
     capture: "Shoot while the sky still has some color.",
     frame: "Center the table, with the lit pool glowing behind their legs.",
     mistake: "Flash flattens the evening. Move the table near a lamp and hold still.",
-    keywords: "pool party, cocktails, resort, night out, bar table, cheers, three friends",
+    keywords:
+      "pool party, cocktails, resort, night out, bar table, cheers, three friends, bachelorette, birthday",
   },
 ];

@@ -111,7 +111,7 @@ export default [
     light: "day",
     mood: "friends",
     things: { lounger: { turn: 90 } },
-    camera: { crop: "full", height: "chest" },
+    camera: { crop: "full", height: "hip" },
     people: [
       {
         who: "nia",
@@ -157,7 +157,7 @@ export default [
     capture: "Shoot on the last word, before anyone sips.",
     frame: "Put a stripe of blue pool behind the seated pair.",
     mistake: "Sitting deep flattens the thighs and rounds the back. Perch on the edge.",
-    keywords: "pool party, resort, drinks, cheers, sun lounger, legs crossed, three friends",
+    keywords: "pool party, resort, drinks, cheers, sun lounger, legs crossed, three friends, bachelorette",
   },
   {
     title: "Watermelon on driftwood",
@@ -220,7 +220,7 @@ export default [
     light: "golden",
     mood: "family",
     things: { bench: { length: 1.5 } },
-    camera: { crop: "full", height: "chest" },
+    camera: { crop: "full", height: "chest", around: -6 },
     people: [
       {
         who: "walt",

@@ -68,7 +68,8 @@ export default [
     capture: "Start a burst on two and keep the frame where everyone is highest.",
     frame: "Show a gap between their feet and their shadows, with open sky behind.",
     mistake: "Straight legs barely look airborne. Bent knees double the height.",
-    keywords: "jumping, jump shot, midair, arms up, fun, summer, four friends, action",
+    keywords:
+      "jumping, jump shot, midair, arms up, fun, summer, four friends, action, graduation, wedding party",
   },
   {
     title: "Surf crew",
@@ -293,7 +294,8 @@ export default [
     capture: "Count step, kick, and shoot on the second kick.",
     frame: "Square up to the huts and leave room for the leading foot.",
     mistake: "High kicks never match. Agree on a low one and the legs line up.",
-    keywords: "kick line, dancing, can-can, girls trip, playful, colorful, four friends",
+    keywords:
+      "kick line, dancing, can-can, girls trip, playful, colorful, four friends, bachelorette, bridesmaids",
   },
   {
     title: "Five-way squeeze on the pier",
@@ -308,10 +310,10 @@ export default [
         at: [-0.37, 0.16],
         turn: 48,
         stance: "relaxed",
-        lean: 10,
+        lean: 5,
         right: "ruth.upperArmR",
         left: "ruth.back",
-        head: { tilt: 14 },
+        head: { tilt: 7 },
         face: "grin",
       },
       {
@@ -328,7 +330,7 @@ export default [
       },
       {
         who: "theo",
-        at: [-0.14, -0.22],
+        at: [-0.1, -0.22],
         turn: 14,
         stance: "tiptoe",
         lean: 6,
@@ -356,7 +358,7 @@ export default [
     capture: "Shoot as the squeeze lets go.",
     frame: "Zigzag the five faces, with the big wheel off to one side.",
     mistake: "Polite gaps make a family look like coworkers. Shoulders should overlap.",
-    keywords: "five people, family portrait, group hug, grandparents, boardwalk, sunset, easy",
+    keywords: "five people, family portrait, group hug, grandparents, boardwalk, sunset, easy, reunion",
   },
   {
     title: "Carry the guest of honor",
@@ -430,6 +432,6 @@ export default [
     capture: "Frame first, lift on three and shoot at once. Lower the feet first.",
     frame: "Leave a little room beyond the guest's head and toes.",
     mistake: "The person on top goes limp and sags. Squeeze your legs together and stay long.",
-    keywords: "lift, carry, bachelorette, birthday, groomsmen, funny, four friends",
+    keywords: "lift, carry, bachelorette, birthday, groomsmen, funny, four friends, wedding",
   },
 ];

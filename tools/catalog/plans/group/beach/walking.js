@@ -181,6 +181,7 @@ export default [
     capture: "Catch the turn while the feet are still moving.",
     frame: "Stagger the three so that sunset shows between them.",
     mistake: "Turning only the neck strains it. Let the near shoulder open too.",
-    keywords: "look back, over the shoulder, holding hands, boardwalk, sunset, girls trip, three friends",
+    keywords:
+      "look back, over the shoulder, holding hands, boardwalk, sunset, girls trip, three friends, bridesmaids, bachelorette",
   },
 ];

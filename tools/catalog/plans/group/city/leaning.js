@@ -12,6 +12,7 @@ export default [
         at: [0.56, 0.5],
         turn: -48,
         stance: "leanFootUp",
+        flip: true,
         touch: ["back wall.face"],
         arms: "pocket",
         face: "smile",
@@ -44,7 +45,7 @@ export default [
     capture: "Press when the third face comes round.",
     frame: "Stand near the wall so that the three step away along it.",
     mistake: "The nearest person blocks the rest. Step out from the wall until all are clear.",
-    keywords: "wall, street style, cool, pockets, outfit, three friends, easy",
+    keywords: "wall, street style, cool, pockets, outfit, three friends, easy, groomsmen",
   },
   {
     title: "Along the river rail",

@@ -97,7 +97,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { blanket: { length: 2.6, width: 2.8 } },
-    camera: { crop: "full", height: "eye", lens: 2 },
+    camera: { crop: "full", height: "eye", lens: 2, around: -8 },
     people: [
       {
         who: "omar",

@@ -90,7 +90,8 @@ export default [
     capture: "Shoot as the faces return, still laughing.",
     frame: "Keep the steps level, and check that no head sits right above another.",
     mistake: "Rows line up and hide each other. Slide sideways until you see the lens between two heads.",
-    keywords: "stairs, five friends, big group, class photo, team, rows, easy",
+    keywords:
+      "stairs, five friends, big group, class photo, team, rows, easy, graduation, reunion, wedding party",
   },
   {
     title: "Three on the river wall",
@@ -263,7 +264,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two sit almost back to back and hug their knees. Two kneel tall behind them, heads tipped together, one with a peace sign.",
+    body: "Two sit almost back to back and hug their knees. Two kneel tall behind them, side by side, one with a peace sign.",
     recipe:
       "Sitters, aim your feet at opposite corners, lean on each other and wrap your arms around your shins. Kneelers, come in close; the taller puts one arm behind the other and a hand on the shoulder below. Turn every face to the camera. Easier: the back pair use a bench.",
     expression: "Kneelers, introduce these two as your finest work.",

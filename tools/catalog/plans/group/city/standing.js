@@ -56,7 +56,7 @@ export default [
     capture: "Shoot in the still second before somebody giggles.",
     frame: "Look up at them slightly, with a brick house front behind.",
     mistake: "Matching poses look like a school photo. Give each person a different job.",
-    keywords: "band photo, cool, squad, streetwear, outfit, four friends",
+    keywords: "band photo, cool, squad, streetwear, outfit, four friends, groomsmen",
   },
   {
     title: "Folded-arms front line",
@@ -132,7 +132,8 @@ export default [
     capture: "Shoot at the top of the toast, while the glasses pause.",
     frame: "Run the string lights above the glasses, with the skyline behind.",
     mistake: "Glasses end up in front of faces. Push them out to the sides.",
-    keywords: "cheers, night out, party, drinks, celebration, four friends, new year",
+    keywords:
+      "cheers, night out, party, drinks, celebration, four friends, new year, birthday, bachelorette, wedding toast",
   },
   {
     title: "Joined hands to the sky",
@@ -179,12 +180,13 @@ export default [
     capture: "Take it as the hands reach the top.",
     frame: "Keep the raised hands clear of the buildings, against the brightest sky.",
     mistake: "Bodies that overlap merge into one blot. Leave a gap between each.",
-    keywords: "silhouette, sunset, from behind, holding hands, hands up, faceless, three friends",
+    keywords: "silhouette, sunset, from behind, holding hands, hands up, faceless, three friends, graduation",
   },
   {
     title: "Shopping haul",
     set: "shopStreet",
     light: "day",
+    seed: 2,
     mood: "friends",
     camera: { crop: "full" },
     people: [
@@ -354,7 +356,7 @@ export default [
     capture: "Arrange the back row first, so that the front pair only dip for a moment.",
     frame: "Drop the two low faces into the gaps between the three high ones.",
     mistake: "The front row folds at the waist and shows only hair. Bend the knees and keep the back long.",
-    keywords: "sorority squat, college, graduation, five friends, big group, two rows, classic",
+    keywords: "sorority squat, college, graduation, five friends, big group, two rows, classic, reunion",
   },
   {
     title: "Everyone look up",
@@ -430,6 +432,6 @@ export default [
     capture: "Take a burst while the hands are waving.",
     frame: "Stand on a step and tilt down, so that paving fills the space around them.",
     mistake: "Upturned faces squint in the sun. Gather everyone in the shade of a building.",
-    keywords: "from above, high angle, six people, big group, waving, wedding guests",
+    keywords: "from above, high angle, six people, big group, waving, wedding guests, reunion, graduation",
   },
 ];

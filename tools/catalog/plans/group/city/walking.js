@@ -70,7 +70,8 @@ export default [
     capture: "Walk backward with a burst running, and keep the biggest laugh.",
     frame: "Keep the line centered, with the sidewalk below their shoes.",
     mistake: "The line stretches and elbows stick out. Stay close enough to bump hips.",
-    keywords: "arm in arm, linked arms, best friends, girls trip, candid, laughing, three friends",
+    keywords:
+      "arm in arm, linked arms, best friends, girls trip, candid, laughing, three friends, bridesmaids, bachelorette, graduation",
   },
   {
     title: "Single file on the crossing",
@@ -147,7 +148,8 @@ export default [
     capture: "Shoot as the leader's heel touches down.",
     frame: "Use a street closed to traffic, and let both sides of it lead to the middle.",
     mistake: "The wings catch up and flatten the shape. Stay one full step back.",
-    keywords: "squad, power walk, night out, cool, outfit, movie poster, five friends",
+    keywords:
+      "squad, power walk, night out, cool, outfit, movie poster, five friends, groomsmen, wedding party",
   },
   {
     title: "Hurry, it's our train",

@@ -122,7 +122,15 @@ export default [
         face: "grin",
         head: { tilt: -10 },
       },
-      { who: "nia", at: [0, 0.2], turn: 14, stance: "kneePop", left: "pocket", right: "hip", face: "smile" },
+      {
+        who: "nia",
+        at: [0, 0.2],
+        turn: 14,
+        stance: "kneePop",
+        left: "freya.lowerBack",
+        right: "hip",
+        face: "smile",
+      },
       {
         who: "kenji",
         at: [-0.5, -0.04],

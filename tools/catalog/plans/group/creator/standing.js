@@ -107,7 +107,7 @@ export default [
         turn: 0,
         stance: "relaxed",
         right: { hold: "jar", at: [0, -2, 30] },
-        left: "pocket",
+        left: "hang",
         face: "grin",
       },
       {
@@ -271,6 +271,7 @@ export default [
         turn: 44,
         stance: "relaxed",
         lean: 6,
+        extras: ["tiedBack"],
         right: "handOnHeart",
         left: "theo.back",
         face: "laugh",

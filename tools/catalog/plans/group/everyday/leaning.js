@@ -5,7 +5,7 @@ export default [
     light: "golden",
     mood: "family",
     things: { counter: { at: [0, 0.3], length: 1.5 }, bowl: { on: "counter.top", at: [0, 0.16] } },
-    camera: { crop: "half", height: "eye", room: 1 },
+    camera: { crop: "chest", height: "chest" },
     people: [
       {
         who: "priya",
@@ -31,7 +31,7 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.46, -0.72],
+        at: [-0.42, -0.74],
         turn: 26,
         stance: "relaxed",
         right: { hold: "mug", at: [14, -6, 22] },
@@ -52,7 +52,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Two lean on the counter, heads tipped together. Two more crowd in behind them, one with a mug.",
+    body: "Two lean on the counter, elbow to elbow. Two more crowd in behind them, one with a mug.",
     recipe:
       "Leaners, step your feet back and hinge until your forearms land; one stacks their hands, the other props a cheek on loose knuckles. Back pair, stay tall, find a gap each and rest a hand on the back in front. All eyes on the lens. Easier: sit the front two on stools.",
     expression: "Look at me as if I've just taken something good out of the oven.",
@@ -162,7 +162,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two sit in the middle, legs crossed and heads together. Two go behind the bench and fold their forearms along its back, one on each side.",
+    body: "Two sit in the middle, legs crossed and shoulders touching. Two go behind the bench and fold their forearms along its back, one on each side.",
     recipe:
       "Back two, walk your feet away and bend until your forearms lie on the top rail, hands overlapping. Sitters, cross one knee over and rest your hands on it. Bring the four heads nearly level and face the lens. Easier: stand upright with your hands on the rail.",
     expression: "Back two, say hello at once, right beside the sitters' ears.",

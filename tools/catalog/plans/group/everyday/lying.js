@@ -51,7 +51,7 @@ export default [
     light: "window",
     mood: "friends",
     things: { bed: { width: 1.6, at: [0, -0.5] } },
-    camera: { crop: "chest", height: "eye", around: 20 },
+    camera: { crop: "chest", height: "eye", around: 16 },
     people: [
       {
         who: "freya",
@@ -92,7 +92,8 @@ export default [
     capture: "Take it while the feet are still swinging.",
     frame: "Shoot from a corner of the bed so that the feet show between the heads.",
     mistake: "Hands squash the cheeks. Let your back hold you up and barely touch.",
-    keywords: "sleepover, pajama party, girls night, best friends, feet up, chin on hand",
+    keywords:
+      "sleepover, pajama party, girls night, best friends, feet up, chin on hand, bachelorette, bridesmaids",
   },
   {
     title: "Cloud spotting",

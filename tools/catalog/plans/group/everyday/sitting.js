@@ -132,7 +132,7 @@ export default [
     capture: "Keep shooting while they argue about it.",
     frame: "Square up to the sofa and keep the rug's edge in.",
     mistake: "Floor sitters drift forward and look huge. Sit back against the others' shins.",
-    keywords: "family, five people, couch, holiday, christmas, at home, big group",
+    keywords: "family, five people, couch, holiday, christmas, at home, big group, reunion",
   },
   {
     title: "Café table for three",

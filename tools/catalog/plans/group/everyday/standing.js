@@ -4,7 +4,7 @@ export default [
     set: "garden",
     light: "golden",
     mood: "family",
-    camera: { crop: "half", height: "eye" },
+    camera: { crop: "full", height: "waist", room: 1.2 },
     people: [
       {
         who: "ruth",
@@ -57,7 +57,7 @@ export default [
     capture: "Take five in a row, so that one has all eyes open.",
     frame: "Center the family under an arch or a branch.",
     mistake: "The back pair hide behind the front heads. Each should see the lens with both eyes.",
-    keywords: "family portrait, four people, classic, parents, two rows, easy",
+    keywords: "family portrait, four people, classic, parents, two rows, easy, wedding, graduation, reunion",
   },
   {
     title: "Mugs in the middle",
@@ -158,7 +158,8 @@ export default [
     capture: "Shoot just after the squeeze, when the middle one laughs.",
     frame: "Center the three faces between the trees, with sky above.",
     mistake: "Hugging at the neck hides chins. Keep your hands on the shoulders and your elbows down.",
-    keywords: "group hug, best friends, sisters, three friends, close, hug",
+    keywords:
+      "group hug, best friends, sisters, three friends, close, hug, bridesmaids, graduation, birthday",
   },
   {
     title: "Here comes the cake",
@@ -283,14 +284,14 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Middle, feet planted and arms folded. One friend parks a forearm on your shoulder; the other turns in, hands in pockets.",
+    body: "Middle, feet planted and arms folded. One friend parks an elbow on your shoulder; the other turns in, hands in pockets.",
     recipe:
-      "Middle person, stand solidly half a step ahead. Taller friend, cross your ankles, rest the inner forearm on that shoulder and pocket the other hand. Third, pocket both hands and look across at them. Easier: swap the forearm for a hand on the shoulder.",
+      "Middle person, stand solidly half a step ahead. Taller friend, cross your ankles, rest the inner elbow on that shoulder and pocket the other hand. Third, pocket both hands and look across at them. Easier: swap the elbow for a hand on the shoulder.",
     expression: "Ask the middle one how long they've worked as furniture.",
     capture: "Press when the one on the end cracks up.",
     frame: "Keep all six shoes in, with a strip of grass below.",
     mistake: "Real weight makes the middle person sag. Rest the arm lightly.",
-    keywords: "guys, brothers, men, buddies, arms crossed, pockets, easy",
+    keywords: "guys, brothers, men, buddies, arms crossed, pockets, easy, groomsmen",
   },
   {
     title: "Prom line",
@@ -351,6 +352,6 @@ export default [
     capture: "Check the knees, then shoot on the last compliment.",
     frame: "Center the line under the arch, with every hem and shoe in.",
     mistake: "Uneven gaps break the pattern. Close up until each overlaps the next by the same amount.",
-    keywords: "prom, homecoming, bridesmaids, wedding, formal, dresses, four friends, classic",
+    keywords: "prom, homecoming, bridesmaids, wedding, formal, dresses, four friends, classic, graduation",
   },
 ];

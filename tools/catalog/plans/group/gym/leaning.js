@@ -102,8 +102,8 @@ export default [
     set: "yogaStudio",
     light: "window",
     mood: "friends",
-    things: { barre: { at: [0, 0.2] } },
-    camera: { crop: "half", height: "eye" },
+    things: { barre: { at: [0.12, 0.2], length: 1.5 } },
+    camera: { crop: "full", height: "eye", keep: ["barre"] },
     people: [
       {
         who: "sofia",
@@ -152,12 +152,12 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two lean on the barre, heads together. Two stand close behind, and the one on the end curves an arm overhead like a ballerina.",
+    body: "Two lean on the barre, elbow to elbow. Two stand close behind, and the one on the end curves an arm overhead like a ballerina.",
     recipe:
       "Leaners, walk your feet back, soften a knee and settle your forearms on the wood. Keep your necks long. Back pair, take a gap each and touch the back in front; the raised arm stays round and soft. Easier: stand upright with hands on the barre.",
     expression: "Show me how you looked in the last minute of pliés.",
     capture: "Shoot as the impressions end.",
-    frame: "Lay the barre across the lower part of the picture.",
+    frame: "Keep the barre level, with both of its ends in.",
     mistake: "Shoulders creep up to the ears. Press gently down through your elbows.",
     keywords: "barre, dance class, ballet, pilates, between classes",
   },

@@ -4,8 +4,8 @@ export default [
     set: "weightRoom",
     light: "golden",
     mood: "friends",
-    things: { gymBench: { length: 1.6, at: [0, 0.3], turn: 30 } },
-    camera: { crop: "full", height: "waist" },
+    things: { gymBench: { length: 1.6, at: [1, 0.3], turn: 30 } },
+    camera: { crop: "full", height: "waist", around: -3 },
     people: [
       {
         who: "omar",
@@ -62,7 +62,7 @@ export default [
     people: [
       {
         who: "nia",
-        at: [0, 0.4],
+        at: [-0.4, 0.4],
         turn: 0,
         stance: "crossLegged",
         wear: "yoga",
@@ -72,7 +72,7 @@ export default [
       },
       {
         who: "walt",
-        at: [-0.52, -0.4],
+        at: [-0.92, -0.4],
         turn: 8,
         stance: "crossLegged",
         wear: "yoga",
@@ -81,7 +81,7 @@ export default [
       },
       {
         who: "freya",
-        at: [0.52, -0.4],
+        at: [0.12, -0.4],
         turn: -8,
         stance: "crossLegged",
         wear: "yoga",

@@ -41,7 +41,7 @@ export default [
     set: "court",
     light: "golden",
     mood: "friends",
-    camera: { crop: "full", height: "raised", lens: 2, around: 4 },
+    camera: { crop: "full", height: "raised", lens: 2, around: -4 },
     people: [
       {
         who: "arjun",

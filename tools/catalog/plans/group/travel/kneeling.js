@@ -3,8 +3,9 @@ export default [
     title: "Low among the flowers",
     set: "meadow",
     light: "golden",
+    variant: 0,
     mood: "friends",
-    camera: { crop: "full", height: "hip" },
+    camera: { crop: "full", height: "hip", around: 1 },
     people: [
       {
         who: "freya",

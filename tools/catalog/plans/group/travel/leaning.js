@@ -65,7 +65,7 @@ export default [
     light: "day",
     mood: "family",
     things: { railing: { at: [0, 0.4] } },
-    camera: { crop: "half", height: "eye", room: 0.94 },
+    camera: { crop: "chest", height: "chest" },
     people: [
       {
         who: "ruth",
@@ -116,7 +116,7 @@ export default [
       "The front pair step back from the rail and hinge at the hips. One overlaps both hands; the other props a light fist under the jaw. The back pair angle inward, each with a hand on the shoulder ahead, and tip their heads in. Easier: stand upright, holding the rail.",
     expression: "Think of the vacation story this family tells every single year.",
     capture: "Take it just after someone starts telling it.",
-    frame: "Run the rail along the bottom and the mountains across the top.",
+    frame: "Keep the handrail level, with the mountains across the top.",
     mistake: "Heavy leaning pushes shoulders up to the ears. Rest lightly and keep necks long.",
     keywords: "family of four, railing, lake, mountains, portrait, chin on hand, easy",
   },

@@ -79,7 +79,7 @@ export default [
     ],
     body: "Backs to me, hip to hip. Taller two, take the middle and put your arms around your neighbors' shoulders. Ends, tip your heads in.",
     recipe:
-      "Face the view in a tight row, weight on one leg. Taller arms go over shoulders and shorter ones around backs. The ends lean inward, outer hands in their pockets. Gaze at the horizon. Easier: every hand on a back.",
+      "Face the view in a tight row, weight on one leg. Taller arms go over shoulders and shorter ones around backs. The ends lean inward, outer arms down by their sides. Gaze at the horizon. Easier: every hand on a back.",
     expression: "Pick the peak you'd climb if you had one more day.",
     capture: "Wait until the shuffling stops and the shoulders drop.",
     frame: "Center the row and leave the peaks clear above their heads.",
@@ -198,7 +198,7 @@ export default [
     set: "landmark",
     light: "day",
     mood: "family",
-    camera: { crop: "full", height: "chest", room: 1.12, around: -2, place: "right" },
+    camera: { crop: "full", height: "chest", room: 1.12, around: -4, place: "right" },
     people: [
       { who: "ruth", at: [0, 0.05], turn: 0, stance: "relaxed", arms: "clasped", face: "grin" },
       {
@@ -371,7 +371,16 @@ export default [
     mood: "friends",
     camera: { crop: "headshot", height: "floor", lens: 1, room: 0.66 },
     people: [
-      { who: "theo", at: [0, -0.86], turn: 0, stance: "stand", lean: 50, chest: { bend: 16 }, face: "grin" },
+      {
+        who: "theo",
+        at: [0, -0.86],
+        turn: 0,
+        stance: "stand",
+        lean: 50,
+        chest: { bend: 16 },
+        arms: "behindBack",
+        face: "grin",
+      },
       {
         who: "mei",
         at: [-0.59, -0.19],
@@ -411,11 +420,11 @@ export default [
     ],
     body: "Stand in a tight ring around the phone and lean in over it until your heads nearly touch.",
     recipe:
-      "Space yourselves evenly, a short step from the middle. Hinge at the hips, taller people bending farther so that every face is the same distance from the lens. Tuck long hair back and look straight down. Easier: kneel in a ring around the phone.",
+      "Space yourselves evenly, a short step from the middle. Hinge at the hips, taller people bending farther so that every face is the same distance from the lens. Keep your hands out of the way, tuck long hair back and look straight down. Easier: kneel in a ring around the phone.",
     expression: "You've just found something wonderful in the grass.",
     capture: "Start a three-second timer and lean in on the last beep.",
     frame: "Lay the phone inside the ring with its main camera facing the sky.",
     mistake: "Bright sky turns the faces dark. Raise the exposure before you start the timer.",
-    keywords: "huddle, circle, from below, looking down, low angle, five friends, sky",
+    keywords: "huddle, circle, from below, looking down, low angle, five friends, sky, graduation, reunion",
   },
 ];
