@@ -93,7 +93,7 @@ export default [
     light: "night",
     mood: "friends",
     things: { table: { height: 1, radius: 0.42, at: [0, 0.06] } },
-    camera: { selfie: "left", above: 4, room: 1.1, eyeLine: 0.15, around: 6 },
+    camera: { selfie: "left", above: 4, room: 1.1, eyeLine: 0.15, around: 14 },
     people: [
       {
         who: "sofia",

@@ -80,7 +80,7 @@ export default [
         head: { tilt: 16 },
         near: "omar",
         right: "backOfHead",
-        left: "beside",
+        left: "belly",
         face: "laugh",
       },
     ],

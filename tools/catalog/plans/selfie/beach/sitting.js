@@ -40,14 +40,14 @@ export default [
       eyeLine: 0.4,
       lens: 0.5,
       around: 0,
-      crop: "threeQuarter",
+      crop: "full",
       place: "right",
     },
     people: [
       {
         who: "nia",
         on: "towel.top",
-        turn: -38,
+        turn: -25,
         stance: "oneKneeUp",
         right: "wristOnKnee",
         flip: true,
@@ -140,7 +140,7 @@ export default [
     light: "golden",
     mood: "friends",
     things: { log: {} },
-    camera: { selfie: "left", above: 8, room: 1.3, eyeLine: 0.25, around: 10 },
+    camera: { selfie: "left", above: 8, room: 1.3, eyeLine: 0.25, around: -4 },
     people: [
       {
         who: "theo",
@@ -175,7 +175,7 @@ export default [
       "Sit with your feet planted in the sand and your free forearm on your leg. Your friend sits close, reaches across to your far shoulder and holds the sign out at chest height. The phone goes out past your end of the log. Easier: both lean on your knees.",
     expression: "Remind them of their worst wipeout.",
     capture: "Shoot while they are still denying it.",
-    frame: "Keep the log in, with the lighthouse off to one side.",
+    frame: "Keep the log in, with the lighthouse between your heads.",
     mistake: "Sitting politely apart looks like a bus stop. Close the gap.",
     keywords: "friends, guys, driftwood, shaka, lighthouse, brothers, men",
   },

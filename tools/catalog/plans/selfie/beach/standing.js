@@ -7,6 +7,7 @@ export default [
     people: [
       {
         who: "sofia",
+        extras: ["tuckedLeft"],
         turn: 15,
         left: { on: "ear", elbow: "down forward" },
         tip: -3,
@@ -59,7 +60,7 @@ export default [
     set: "palmCove",
     light: "day",
     mood: "friends",
-    camera: { selfie: "right", above: 5, room: 1.2, eyeLine: 0.25, around: -6 },
+    camera: { selfie: "right", above: 5, room: 1.2, eyeLine: 0.25, around: 9 },
     people: [
       {
         who: "nia",
@@ -270,7 +271,7 @@ export default [
     set: "pier",
     light: "golden",
     mood: "romantic",
-    camera: { selfie: "left", above: 3, room: 1.25, eyeLine: 0.1, around: 5 },
+    camera: { selfie: "left", above: 3, room: 1.25, eyeLine: 0.1, around: 10 },
     people: [
       { who: "walt", turn: -10, right: "ruth.lowerBack", head: { tilt: -17 }, tip: -3 },
       {
@@ -300,13 +301,13 @@ export default [
     mood: "friends",
     camera: { selfie: "right", above: 6, room: 1.3, eyeLine: 0.1, around: -6 },
     people: [
-      { who: "omar", at: [-0.25, 0.15], lean: 8, left: "hang", face: "grin", head: { tilt: 14 } },
-      { who: "sofia", at: [1.15, -1.1], turn: -15, stance: "heelFlick", arms: "up", face: "laugh" },
-      { who: "kenji", at: [0.5, -1.6], stance: "wide", arms: "cheer", face: "laugh" },
+      { who: "omar", at: [-1.25, 0.15], lean: 8, left: "hang", face: "grin", head: { tilt: 14 } },
+      { who: "sofia", at: [0.2, -1.1], turn: -15, stance: "kneePop", arms: "up", face: "laugh" },
+      { who: "kenji", at: [-0.46, -1.6], stance: "wide", arms: "cheer", face: "laugh" },
     ],
     body: "Stand in front with the phone at full stretch. Two friends hang back on the sand and fling both arms in the air.",
     recipe:
-      "Keep to one side with your free arm relaxed. Send your friends a pace or two behind, spread out so you cover neither. One plants their feet and raises both fists; the other reaches up and kicks a heel back. Easier: all feet stay on the sand.",
+      "Keep to one side with your free arm relaxed. Send your friends a pace or two behind, spread out so you cover neither. One plants their feet and raises both fists; the other reaches up and pops a knee. Easier: each waves one hand.",
     expression: 'Yell "who\'s on vacation?"',
     capture: "Burst from the moment they answer.",
     frame: "Leave room for every raised hand under the palms.",

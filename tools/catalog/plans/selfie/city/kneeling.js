@@ -8,6 +8,7 @@ export default [
     people: [
       {
         who: "zoe",
+        at: [-2.1, 0],
         wear: "street",
         turn: 58,
         stance: "crouchSplit",
@@ -32,7 +33,7 @@ export default [
     set: "cityLawn",
     light: "day",
     variant: 1,
-    camera: { selfie: "left", above: 2, room: 1.5, eyeLine: 0.28, around: 8 },
+    camera: { selfie: "left", above: 2, room: 1.5, eyeLine: 0.28, around: -2 },
     people: [
       {
         who: "omar",

@@ -63,7 +63,7 @@ export default [
     light: "day",
     things: { bench: { turn: 15 } },
     variant: 2,
-    camera: { selfie: "right", above: 9, room: 1.15, eyeLine: 0.25, crop: "threeQuarter" },
+    camera: { selfie: "right", above: 9, around: 5, room: 1.15, eyeLine: 0.25, crop: "threeQuarter" },
     people: [
       {
         who: "ruth",

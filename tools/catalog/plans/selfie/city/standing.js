@@ -132,7 +132,7 @@ export default [
         who: "kenji",
         wear: "street",
         extras: ["sunglasses"],
-        right: { on: "temple", with: "pinch", shape: "pinch", shift: [1, -2, 2], elbow: "out out down" },
+        right: { on: "temple", with: "pinch", shape: "pinch", shift: [-1, -1, 3], elbow: "out out down" },
         face: "smile",
         head: { tilt: -12 },
       },
@@ -312,7 +312,7 @@ export default [
       "Stand well inside the parapet with your weight on one leg. Stretch your free arm on a high diagonal, palm forward. Hold the phone at full reach just above your eyes so both arms make one long line. Easier: open the arm at waist height.",
     expression: 'Shout "all this is mine!" and laugh at yourself.',
     capture: "Press as your arm reaches full stretch.",
-    frame: "Stand to one side and leave sky beyond your fingertips.",
+    frame: "Stand to one side and leave some skyline beyond your fingertips.",
     mistake: "Shooting blind often chops off the hand. Aim at your far shoulder.",
     keywords: "0.5, wide angle, arm up, skyline, happy, view, ta-da",
   },
@@ -347,7 +347,7 @@ export default [
     set: "shopStreet",
     light: "golden",
     variant: 1,
-    camera: { selfie: "left", above: 8, room: 0.9, around: 14 },
+    camera: { selfie: "left", above: 8, room: 0.9, around: 2 },
     people: [
       {
         who: "freya",

@@ -107,7 +107,7 @@ export default [
         stance: "leanForward",
         lean: 14,
         right: "priya.back",
-        left: { rest: "counter.top", fore: "in forward" },
+        left: { rest: "counter.top", fore: "in in in in forward" },
         head: { tilt: -17 },
       },
     ],

@@ -139,7 +139,7 @@ export default [
     title: "Guest on the couch selfie",
     set: "podcast",
     light: "studio",
-    things: { sofa: { at: [0.3, 0] } },
+    things: { sofa: { at: [0.3, 0], color: 0x5f7fa8 } },
     camera: { selfie: "left", room: 1.2, above: 8, eyeLine: 0.15, around: -4 },
     people: [
       {
@@ -159,7 +159,7 @@ export default [
         at: [-0.43, 0.08],
         stance: "sit",
         tip: 6,
-        right: { hold: "mug", at: [4, 2, 24] },
+        right: { hold: "mug", color: 0x2f8f8a, at: [4, 2, 24] },
         left: "thigh",
         face: "smile",
         head: { tilt: 15 },

@@ -72,7 +72,6 @@ export default [
         at: [0.5, -0.35],
         turn: 0,
         stance: "walk",
-        flip: true,
         right: { hold: "parcel", at: [0, -18, 30] },
         left: "parcel",
         face: "laugh",

@@ -48,7 +48,7 @@ export default [
     light: "golden",
     things: { rug: {} },
     variant: 1,
-    camera: { selfie: "left", room: 1.2, above: 10, around: -6, eyeLine: 0.42 },
+    camera: { selfie: "left", room: 1.2, above: 6, around: -6, eyeLine: 0.34 },
     people: [
       {
         who: "nia",
@@ -56,15 +56,15 @@ export default [
         on: "rug.top",
         turn: -42,
         stance: "onHeels",
-        right: { hold: "gift", at: [10, 2, 26], grip: "palm" },
+        right: { hold: "gift", at: [-4, -10, 22] },
         head: { tilt: -14 },
         face: "grin",
         chest: { twist: 14 },
       },
     ],
-    body: "Kneel on the rug, sit back on your heels and lift a wrapped present on your open palm, in front of your chest.",
+    body: "Kneel on the rug, sit back on your heels and hold a wrapped present close in front of you.",
     recipe:
-      "Kneel with your knees close and angled away from the phone. Balance the box on your free hand at chest height, elbow down. Hold the phone slightly high and tip your head toward the present. Easier: sit on a cushion with the box on your lap.",
+      "Kneel with your knees close and angled away from the phone. Cup the side of the box in your free hand at rib height, elbow down. Hold the phone slightly high and tip your head toward the present. Easier: sit on a cushion with the box on your lap.",
     expression: "You've shaken it, and you think you know what it is.",
     capture: "Take it before the ribbon comes off.",
     frame: "Keep the bow in, with the rug below you and the room behind.",

@@ -18,7 +18,7 @@ export default [
     ],
     body: "Sit with your knees angled away and make a peace sign beside your cheek, clear of your eyes. Or cross thumb and forefinger into a heart.",
     recipe:
-      "Sit forward with your legs together and angle your knees away from the phone. With your elbow down, raise two fingers beside your cheek, palm out. Tip your head toward them and look up at the lens. Easier: hold the sign lower, by your shoulder.",
+      "Sit forward with your legs crossed and angle your knees away from the phone. With your elbow down, raise two fingers beside your cheek, palm out. Tip your head toward them and look up at the lens. Easier: hold the sign lower, by your shoulder.",
     expression: 'Say "cheeky" and hold the last sound.',
     capture: "Tap as your fingers arrive by your cheek.",
     frame: "Keep the sign and your knees in, with the café behind.",

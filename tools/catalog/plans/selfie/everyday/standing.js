@@ -7,6 +7,7 @@ export default [
     people: [
       {
         who: "sofia",
+        extras: ["tuckedRight"],
         turn: 22,
         left: "hang",
         head: { tilt: 12, turn: 20 },
@@ -59,7 +60,7 @@ export default [
       {
         who: "theo",
         wear: "cozy",
-        right: { hold: "mug", near: "face", at: [5, -24, 14], elbow: "out down" },
+        right: { hold: "mug", color: 0x2f8f8a, near: "face", at: [5, -24, 14], elbow: "out down" },
         head: { tilt: -13 },
         lean: 23,
         tip: -1,
@@ -126,7 +127,15 @@ export default [
     set: "garden",
     light: "shade",
     camera: { selfie: "left", room: 1, above: 5, eyeLine: 0.3 },
-    people: [{ who: "ruth", right: { hold: "bouquet", at: [12, -13, 20] }, head: { tilt: -16 }, tip: -4 }],
+    people: [
+      {
+        who: "ruth",
+        at: [0.6, 0],
+        right: { hold: "bouquet", at: [12, -13, 20] },
+        head: { tilt: -16 },
+        tip: -4,
+      },
+    ],
     body: "Hold a bunch of flowers upright so the blooms sit in front of your shoulder, and lean your head their way.",
     recipe:
       "Stand on the path with your weight on one hip. Grip the stems low, at your ribs, with the blooms beside your chin. Reach the phone out on the other side and tilt toward the flowers, eyes on the lens. Easier: a single stem works too.",
@@ -317,30 +326,32 @@ export default [
     light: "shade",
     mood: "friends",
     variant: 2,
-    camera: { selfie: "right", above: 9, around: 6, room: 1 },
+    camera: { selfie: "right", above: 9, around: 6, room: 1.1 },
     people: [
       {
         who: "priya",
-        at: [-0.17, 0.04],
+        extras: ["tiedBack"],
+        at: [-0.15, 0.08],
         turn: 14,
-        left: "freya.lowerBack",
+        left: "hang",
         head: { tilt: 16, turn: -10 },
         face: "grin",
       },
       {
         who: "freya",
-        at: [0.17, 0],
+        at: [0.19, -0.16],
         turn: -14,
         lean: 12,
-        right: "priya.shoulderFar",
+        right: "priya.back",
+        left: "priya.upperArm",
         touch: ["cheekR priya.cheekL"],
         head: { tilt: -16, turn: 10 },
         face: "laugh",
       },
     ],
-    body: "Put an arm around each other and lean in until your cheeks touch. Hold the phone where your faces meet.",
+    body: "Stand just ahead of your friend, who leans in over your shoulder until your cheeks touch. Hold the phone where your faces meet.",
     recipe:
-      "Turn toward each other so that your shoulders make a shallow V. Slip your free arm behind your friend while they reach across to your far shoulder. The taller one dips until the cheeks line up, and you both face the lens. Easier: touch temples instead.",
+      "Turn toward each other so that your shoulders make a shallow V. Let your free arm hang while your friend rests one hand on it and the other on your back. The taller one dips until the cheeks line up, and you both face the lens. Easier: touch temples instead.",
     expression: "Both try to keep a straight face for three seconds.",
     capture: "Tap when the first one breaks.",
     frame: "Fill the width with your two faces, meeting in the middle.",

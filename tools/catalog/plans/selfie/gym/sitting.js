@@ -89,6 +89,7 @@ export default [
     title: "Trackside cool-down selfie",
     set: "track",
     light: "golden",
+    variant: 1,
     camera: { selfie: "right", room: 1.2, above: 8, eyeLine: 0.32, around: 14, place: "left", crop: "half" },
     people: [
       {
@@ -137,16 +138,16 @@ export default [
         stance: "sit",
         tip: -6,
         right: "mateo.shoulderFar",
-        left: { hold: "basketball", grip: "palm", at: [8, -10, 28] },
+        left: { hold: "basketball", at: [6, -24, 24] },
         face: "laugh",
         head: { tilt: -15 },
         lean: 12,
       },
     ],
     mood: "friends",
-    body: "Share the bench. You lean forward with a hand on your knee; your teammate holds up the ball and hooks an arm around you.",
+    body: "Share the bench. You lean forward with a hand on your knee; your teammate cradles the ball and hooks an arm around you.",
     recipe:
-      "Phone holder: feet flat, chest forward, free hand on a knee. Teammate: sit close, one hand on their far shoulder and the ball on your other palm. Both face the lens. Easier: rest the ball in a lap.",
+      "Phone holder: feet flat, chest forward, free hand on a knee. Teammate: sit close, one hand on their far shoulder and the ball held in front of you with the other. Both face the lens. Easier: set the ball on the bench.",
     expression: "Bring up the worst miss of the day.",
     capture: "Catch the laugh that follows.",
     frame: "Fit in the ball and a stretch of bench.",

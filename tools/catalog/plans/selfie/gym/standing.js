@@ -132,12 +132,18 @@ export default [
     title: "Ball-on-the-palm selfie",
     set: "court",
     light: "day",
-    camera: { selfie: "right", room: 1.15, above: 3, eyeLine: 0.15, place: "left", around: -22 },
+    camera: { selfie: "right", room: 1.15, above: 3, eyeLine: 0.15, place: "left", around: 4 },
     people: [
       {
         who: "omar",
         stance: "wide",
-        left: { hold: "basketball", grip: "palm", upper: "out out forward", fore: "up", palm: "sky" },
+        left: {
+          hold: "basketball",
+          grip: "palm",
+          upper: "out out forward forward down",
+          fore: "up up up out",
+          palm: "sky",
+        },
         face: "grin",
         head: { tilt: 12 },
       },

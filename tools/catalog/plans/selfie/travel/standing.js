@@ -232,6 +232,7 @@ export default [
     title: "Look at this view selfie",
     set: "viewpoint",
     light: "golden",
+    seed: 4,
     camera: { selfie: "left", above: 3, room: 1.15, eyeLine: 0.22, place: "right", around: -4 },
     people: [
       {
@@ -309,13 +310,14 @@ export default [
     set: "oldTown",
     light: "golden",
     variant: 2,
-    camera: { selfie: "right", above: 6, around: -18, room: 0.98, eyeLine: 0.08 },
+    camera: { selfie: "right", above: 6, around: -18, room: 1.2, crop: "half", eyeLine: 0.08 },
     people: [
       {
         who: "nia",
+        at: [-1.5, 0],
         wear: "dress",
         turn: 36,
-        left: { on: "bellyFar", fingers: "in" },
+        left: { on: "bellyFar", fingers: "in", shift: [0, 6, 0] },
         head: { turn: 14, tilt: -8 },
         face: "smile",
         lean: -8,
@@ -326,7 +328,7 @@ export default [
       "Point your feet across the lane, weight on the back leg. Reach the phone out sideways, level with your eyes. Lay the other arm across your waist, then turn your head until your chin nears the front shoulder. Easier: turn your body only halfway.",
     expression: "Someone behind you has just called your name, and you know the voice.",
     capture: "Look away, turn back, and tap as your eyes arrive.",
-    frame: "Keep the shoulder low in the picture, with the lane running away behind.",
+    frame: "Keep your free hand in, with the lane running away behind.",
     mistake: "A raised shoulder swallows your chin. Drop it before you turn.",
     keywords: "over the shoulder, look back, side-on, close-up, profile picture, elegant",
   },

@@ -65,6 +65,7 @@ export default [
     title: "Cobbled lane stroll selfie",
     set: "oldTown",
     light: "night",
+    seed: 4,
     mood: "romantic",
     camera: { selfie: "left", above: 3, room: 1.2, eyeLine: 0.3, around: 7 },
     people: [
