@@ -187,7 +187,7 @@ export default [
       "Cross your shins loosely and turn a little to one side. Lengthen your back, grip the stems low and keep the blooms under your chin. Hold the phone just above your eyes and tilt toward the flowers. Easier: fold both legs to one side.",
     expression: "Smell the bouquet, then look up.",
     capture: "Take it as your eyes arrive at the lens.",
-    frame: "Keep both knees in and the flower rows behind your head.",
+    frame: "Keep the bouquet in and the flower rows behind your head.",
     mistake: "Sitting among the rows flattens them. From the grass in front, they look just as close.",
     keywords: "flower field, bouquet, cross-legged, spring, windmill, countryside, flowers",
   },
