@@ -33,10 +33,10 @@ const CROP_LINES = {
 
 export const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
-function heightName({ view, height, aboveEyes }) {
+function heightName({ view, height, aboveEyes, lens }) {
   if (view === "overhead" || (view === "selfie" && aboveEyes > 60)) return "Overhead";
   if (view === "selfie")
-    return aboveEyes > 28
+    return aboveEyes > (lens === "front" ? 28 : 12)
       ? "Held high"
       : aboveEyes > 6
         ? "Just above the eyes"
