@@ -8,7 +8,7 @@ export default [
     people: [
       {
         who: "priya",
-        turn: 62,
+        turn: 46,
         stance: "kneeLow",
         wear: "summer",
         isBarefoot: true,
@@ -17,7 +17,7 @@ export default [
         left: "knee",
         look: "forward down lens",
         face: "smile",
-        leftLeg: { out: 2 },
+        leftLeg: { out: 6 },
         rightLeg: { out: 2 },
       },
     ],
@@ -57,7 +57,7 @@ export default [
     capture: "Shoot just after the greeting.",
     frame: "Show the towel's stripes under the knees.",
     mistake: "Slumping shortens the waist. Grow tall before you turn.",
-    keywords: "towel, sun hat, swimsuit, on heels, easy, summer",
+    keywords: "towel, sun hat, swimsuit, on heels, easy, summer, flattering",
   },
   {
     title: "Surf check crouch",

@@ -28,7 +28,7 @@ export default [
     capture: "Shoot as the head turns to the lens.",
     frame: "Run the trunk up one side of the picture.",
     mistake: "A flat back merges with the trunk. Keep a small gap at the waist.",
-    keywords: "palm tree, foot up, hand behind head, tropical",
+    keywords: "palm tree, foot up, hand behind head, tropical, flattering",
   },
   {
     title: "One hand on the palm trunk",
@@ -84,7 +84,7 @@ export default [
     capture: "Shoot as the grin spreads.",
     frame: "Put the post in a lower corner, with the railing level behind it.",
     mistake: "A low post folds you sideways. Find one that meets your elbow.",
-    keywords: "post, dock, hand on hip, men, looking away, casual",
+    keywords: "post, dock, hand on hip, men, looking away, casual, dating profile",
   },
   {
     title: "Back to the pier rail",
@@ -115,20 +115,20 @@ export default [
     capture: "Shoot on the breath out.",
     frame: "Let the rail run right across the picture, with the sea above it.",
     mistake: "Pushing down on the rail shrugs the shoulders. Rest your hands lightly.",
-    keywords: "railing, sea view, open arms, breezy, easy",
+    keywords: "railing, sea view, open arms, breezy, easy, dating profile",
   },
   {
     title: "Last light at the pier rail",
     set: "pier",
     light: "silhouette",
-    variant: 0,
-    things: { railing: { at: [0.3, -0.3], turn: 90, length: 2, height: 1.1 } },
-    camera: { crop: "full", height: "hip", around: -16 },
+    variant: 1,
+    things: { railing: { at: [0.21, -0.37], turn: 106, length: 2, height: 1.1 } },
+    camera: { crop: "full", height: "hip" },
     people: [
       {
         who: "theo",
-        at: [-0.25, 0],
-        turn: 90,
+        at: [-0.24, 0.07],
+        turn: 106,
         stance: "leanForward",
         wear: "summer",
         left: { on: "chin", elbowOn: "railing.top" },
@@ -144,7 +144,7 @@ export default [
     capture: "Shoot as the sun touches the water.",
     frame: "Keep the profile against the brightest sky.",
     mistake: "Facing the camera turns the head into a blob. Show the nose and chin.",
-    keywords: "silhouette, sunset, railing, profile, thoughtful, men",
+    keywords: "silhouette, sunset, railing, profile, thoughtful, men, serious",
   },
   {
     title: "Peeking round the surfboard",
@@ -246,6 +246,6 @@ export default [
     capture: "Shoot as a wave breaks behind.",
     frame: "Keep the base of the rock in, with foam behind it.",
     mistake: "Too much weight jams the shoulder up. Keep most of it on your feet.",
-    keywords: "rock, hand on hip, ankles crossed, barefoot, easy",
+    keywords: "rock, hand on hip, ankles crossed, barefoot, easy, flattering",
   },
 ];

@@ -31,7 +31,7 @@ export default [
     capture: "Shoot as the ribs lift on a breath in.",
     frame: "Angle the body so that the face is nearest, with sea above it.",
     mistake: "Sagging into the shoulder swallows the neck. Press the forearm down.",
-    keywords: "side lying, towel, recline, sunbathing, classic",
+    keywords: "side lying, towel, recline, sunbathing, classic, flattering",
   },
   {
     title: "Sunbathing from above",
@@ -93,8 +93,19 @@ export default [
     set: "dunes",
     light: "day",
     variant: 0,
-    camera: { crop: "full", height: "hip", room: 1 },
-    people: [{ who: "arjun", turn: -50, stance: "recline", wear: "summer", isBarefoot: true, face: "smile" }],
+    camera: { crop: "full", height: "chest", room: 1 },
+    people: [
+      {
+        who: "arjun",
+        turn: -50,
+        stance: "recline",
+        wear: "summer",
+        isBarefoot: true,
+        face: "smile",
+        leftLeg: { out: 9 },
+        rightLeg: { out: 8 },
+      },
+    ],
     body: "Lie back on both elbows in the warm sand, one knee up and one leg long, and look over at me.",
     recipe:
       "Sit first, then lower onto your forearms with your elbows under your shoulders. Plant the far foot. Keep your chest open and turn your head to the lens. Easier: lean on straight arms.",
@@ -130,7 +141,7 @@ export default [
         extras: ["sunglasses"],
       },
     ],
-    body: "Stretch out on the lounger with one knee bent. Tuck one hand behind your head and lay the other on your stomach.",
+    body: "Stretch out on the lounger in your sunglasses. Tuck one hand behind your head and lay the other on your stomach.",
     recipe:
       "Lower the backrest and let it carry your shoulders. Keep one leg long and plant the other foot. Tip your face up to the lens. Easier: rest both hands on your stomach.",
     expression: "Tell me you might move in an hour or so.",

@@ -84,7 +84,7 @@ export default [
     capture: "Shoot at the top of the stretch.",
     frame: "Keep both hands against open sky.",
     mistake: "Overlapping arms merge into one shape. Split them until sky shows between.",
-    keywords: "silhouette, sunset, arms up, stretch, heel flick, dancer",
+    keywords: "silhouette, sunset, arms up, stretch, heel flick, dancer, low angle",
   },
   {
     title: "Searching for a sail",
@@ -193,7 +193,7 @@ export default [
     capture: "Shoot as the hand reaches the crown.",
     frame: "Fill the background with blue water.",
     mistake: "An elbow aimed at the lens looks huge. Send it out to the side.",
-    keywords: "hand in hair, swimmer, men, poolside, looking away",
+    keywords: "hand in hair, swimmer, men, poolside, looking away, jawline",
   },
   {
     title: "Ice cream on the boardwalk",
@@ -244,7 +244,7 @@ export default [
     capture: "Hold a burst and keep the highest frame.",
     frame: "Keep a band of light under both feet.",
     mistake: "Shooting from standing hides the jump. Get the phone down near the sand.",
-    keywords: "jump, silhouette, sunset, star jump, energetic, men",
+    keywords: "jump, silhouette, sunset, star jump, energetic, men, low angle",
   },
   {
     title: "Shaka by the surf shack",
@@ -334,7 +334,7 @@ export default [
     capture: "Wait for the forehead to smooth out, then shoot.",
     frame: "Leave space in front of the face, with the lagoon behind.",
     mistake: "Tipping too far back shows only chin. Aim your nose just above the horizon.",
-    keywords: "eyes closed, sun kissed, peaceful, shy, easy, golden hour",
+    keywords: "eyes closed, sun kissed, peaceful, shy, easy, golden hour, jawline",
   },
   {
     title: "Hat in hand by the pool",
@@ -398,6 +398,7 @@ export default [
     set: "beachHuts",
     light: "shade",
     variant: 2,
+    seed: 1,
     camera: { crop: "half" },
     people: [
       {

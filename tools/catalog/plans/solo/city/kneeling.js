@@ -137,6 +137,6 @@ export default [
     capture: "Shoot as the hands close.",
     frame: "Keep the head above the wall, against open sky.",
     mistake: "Gripping hard looks anxious. Let the hands simply meet.",
-    keywords: "squat, crouch, hands clasped, streetwear, cool",
+    keywords: "squat, crouch, hands clasped, streetwear, cool, low angle",
   },
 ];

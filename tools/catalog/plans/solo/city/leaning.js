@@ -29,7 +29,7 @@ export default [
     capture: "Shoot as the face arrives back at the lens.",
     frame: "Shoot along the wall so that its bricks lead to the face.",
     mistake: "Flattening the whole arm against the wall widens it. Let only the shoulder touch.",
-    keywords: "wall, lean, ankles crossed, pocket, outfit, easy",
+    keywords: "wall, lean, ankles crossed, pocket, outfit, easy, flattering",
   },
   {
     title: "One sole on the bricks",
@@ -93,7 +93,7 @@ export default [
     capture: "Take it once the shoulders drop.",
     frame: "Run the rail across the picture, with the bridge beside the head.",
     mistake: "A high rail shoves the shoulders up. Find one near your waist.",
-    keywords: "railing, elbows, relaxed, outfit, easy",
+    keywords: "railing, elbows, relaxed, outfit, easy, dating profile",
   },
   {
     title: "Lamppost swing",

@@ -29,7 +29,7 @@ export default [
     capture: "Shoot in the pause between sentences.",
     frame: "Fill the background with steps, their edges slanting behind the legs.",
     mistake: "Knees pointed at the lens look enormous. Aim them past it.",
-    keywords: "stairs, steps, stoop, forearms on knees, casual, easy",
+    keywords: "stairs, steps, stoop, forearms on knees, casual, easy, graduation, dating profile",
   },
   {
     title: "Tucked up on the stoop",
@@ -54,7 +54,7 @@ export default [
     ],
     body: "Pull both feet up to the step just below, knees together. Lay one arm across them and rest your cheek in the other hand.",
     recipe:
-      "Sit at an angle with your knees high and closed. Fold the far forearm over your lap, stand the near elbow on your thigh and tip your cheek onto the fingers. Easier: wrap both arms around your knees.",
+      "Sit at an angle with your knees high and closed. Fold the far forearm over your lap, keep the near elbow low and tip your cheek onto the fingers. Easier: wrap both arms around your knees.",
     expression: "Daydream about what's for dinner.",
     capture: "Wait until the face goes quiet.",
     frame: "Keep the shoes in, with the storefront above the steps.",
@@ -87,7 +87,7 @@ export default [
     capture: "Take it after a long exhale.",
     frame: "Lay the body along the diagonal of the stairs.",
     mistake: "The head sinks between the shoulders. Push down through the elbows.",
-    keywords: "stairs, leaning back, relaxed, cool, outfit",
+    keywords: "stairs, leaning back, relaxed, cool, outfit, serious",
   },
   {
     title: "Arm along the city bench",
@@ -144,7 +144,7 @@ export default [
     capture: "Catch the smile just before a sip.",
     frame: "Keep the table's edge and the awning in.",
     mistake: "Slumping into the chair shortens the waist. Sit on its front half.",
-    keywords: "cafe, coffee, terrace, elegant, easy",
+    keywords: "cafe, coffee, terrace, elegant, easy, dating profile",
   },
   {
     title: "Knee up on the river wall",
@@ -152,7 +152,7 @@ export default [
     light: "golden",
     variant: 0,
     things: { ledge: { depth: 1.1, length: 3, height: 0.4, turn: 25 } },
-    camera: { crop: "full", room: 0.97 },
+    camera: { crop: "full", height: "chest", room: 0.97 },
     people: [
       {
         who: "arjun",
@@ -160,6 +160,7 @@ export default [
         stance: "oneKneeUp",
         turn: -42,
         face: "smile",
+        leftLeg: { out: 14 },
         left: { do: "propBehind", at: [22, 0, -18] },
       },
     ],
@@ -168,7 +169,7 @@ export default [
       "Pick a wide, low wall away from any drop. Stretch the near leg, bend the far one and rest that arm on it. Plant the near hand behind your hip and look around. Easier: let the near leg hang down.",
     expression: "Think about how far you've walked today.",
     capture: "Shoot as the head turns from the water.",
-    frame: "Put the bridge above the legs and leave plenty of sky.",
+    frame: "Put the bridge above the legs and keep both shoes in view.",
     mistake: "Hanging off the back arm hikes the shoulder. Lift your chest.",
     keywords: "knee up, relaxed, bridge, skyline, outfit",
   },
@@ -221,9 +222,9 @@ export default [
         head: { nod: -8 },
       },
     ],
-    body: "Sit with your knees together, hold a book open in both hands and read a real paragraph.",
+    body: "Cross one knee over the other, hold a book open in both hands and read a real paragraph.",
     recipe:
-      "Sit angled from the camera with your legs close. Keep your elbows by your ribs and the book above your lap. Incline a little and lower your eyes to the page. Easier: rest the book on your knee.",
+      "Sit angled from the camera with your legs crossed. Keep your elbows by your ribs and the book above your lap. Incline a little and lower your eyes to the page. Easier: rest the book on your knee.",
     expression: "Find a line that you'd underline.",
     capture: "Shoot just before the page turns.",
     frame: "Keep the book clear of the face, with train windows behind.",
@@ -237,7 +238,7 @@ export default [
     variant: 0,
     things: { rug: {} },
     camera: { crop: "full", room: 1.2 },
-    people: [{ who: "nia", on: "rug.top", stance: "sideSit", turn: 215, look: "forward", isFaceless: true }],
+    people: [{ who: "nia", on: "rug.top", stance: "sideSit", turn: 170, look: "forward", isFaceless: true }],
     body: "Sit with your back to me and both legs folded to one side. Lean on one hand and watch the skyline.",
     recipe:
       "Drop onto one hip on the rug and sweep your feet the other way. Straighten the supporting arm, rest the free hand on your thigh and keep your spine long. Easier: sit cross-legged.",
@@ -274,7 +275,7 @@ export default [
     capture: "Get the grin that comes with the score.",
     frame: "Run the curb diagonally and keep both shoes.",
     mistake: "A foot aimed at the camera looks giant. Stretch it sideways.",
-    keywords: "curb, coffee, casual, street style, candid",
+    keywords: "curb, coffee, casual, street style, candid, dating profile",
   },
   {
     title: "Parked on a scooter",

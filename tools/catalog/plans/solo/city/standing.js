@@ -30,7 +30,7 @@ export default [
     capture: "Shoot the moment the hip settles.",
     frame: "Leave a little ground under the shoes and sky over the head.",
     mistake: "Two locked knees look like a lineup. You should be able to tap the front foot.",
-    keywords: "contrapposto, weight shift, hip pop, classic, outfit, easy",
+    keywords: "contrapposto, weight shift, hip pop, classic, outfit, easy, flattering",
   },
   {
     title: "Hands in pockets",
@@ -117,7 +117,7 @@ export default [
     capture: "Shoot as the jacket settles.",
     frame: "Leave space on the side the eyes point to.",
     mistake: "A hard pull drags the collar crooked. Let the hand just hang there.",
-    keywords: "jacket, blazer, smart, professional, looking away, easy",
+    keywords: "jacket, blazer, smart, professional, looking away, easy, jawline",
   },
   {
     title: "Window shopping, hand on chin",
@@ -205,7 +205,7 @@ export default [
     set: "riverfront",
     light: "night",
     variant: 0,
-    seed: 1,
+    seed: 2,
     camera: { crop: "half" },
     people: [
       { who: "mateo", stance: "relaxed", turn: 170, arms: "backOfHead", look: "forward", isFaceless: true },
@@ -250,6 +250,7 @@ export default [
     set: "shopStreet",
     light: "night",
     variant: 1,
+    seed: 2,
     camera: { crop: "full", room: 1.06 },
     people: [
       {
@@ -278,7 +279,7 @@ export default [
     set: "subway",
     light: "night",
     variant: 1,
-    camera: { crop: "chest" },
+    camera: { crop: "half" },
     people: [
       {
         who: "zoe",
@@ -387,7 +388,7 @@ export default [
     capture: "Take three while the laugh is going.",
     frame: "Use the shop's awning and door as a backdrop.",
     mistake: "Flowers held too high swallow the chin. Keep them at the shoulder.",
-    keywords: "flowers, bouquet, laughing, birthday, spring",
+    keywords: "flowers, bouquet, laughing, birthday, spring, graduation",
   },
   {
     title: "One foot on the step",
@@ -442,7 +443,7 @@ export default [
     capture: "Have them really fix the cuff, and shoot as they glance up.",
     frame: "Keep both hands in, well below the chin.",
     mistake: "Gripping the wrist looks like a sprain. Touch only the cloth.",
-    keywords: "cuff, watch, suit, men, formal, wedding guest, shy, easy",
+    keywords: "cuff, watch, suit, men, formal, wedding guest, shy, easy, jawline",
   },
   {
     title: "Straightening your jacket",

@@ -79,7 +79,7 @@ export default [
     capture: "Keep the shot where the back heel is lifted.",
     frame: "Keep the house fronts upright and the cobbles in.",
     mistake: "Short steps look like standing still. Reach with the front foot.",
-    keywords: "catwalk, model walk, fashion, hand on hip, outfit",
+    keywords: "catwalk, model walk, fashion, hand on hip, outfit, flattering",
   },
   {
     title: "On a call, on the move",
@@ -138,7 +138,7 @@ export default [
     capture: "Shoot before the back foot leaves its step.",
     frame: "Let the stairs rise across the picture.",
     mistake: "Looking at your feet hides the face. Find the step, then turn.",
-    keywords: "stairs, climbing, looking back, outfit, candid",
+    keywords: "stairs, climbing, looking back, outfit, candid, graduation, over the shoulder",
   },
   {
     title: "Dash for the train",

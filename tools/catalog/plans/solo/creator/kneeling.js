@@ -25,7 +25,7 @@ export default [
     capture: "Shoot at the start of the gasp.",
     frame: "Keep the lid below the chin and some rug around the knees.",
     mistake: "The lid flops shut. Crease its hinge back before you pose.",
-    keywords: "unboxing, haul, package, surprised, holding product, floor, ugc",
+    keywords: "unboxing, haul, package, surprised, holding product, floor, ugc, birthday",
   },
   {
     title: "Sneaker drop crouch",

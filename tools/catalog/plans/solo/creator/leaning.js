@@ -53,7 +53,7 @@ export default [
         stance: "leanForward",
         turn: 180,
         at: [0, 0.8],
-        lean: -4,
+        lean: -9,
         left: { on: "counter.top", near: "gift", at: [17, 0, -3] },
         right: { on: "counter.top", near: "gift", at: [17, 0, -3] },
         look: "gift",
@@ -66,7 +66,7 @@ export default [
     capture: "Shoot as the box comes square to the edge.",
     frame: "Put the bow low in the middle and the notebook above it.",
     mistake: "Tape and scraps steal attention. Clear everything but three things.",
-    keywords: "packing orders, gift wrap, hands only, overhead, flat lay, small business",
+    keywords: "packing orders, gift wrap, hands only, overhead, flat lay, small business, birthday",
   },
   {
     title: "Perched on the desk edge",

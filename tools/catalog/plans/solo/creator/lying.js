@@ -22,7 +22,7 @@ export default [
       "Stretch out on a rug, head toward the camera and slightly angled. Bend both knees. Prop your jaw on one hand and rest the other on the keys, with the screen off to the side. Easier: put a cushion under your chest.",
     expression: "The best ideas never come at the desk, and you've just had one.",
     capture: "Shoot as the eyes come up from the screen.",
-    frame: "Keep the laptop in a lower corner and the feet in the opposite one.",
+    frame: "Keep the laptop in a lower corner and the feet clear of the head.",
     mistake: "The screen can block the face. Slide it sideways and angle it in.",
     keywords: "laptop, work from home, freelancer, floor, student, casual",
   },

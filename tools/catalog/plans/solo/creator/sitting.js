@@ -155,7 +155,7 @@ export default [
     capture: "Shoot right after they sit up a little taller.",
     frame: "Place the head against the lightest shape on the backdrop.",
     mistake: "Knees aimed at the lens look huge. Send them toward a corner.",
-    keywords: "professional, stool, brand photo, business portrait, seated, easy",
+    keywords: "professional, stool, brand photo, business portrait, seated, easy, graduation, flattering",
   },
   {
     title: "Lean-in headshot",
@@ -183,7 +183,7 @@ export default [
     capture: "Shoot as they arrive at the front of the lean.",
     frame: "Keep both hands in, with the office behind.",
     mistake: "Shoulders ride up when you lean. Keep the weight in your seat.",
-    keywords: "professional, headshot, actor, approachable, linkedin, easy",
+    keywords: "professional, headshot, actor, approachable, linkedin, easy, jawline",
   },
   {
     title: "Lipstick at the vanity",
@@ -208,7 +208,7 @@ export default [
         face: "soft",
       },
     ],
-    body: "Rest one forearm on the table and pause with the lipstick just under your lower lip. Treat me as the mirror.",
+    body: "Rest one forearm on the table and pause with the lipstick just beside your chin. Treat me as the mirror.",
     recipe:
       "Sit close and lean in slightly. Hold the lipstick low on its case, angled up from the side so its color shows. Lay the other hand on the table between your products. Lips together, eyes on the lens. Easier: hold it beside your cheek.",
     expression: "You've just decided this is your shade.",
@@ -336,8 +336,9 @@ export default [
     set: "backdrop",
     light: "window",
     variant: 2,
+    seed: 1,
     things: { chair: { turn: 205 } },
-    camera: { crop: "chest", lens: 3, room: 1.15 },
+    camera: { crop: "chest", lens: 3, room: 1.17 },
     people: [
       {
         who: "kenji",

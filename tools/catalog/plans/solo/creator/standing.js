@@ -86,7 +86,7 @@ export default [
     capture: "Take three in a row as the smile settles.",
     frame: "Set the eyes above the middle and leave room for a round avatar.",
     mistake: "Pulling the head back softens the jaw. Ease your forehead toward the lens.",
-    keywords: "professional, headshot, profile picture, linkedin, resume, avatar, easy",
+    keywords: "professional, headshot, profile picture, linkedin, resume, avatar, easy, flattering, jawline",
   },
   {
     title: "Thinker's headshot",
@@ -140,7 +140,7 @@ export default [
     capture: "Shoot the instant the head finishes turning.",
     frame: "Center the face between the window and the shelves.",
     mistake: "A hunched near shoulder swallows the neck. Press it down before you turn.",
-    keywords: "professional, headshot, blazer, corporate, team page, profile picture, easy",
+    keywords: "professional, headshot, blazer, corporate, team page, profile picture, easy, graduation",
   },
   {
     title: "Jar on an open palm",
@@ -323,7 +323,7 @@ export default [
     ],
     body: "Raise one hand to the corner of your glasses, elbow out, as though you've just settled them on your nose.",
     recipe:
-      "Turn a little, feet apart, one arm loose. With the other hand, touch the hinge of your frames between finger and thumb, staying outside the line of your face. Chin slightly down, eyes to the lens. Easier: drop the hand and keep the turn.",
+      "Turn a little, feet apart, one hand in a pocket. With the other hand, touch the hinge of your frames between finger and thumb, staying outside the line of your face. Chin slightly down, eyes to the lens. Easier: drop the hand and keep the turn.",
     expression: "You've spotted the answer before anyone else.",
     capture: "Shoot just as the fingers reach the frames.",
     frame: "Leave space on the side of the raised hand.",
@@ -403,6 +403,7 @@ export default [
     capture: "Shoot on the breath out, when the fingers soften.",
     frame: "Keep the hand and face together against a plain shape.",
     mistake: "The shoulder rises to meet the chin. Let the hand weigh it down.",
-    keywords: "headshot, beauty, ring, jewelry, skincare, close portrait, easy",
+    keywords:
+      "headshot, beauty, ring, jewelry, skincare, close portrait, easy, flattering, over the shoulder",
   },
 ];

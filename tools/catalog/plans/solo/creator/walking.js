@@ -63,7 +63,7 @@ export default [
     capture: "Shoot as the back heel peels off the floor.",
     frame: "Center the walk so the backdrop's shape surrounds the head.",
     mistake: "Watching your feet drops the chin. Practice once, then look up.",
-    keywords: "outfit, runway, model, lookbook, fashion, power pose, hands on hips",
+    keywords: "outfit, runway, model, lookbook, fashion, power pose, hands on hips, serious",
   },
   {
     title: "Walk and talk to the camera",
@@ -94,6 +94,7 @@ export default [
     title: "On the way to a meeting",
     set: "homeOffice",
     light: "window",
+    seed: 1,
     camera: { crop: "full" },
     people: [
       {
