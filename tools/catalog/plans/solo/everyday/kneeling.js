@@ -94,7 +94,7 @@ export default [
         on: "rug.top",
         turn: 56,
         stance: "kneeLow",
-        right: { hold: "gift", at: [4, -4, 32] },
+        right: { hold: "gift", color: 0x3c7c84, at: [4, -4, 32] },
         left: "gift",
         face: "grin",
         head: { tilt: 8 },

@@ -3,12 +3,12 @@ export default [
     title: "Foot up against the oak",
     set: "park",
     light: "shade",
-    things: { tree: { at: [0.3, -0.3], turn: -65 } },
+    things: { tree: { at: [0.3, -0.3], turn: -48 } },
     camera: { crop: "full" },
     people: [
       {
         who: "arjun",
-        turn: -65,
+        turn: -48,
         stance: "leanFootUp",
         touch: ["back tree.front"],
         face: "smile",
@@ -51,7 +51,7 @@ export default [
     capture: "Shoot just after the head touches.",
     frame: "Let the trunk fill one edge, with light behind the other shoulder.",
     mistake: "Bark snags hair. Touch lightly and lift straight off.",
-    keywords: "tree, soft, shy, portrait, nature, senior photos, easy",
+    keywords: "tree, soft, shy, portrait, nature, senior photos, easy, graduation",
   },
   {
     title: "Forearms on the kitchen island",
@@ -204,7 +204,7 @@ export default [
         stance: "perch",
         at: [0.06, 0.18],
         turn: 20,
-        arms: { on: "railing.top", near: "hips", at: [36, 0, -10], isStraight: true },
+        arms: { on: "railing.top", near: "hips", at: [36, 0, -10], fingers: "out forward", isStraight: true },
         face: "smile",
         head: { tilt: 8 },
       },

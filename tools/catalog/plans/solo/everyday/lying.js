@@ -14,9 +14,8 @@ export default [
         at: [-0.15, 0],
         turn: 58,
         stance: "anklesUp",
-        leftLeg: { knee: 106, out: -2, toeOut: 30 },
-        rightLeg: { knee: 94, out: -2, toeOut: 30 },
-        touch: ["ankleL ankleR"],
+        leftLeg: { knee: 103, out: 0, toeOut: 30 },
+        rightLeg: { knee: 98, out: 0, toeOut: 30 },
         left: { on: "cheek", shape: "soft", elbowOn: "floor" },
         right: { rest: "floor", fore: "heading in", palm: "floor" },
         face: "smile",
@@ -35,9 +34,9 @@ export default [
   {
     title: "Hands behind head on the grass",
     set: "park",
-    light: "day",
+    light: "shade",
     things: {
-      blanket: { at: [1.5, 0], length: 1.2, width: 2.1 },
+      blanket: { at: [1.5, 0], length: 1.2, width: 2.1, color: 0x5c84a8 },
       book: { on: "blanket.top", at: [0.4, -0.15], isFlat: true },
     },
     camera: { crop: "half", height: "overhead", around: 20, lens: 2, room: 1.2 },
@@ -48,7 +47,7 @@ export default [
     expression: "That cloud looks exactly like your boss.",
     capture: "Have them close their eyes, then shoot as they open.",
     frame: "Turn the phone so the body crosses on a diagonal.",
-    mistake: "Your shadow can land on the face. Stand on the side away from the sun.",
+    mistake: "Facing straight up into the sun causes a squint. Spread the blanket in shade.",
     keywords: "grass, overhead, relaxed, hands behind head, men, summer, easy",
   },
   {
@@ -57,7 +56,7 @@ export default [
     light: "golden",
     things: {
       blanket: { length: 2.2, width: 2.6 },
-      openBook: { on: "blanket.top", at: [-0.42, 0.74], turn: -30 },
+      openBook: { on: "blanket.top", at: [-0.5, 0.92], turn: -30 },
     },
     camera: { crop: "full", height: "knee", keep: ["openBook"] },
     people: [
@@ -138,7 +137,7 @@ export default [
       "Sit near one end, swing your legs up, and lean back on the armrest. Bend the far knee and leave the other leg long. Prop the near forearm and cradle your head with the far hand. Easier: stack pillows behind you.",
     expression: "All the chores are done, or at least hidden.",
     capture: "Shoot on a contented sigh.",
-    frame: "Shoot from a slight angle, with the length of the sofa in.",
+    frame: "Shoot from a slight angle, keeping the armrest and the toes in.",
     mistake: "Sliding too low buries the chin. Keep your shoulders high.",
     keywords: "sofa, couch, lounging, relaxed, men, weekend, at home",
   },

@@ -26,7 +26,7 @@ export default [
     capture: "Shoot from across the table as they start to answer.",
     frame: "Keep the cup in the foreground and the coffee bar behind.",
     mistake: "Real weight on the hand pushes the cheek up. Hold your own head.",
-    keywords: "cafe, coffee, chin on hand, date, brunch, portrait, easy",
+    keywords: "cafe, coffee, chin on hand, date, brunch, portrait, easy, flattering, jawline, dating profile",
   },
   {
     title: "Coffee sip by the window",
@@ -47,7 +47,7 @@ export default [
     ],
     body: "Sit side-on with one arm along the table. Bring your cup up toward your chin and gaze across the room.",
     recipe:
-      "Angle your chair and bring your knees together. Lay the far forearm on the table. Lift the cup with your near hand, stopping just under the chin, and look straight ahead of you. Easier: hold the cup at your chest.",
+      "Angle your chair and cross one knee over the other. Lay the far forearm on the table. Lift the cup with your near hand, stopping just under the chin, and look straight ahead of you. Easier: hold the cup at your chest.",
     expression: "Watch the street and invent a story about someone passing.",
     capture: "Shoot just before the sip.",
     frame: "Put the window on the side that they face.",
@@ -79,7 +79,7 @@ export default [
     capture: "Shoot after a long breath out.",
     frame: "Keep the length of the bench in, past the fingertips.",
     mistake: "A sole aimed at the lens steals the picture. Point it to the side.",
-    keywords: "bench, relaxed, legs crossed, men, casual, outfit, easy",
+    keywords: "bench, relaxed, legs crossed, men, casual, outfit, easy, dating profile",
   },
   {
     title: "Curled up on the sofa",
@@ -248,7 +248,7 @@ export default [
     capture: "Shoot as the hanging hand goes slack.",
     frame: "Run the long leg toward a lower corner.",
     mistake: "A foot aimed at the camera looks giant. Angle the leg away.",
-    keywords: "floor, relaxed, at home, men, barefoot, casual, easy",
+    keywords: "floor, relaxed, at home, men, casual, easy",
   },
   {
     title: "Watermelon picnic",
@@ -301,9 +301,9 @@ export default [
       "Plant your feet and angle your knees away. Put the far elbow on its knee and bring a loose fist under your chin. Let the near forearm lie over your leg and look to the lens. Easier: rest both forearms on your knees.",
     expression: "You're ready to go and fondly waiting for someone who isn't.",
     capture: "Shoot in the quiet after a blink.",
-    frame: "Keep both hands in and the headboard behind.",
+    frame: "Keep both hands in and the window behind.",
     mistake: "Slumping shortens the neck. Hinge from the hips instead.",
-    keywords: "men, thoughtful, hand on chin, bed, portrait, relaxed",
+    keywords: "men, thoughtful, hand on chin, bed, portrait, relaxed, jawline",
   },
   {
     title: "Chin on stacked hands",

@@ -22,7 +22,7 @@ export default [
     capture: "Shoot as the hip settles and the smile arrives.",
     frame: "Line up the head under the arch and keep the whole elbow in.",
     mistake: "An elbow pointing backward closes the gap. Bring it out to the side.",
-    keywords: "hand on hip, classic, dress, flattering, confident, easy",
+    keywords: "hand on hip, classic, dress, flattering, confident, easy, graduation",
   },
   {
     title: "Over-the-shoulder glance",
@@ -52,7 +52,7 @@ export default [
     capture: "Have them look away, call out, and shoot as the eyes land.",
     frame: "Leave open park on the side that the face turns toward.",
     mistake: "Forcing the turn creases the neck. Let the shoulders help.",
-    keywords: "over the shoulder, looking back, back pose, portrait, glance, easy",
+    keywords: "over the shoulder, looking back, back pose, portrait, glance, easy, flattering, jawline",
   },
   {
     title: "Hair tuck",
@@ -85,7 +85,7 @@ export default [
     capture: "Shoot as the eyes come up, with the fingers still at the ear.",
     frame: "Keep the raised forearm in and soft greenery behind.",
     mistake: "A flat palm toward the lens competes with the face. Show the hand's edge.",
-    keywords: "hair tuck, hand in hair, shy, portrait, natural, candid, easy",
+    keywords: "hair tuck, hand in hair, shy, portrait, natural, candid, easy, flattering",
   },
   {
     title: "Morning mug in both hands",
@@ -188,7 +188,7 @@ export default [
     capture: "Have them smell the flowers, then shoot as they look up.",
     frame: "Put the head under the arch and keep every bloom in.",
     mistake: "Bouquets creep up toward the chin. Lower yours by a hand.",
-    keywords: "flowers, bouquet, birthday, mothers day, portrait, easy",
+    keywords: "flowers, bouquet, birthday, mothers day, portrait, easy, graduation",
   },
   {
     title: "Holding your other arm",
@@ -219,14 +219,14 @@ export default [
     title: "Birthday cake reveal",
     set: "kitchen",
     light: "night",
-    camera: { crop: "half" },
+    camera: { crop: "half", height: "chest" },
     people: [
       {
         who: "arjun",
-        turn: 8,
+        turn: 0,
         stance: "stand",
         lean: 5,
-        right: { hold: "cake", at: [0, -6, 42] },
+        right: { hold: "cake", at: [0, -6, 40] },
         left: "cake",
         face: "laugh",
         head: { tilt: 8 },
@@ -318,7 +318,7 @@ export default [
     capture: "Shoot the second laugh, which is the true one.",
     frame: "Keep the cup in and the window on the side they face.",
     mistake: "Throwing the head back shows only chin. Laugh forward.",
-    keywords: "laughing, candid, coffee, happy, natural, men",
+    keywords: "laughing, candid, coffee, happy, natural, men, dating profile",
   },
   {
     title: "Heel flick in a sun hat",
@@ -379,11 +379,11 @@ export default [
     set: "kitchen",
     light: "golden",
     seed: 2,
-    camera: { crop: "half" },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "walt",
-        turn: 24,
+        turn: -12,
         stance: "relaxed",
         right: { hold: "apple", at: [32, 0, 20] },
         left: "pocket",
@@ -453,6 +453,6 @@ export default [
     capture: "Stay quiet, and shoot once they've forgotten the camera.",
     frame: "Leave more room ahead of the nose than behind the head.",
     mistake: "Eyes turned farther than the nose show only white. Look where the nose points.",
-    keywords: "headshot, profile, looking away, men, thoughtful, camera shy, easy",
+    keywords: "headshot, profile, looking away, men, thoughtful, camera shy, easy, jawline",
   },
 ];

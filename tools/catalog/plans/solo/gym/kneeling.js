@@ -55,7 +55,7 @@ export default [
     capture: "Shoot in the stillness after you say it.",
     frame: "Get down beside the lane and keep both hands and the back shoe in.",
     mistake: "The head hangs and the face is lost. Look ten paces up the track.",
-    keywords: "sprint, start line, crouch, athletics, runner, race, focused",
+    keywords: "sprint, start line, crouch, athletics, runner, race, focused, serious",
   },
   {
     title: "Goblet squat",
@@ -88,6 +88,8 @@ export default [
     title: "Tying a shoelace",
     set: "track",
     light: "shade",
+    variant: 1,
+    seed: 1,
     camera: { crop: "full", height: 0.7 },
     people: [
       {

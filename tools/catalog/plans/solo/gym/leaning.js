@@ -24,7 +24,7 @@ export default [
     capture: "Shoot in a gap in the conversation.",
     frame: "Let the bar run right across the picture, below the chest.",
     mistake: "A high bar shoves the shoulders up to the ears. Drop it a notch.",
-    keywords: "barbell, squat rack, personal trainer, professional, weightlifting, portrait, easy",
+    keywords: "barbell, squat rack, personal trainer, weightlifting, portrait, easy",
   },
   {
     title: "Hand on the heavy bag",

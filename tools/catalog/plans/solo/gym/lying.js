@@ -26,7 +26,7 @@ export default [
     capture: "Frame first, then shoot within five seconds of the lift.",
     frame: "Shoot low from beside the mat, with heels to hands in view.",
     mistake: "Hips sag or peak. Check the line on screen and call up or down.",
-    keywords: "plank, core, abs, bodyweight, workout, exercise, side view",
+    keywords: "plank, core, abs, bodyweight, workout, exercise, side view, low angle",
   },
   {
     title: "Cobra pose",

@@ -117,14 +117,14 @@ export default [
     title: "Concentration curl",
     set: "weightRoom",
     light: "studio",
-    things: { gymBench: { turn: -70, at: [0.5, 0] } },
+    things: { gymBench: { turn: -58, at: [0.5, 0] } },
     camera: { crop: "threeQuarter", room: 1.05, around: -14 },
     people: [
       {
         who: "finn",
         on: "gymBench.top",
         stance: "sitForward",
-        left: { hold: "dumbbell", elbowOn: "knee", fore: "forward forward in up", palm: "up" },
+        left: { hold: "dumbbell", elbowOn: "knee", fore: "forward forward forward up", palm: "up" },
         right: "knee",
         face: "smile",
       },

@@ -106,7 +106,7 @@ export default [
     capture: "Shoot at the top of the breath in, when the reach is longest.",
     frame: "Get low so that the head and raised arm stand against open sky.",
     mistake: "Arm and head merge into one dark lump. Keep a sliver of sky between them.",
-    keywords: "yoga, warrior, reverse warrior, sunset, stretch, outdoor yoga, arm up",
+    keywords: "yoga, warrior, reverse warrior, sunset, stretch, outdoor yoga, arm up, low angle",
   },
   {
     title: "Boxer's guard",
@@ -140,6 +140,7 @@ export default [
     title: "Jab at the heavy bag",
     set: "boxingGym",
     light: "window",
+    seed: 1,
     things: { punchBag: { at: [0.58, -0.12] } },
     camera: { crop: "full", room: 1.12 },
     people: [
@@ -164,7 +165,7 @@ export default [
     capture: "Use burst through three slow jabs and keep the straightest arm.",
     frame: "Shoot square to the punching arm, with the bag at the edge of the picture.",
     mistake: "Standing too close folds the arm. Measure the distance with a straight arm first.",
-    keywords: "boxing, punch, jab, punching bag, action, training, profile",
+    keywords: "boxing, punch, jab, punching bag, action, training, profile, serious",
   },
   {
     title: "Dumbbell curl",
@@ -385,7 +386,7 @@ export default [
     capture: "Shoot on the last word of the praise.",
     frame: "Keep both thumbs clear of the face, with a little gym gear behind.",
     mistake: "A hand pushed at the lens turns huge. Keep the elbow bent.",
-    keywords: "personal trainer, coach, thumbs up, professional, profile picture, friendly, easy",
+    keywords: "personal trainer, coach, thumbs up, profile picture, friendly, easy",
   },
   {
     title: "Settling your cap",
@@ -401,7 +402,7 @@ export default [
         right: { on: "brim", shift: [-4, 3, 2], upper: "forward forward out" },
         head: { nod: 6, tilt: -3 },
         face: "smile",
-        look: "forward lens",
+        look: "forward forward forward right",
         left: { on: "backOfHead", elbow: "out forward" },
       },
     ],

@@ -53,7 +53,7 @@ export default [
     capture: "Hold a burst as they pass, and keep the frame with the highest knee.",
     frame: "Crouch beside the lane so that the runner stands against the sky.",
     mistake: "Flat-out effort twists the face. Run slower with bigger movements.",
-    keywords: "running, sprint, runner, athletics, action, speed, profile",
+    keywords: "running, sprint, runner, athletics, action, speed, profile, serious, low angle",
   },
   {
     title: "Easy jog and a wave",
@@ -134,7 +134,7 @@ export default [
     capture: "Use burst and choose the frame where ball meets hand.",
     frame: "Shoot from low down with the hoop behind one shoulder.",
     mistake: "Watching the ball hides the eyes. Bounce it slowly enough to look up.",
-    keywords: "basketball, dribble, action, hoop, player, streetball, sport",
+    keywords: "basketball, dribble, action, hoop, player, streetball, sport, low angle",
   },
   {
     title: "Cool-down lap",

@@ -28,7 +28,7 @@ export default [
     capture: "Shoot as the face rises from the blooms.",
     frame: "Keep the knees in and the windmill beside the hat.",
     mistake: "Sitting heavily flattens the thighs. Hover a little.",
-    keywords: "bouquet, flowers, sun hat, spring, sweet",
+    keywords: "bouquet, flowers, sun hat, spring, sweet, birthday",
   },
   {
     title: "Touching the desert sand",
@@ -90,7 +90,7 @@ export default [
     light: "night",
     variant: 1,
     things: { suitcase: { at: [0.52, 0.02], color: 14182492 } },
-    camera: { crop: "full" },
+    camera: { crop: "full", keep: ["suitcase"] },
     people: [
       {
         who: "nia",

@@ -64,7 +64,7 @@ export default [
     light: "golden",
     variant: 3,
     things: { column: { at: [0.46, 0] } },
-    camera: { crop: "threeQuarter", room: 1.15, place: "left" },
+    camera: { crop: "threeQuarter", room: 1.15 },
     people: [
       {
         who: "freya",
@@ -75,19 +75,19 @@ export default [
         chest: { side: -10 },
         touch: ["shoulderL column.right"],
         left: "pocket",
-        right: "hip",
+        right: { on: "ear", with: "fingertips", elbow: "down out" },
         head: { tilt: 8 },
         face: "grin",
       },
     ],
-    body: "Tuck one shoulder against the column and set your outer hand on your hip. Tip your head and grin.",
+    body: "Tuck one shoulder against the column and smooth your hair back with the outer hand. Tip your head and grin.",
     recipe:
-      "Stand close beside a pillar and tip into it, one knee loose. Pocket the inner hand and let the outer elbow point to the side. Incline your head toward the stone. Easier: lean with both arms down.",
+      "Stand close beside a pillar and tip into it, one knee loose. Pocket the inner hand and lift the other to your ear, elbow low. Incline your head toward the stone. Easier: lean with both arms down.",
     expression: "You've been found in a game of hide-and-seek.",
     capture: "Shoot the first second of eye contact.",
     frame: "Give the column one edge and the tower the other.",
     mistake: "Pressing the face to the stone hides an eye. Leave a gap.",
-    keywords: "column, pillar, architecture, portrait, shy, easy",
+    keywords: "column, pillar, architecture, portrait, shy, easy, graduation",
   },
   {
     title: "Framed in an old doorway",

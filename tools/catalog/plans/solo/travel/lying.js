@@ -89,7 +89,7 @@ export default [
     light: "golden",
     variant: 0,
     things: { blanket: { width: 2.2, length: 2.4 } },
-    camera: { crop: "full", height: 0.6 },
+    camera: { crop: "full", height: 0.6, around: 6 },
     people: [
       {
         who: "zoe",

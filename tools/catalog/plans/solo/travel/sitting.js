@@ -148,7 +148,7 @@ export default [
     capture: "Shoot between sips.",
     frame: "Keep the lake behind the shoulders and some log in view.",
     mistake: "A mug at the mouth hides the smile. Hold it below the chin.",
-    keywords: "camping, mug, coffee, beanie, outdoors, easy",
+    keywords: "camping, mug, coffee, beanie, outdoors, easy, dating profile",
   },
   {
     title: "Cross-legged above the valley",
@@ -198,7 +198,7 @@ export default [
     capture: "Take it as the shoulders settle.",
     frame: "Run the legs toward a bottom corner, with houses above.",
     mistake: "Legs aimed at the camera look short. Swing them sideways.",
-    keywords: "stairs, steps, ankles crossed, relaxed, outfit",
+    keywords: "stairs, steps, ankles crossed, relaxed, outfit, graduation, flattering",
   },
   {
     title: "Route planning on the bench",

@@ -161,7 +161,7 @@ export default [
     capture: "Get the proud look after the number.",
     frame: "Keep the rock in and the head above the ridge.",
     mistake: "A rock that's too high folds you up. Stay under the knee.",
-    keywords: "hiking, summit, foot up, hero, hand on hip",
+    keywords: "hiking, summit, foot up, hero, hand on hip, dating profile",
   },
   {
     title: "Sunset jump silhouette",
@@ -188,7 +188,7 @@ export default [
     capture: "Burst from takeoff and keep the highest frame.",
     frame: "Get the whole body above the horizon.",
     mistake: "Jumping toward the camera hides the legs. Go across.",
-    keywords: "jump, leap, silhouette, freedom, action",
+    keywords: "jump, leap, silhouette, freedom, action, low angle",
   },
   {
     title: "Packed and ready",
@@ -264,7 +264,7 @@ export default [
     capture: "Take it as the camera comes down.",
     frame: "Keep both hands in, with painted houses on each side.",
     mistake: "Raised elbows hunch the shoulders. Let them hang.",
-    keywords: "camera, photographer, tourist, portrait, easy",
+    keywords: "camera, photographer, tourist, portrait, easy, dating profile",
   },
   {
     title: "Gelato in the square",
@@ -290,7 +290,7 @@ export default [
     capture: "Shoot right away, before it drips.",
     frame: "Fit the scoops and face side by side, with the lane behind.",
     mistake: "A fist hides the cone. Use your fingertips.",
-    keywords: "ice cream, gelato, food, summer, portrait, easy",
+    keywords: "ice cream, gelato, food, summer, portrait, easy, dating profile",
   },
   {
     title: "Still by the water",
@@ -344,6 +344,7 @@ export default [
     set: "lake",
     light: "backlight",
     variant: 1,
+    seed: 2,
     camera: { crop: "half" },
     people: [
       {
@@ -387,7 +388,7 @@ export default [
     capture: "Count to three and start the burst on two.",
     frame: "Keep the tower to one side and ground under the feet.",
     mistake: "Effort shows on the face. Jump lower and laugh more.",
-    keywords: "jump, star jump, excited, tourist, action",
+    keywords: "jump, star jump, excited, tourist, action, graduation, low angle",
   },
   {
     title: "Giggle behind your fingers",

@@ -26,7 +26,7 @@ export default [
     capture: "Burst from the call until the smile peaks.",
     frame: "Let the lane lead past them toward the tower.",
     mistake: "Turning only the neck strains it. Bring the shoulder along.",
-    keywords: "looking back, over the shoulder, follow me, skirt, candid, outfit",
+    keywords: "looking back, over the shoulder, follow me, skirt, candid, outfit, flattering",
   },
   {
     title: "Suitcase in tow",
@@ -108,7 +108,7 @@ export default [
     capture: "Shoot when the legs make a wide triangle.",
     frame: "Place the walker to one side, heading toward the sun.",
     mistake: "Rocks behind swallow the shape. Find a gap of clear sky.",
-    keywords: "silhouette, stride, profile, cinematic, landscape, easy",
+    keywords: "silhouette, stride, profile, cinematic, landscape, easy, low angle",
   },
   {
     title: "Hat in hand by the lake",
