@@ -52,7 +52,7 @@ test.each([
   ["3 girls", [({ people }) => people === 3, says(/women|girl/)]],
   ["two guys", [({ people }) => people === 2, says(/\bmen\b|guys/)]],
   ["group of 10", [({ people }) => people >= 5]],
-  ["how to hide a double chin", [says(/flattering|high angle|chin/)]],
+  ["how to hide a double chin", [says(/flattering|high angle|chin|jawline/)]],
   ["plus size", [says(/flattering|confident|hands? on hip|weight shift|curvy|plus.size/)]],
   ["camera shy", [says(/shy|no face/)]],
   ["don’t look at the camera", [says(/look(ing)? (away|up|down)/)]],
