@@ -140,7 +140,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Gather at a tall table. Sides, lean one forearm on it and cross your ankles, drinks in your outer hands. Middle, chin on hand.",
+    body: "Gather at a tall table. Sides, lean one forearm on it and cross your ankles, drinks in your outer hands. Middle, fingers to your jaw.",
     recipe:
       "Leave the camera's side of the table empty. The side pair tip in from the hips, one glass at the ribs and one raised by the face. The middle person leans from behind, one elbow planted and the other forearm flat. Easier: stand upright, a hand on the table.",
     expression: "Someone just said the next round is free.",

@@ -14,7 +14,7 @@ export default [
         isFaceless: true,
         look: "forward",
         left: "freya.shoulderFar",
-        right: "zoe.shoulderFar",
+        right: "zoe.waistFar",
       },
       {
         who: "freya",
@@ -40,9 +40,9 @@ export default [
         chest: { side: 14 },
       },
     ],
-    body: "Sit facing the sea, close together. Middle, an arm around each friend. One side, tip your head in; the other, lean on a hand.",
+    body: "Sit facing the sea, close together. Middle, an arm around each friend. One side, lean on your outer hand. All watch the horizon.",
     recipe:
-      "The middle person sits tall with knees up and holds both outer shoulders. One neighbor draws the knees in and rests hands on them; the other stretches both legs out and plants the outer palm in the sand. Watch the horizon. Easier: everyone leans back on their hands.",
+      "The middle person sits tall with knees up and holds one friend by the shoulder and the other by the waist. One neighbor draws the knees in and rests hands on them; the other stretches both legs out and plants the outer palm in the sand. Watch the horizon. Easier: everyone leans back on their hands.",
     expression: "Stay quiet and count five waves together.",
     capture: "Take it on the fourth wave, when nobody is posing anymore.",
     frame: "Keep the lighthouse to one side and leave plenty of sky.",

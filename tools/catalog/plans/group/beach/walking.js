@@ -81,7 +81,7 @@ export default [
       },
       { who: "mei", at: [-0.82, -0.1], turn: 22, stance: "walk", face: "grin" },
     ],
-    body: "Shoes off. Join hands in a row and amble along the waterline toward me, with your arms hanging loose.",
+    body: "Shoes off. Join hands in a row and take small steps up the beach toward me, with your arms hanging loose.",
     recipe:
       "Alternate taller and shorter people. Walk on a slight slant with a hand's width between shoulders, joined hands low and outer arms swinging. Take small steps at the slowest person's pace. Easier: stand in the chain with one foot ahead.",
     expression: "Try to get in step without anybody counting.",
@@ -128,7 +128,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Walk past me with your arms full. Leader hugs the beach ball, one swings a bag and holds a hat, and one carries the mat and waves.",
+    body: "Walk past me with your arms full. Leader carries the beach ball, one swings a bag and holds a hat, and one brings the mat and waves.",
     recipe:
       "Head diagonally toward the camera with the leader a step in front. Carry the ball at the ribs in both hands, and let the bag and rolled mat hang from straight arms. Turn your faces to the lens as you go. Easier: stop and show what you brought.",
     expression: "You've just spotted the last perfect patch of sand.",

@@ -181,7 +181,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Front two, sit on your heels and tip your heads inward. Next two, kneel tall outside them. Last one, lean in from behind, a hand on each kneeler's back.",
+    body: "Front two, sit on your heels and tip your heads inward. Next two, kneel tall outside them. Last one, stand close behind, in the middle.",
     recipe:
       "Front pair, keep your knees closed and pointing outward, hands in your laps. Kneelers, turn in and hold the shoulder in front of you. Standing person, bow from the hips until your face tops the pyramid. Eyes to the lens. Easier: kneel on folded coats.",
     expression: "Back row, tell me what these two were like as kids.",

@@ -83,9 +83,9 @@ export default [
         face: "grin",
       },
     ],
-    body: "Front two, sit shoulder to shoulder and swing your knees outward. Next two, sit higher and lean on your knees. Top person, lean in with a hand on your chest.",
+    body: "Front two, sit shoulder to shoulder and swing your knees outward. Next two, sit higher, an arm on a knee. Top person, laugh with a hand on your chest.",
     recipe:
-      "Front pair, take the second step and tip your heads together, hands on your legs. Middle pair, go two steps up and just outside them, one with chin on hand. Top person, sit one step higher and lean in. Easier: use just two rows.",
+      "Front pair, take the second step and tilt your heads inward, hands on your legs. Middle pair, go two steps up and just outside them, one with chin on hand. Top person, sit one step higher and lean in. Easier: use just two rows.",
     expression: "Everyone look at the person you'd call first, then back at me.",
     capture: "Shoot as the faces return, still laughing.",
     frame: "Keep the steps level, and check that no head sits right above another.",
@@ -145,7 +145,7 @@ export default [
         look: "sofia",
       },
     ],
-    body: "Sit hip to hip on the wall, cones in hand, and let your feet dangle. Both ends, lean in toward the middle.",
+    body: "Sit hip to hip on the wall, cones in hand, and let your feet dangle. One end, put an arm around the middle person.",
     recipe:
       "Choose a low, wide wall with solid ground behind it. Sit well back, knees together, and swing one foot forward. Hold your cone at your chest. The tallest puts the spare arm around the middle person; other spare hands lie in laps. Easier: use a bench, feet down.",
     expression: "Argue over who picked the best flavor.",

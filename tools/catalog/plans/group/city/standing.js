@@ -222,7 +222,7 @@ export default [
         head: { tilt: -10 },
       },
     ],
-    body: "Middle, cross your ankles and show off your best buy. Outer two, lean in with an arm behind your friend and dangle your bags.",
+    body: "Middle, cross your ankles and show off your best buy. Outer two, stand close with an arm behind your friend and dangle your bags.",
     recipe:
       "Outer two, turn in until your hips touch and let a bag hang from the outside hand. Soften the outer knee. Middle, hold the box in both hands and laugh at the lens. Easier: keep your feet flat and side by side.",
     expression: "Confess what you only came out to buy.",
@@ -276,7 +276,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Bunch together and all look up at the same rooftop. One points to it, one shades their eyes, one lays a hand on their chest.",
+    body: "Bunch together and all look up at the same spot overhead. One points to it, one shades their eyes, one lays a hand on their chest.",
     recipe:
       "Turn a little to one side as a group. The person on the leading end points high with the outer arm and wraps the other around a neighbor. The far end shades their eyes; the fourth peers through a gap from behind. Lift your chins together. Easier: skip the arms and just look.",
     expression: "Find the very highest window, and decide who lives there.",

@@ -41,7 +41,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Middle, plant both hands on the bench behind your finished pieces. Partners, lean in on either side, one with folded arms, one showing a mug.",
+    body: "Middle, plant both hands on the bench behind your finished pieces. Partners, stand close on either side, one with folded arms, one showing a mug.",
     recipe:
       "Leaner, tip forward with long arms and a flat spine. Partners, stay upright and close, hips near the edge. The mug holder rests a hand on the leaner's back. Look up at the lens. Easier: all stand with hands on the bench.",
     expression: "Remember the very first thing you made here?",
@@ -141,7 +141,7 @@ export default [
         head: { tilt: 8 },
       },
     ],
-    body: "Gather at the clothes rail. Middle, pop a knee with a hand on your hip. One partner leans in, an arm around you; the other folds their arms.",
+    body: "Gather at the clothes rail. Middle, set a hand on your hip. One partner puts an arm around your shoulders; the other folds their arms.",
     recipe:
       "With folded arms, cross your ankles and turn slightly inward. Middle, stand half a step ahead. Leaner, cross one foot over and reach to the far shoulder. Pocket your spare hand. Easier: keep both feet flat.",
     expression: "You've just seen the perfect outfit walk in.",

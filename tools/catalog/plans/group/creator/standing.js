@@ -290,7 +290,7 @@ export default [
         head: { tilt: -14 },
       },
     ],
-    body: "Middle, hold the microphone under your chin. Sides, lean in and sing along, one with a hand on the heart, one touching an ear.",
+    body: "Middle, hold the microphone at your chest. Sides, stand close and sing along, one with a hand on the heart, one touching an ear.",
     recipe:
       "Mic holder, bend toward their height and put your spare arm around a singer. Singers, turn halfway in and rest the inner hand on the holder's back. Easier: just say hello into it.",
     expression: "Give me the chorus that everybody knows.",

@@ -78,7 +78,7 @@ export default [
       },
       { who: "finn", at: [0.62, -0.4], turn: 14, stance: "walk", face: "laugh", left: "cheer" },
     ],
-    body: "Head for the door, one carrying a parcel in both hands and one a gift box. The third follows at the edge with the outer fist in the air.",
+    body: "Walk toward me, one carrying a parcel in both hands and one a gift box. The third follows at the edge with the outer fist in the air.",
     recipe:
       "Walk on a slant past the camera, a half pace apart. Hold the boxes at your stomach with your brand label facing out. Last in line, punch upward and swing your other arm. Faces toward me. Easier: stand with the boxes, one foot ahead.",
     expression: "That's the last order before the holidays!",
