@@ -21,7 +21,7 @@ export default [
         rightLeg: { out: 2 },
       },
     ],
-    body: "Drop to one knee and start writing in the sand with a fingertip, your other hand on the raised knee.",
+    body: "Drop to one knee and touch a fingertip to the sand, ready to write. Rest your other hand on the raised knee.",
     recipe:
       "Lower the camera-side knee and sit toward that heel. Steady yourself with a hand on the other knee. Reach the free hand down ahead of you and lift your face a little. Easier: kneel on both knees.",
     expression: "Write a word that you'd hate for me to read.",

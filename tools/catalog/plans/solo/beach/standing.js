@@ -20,7 +20,7 @@ export default [
         head: { tilt: 6 },
       },
     ],
-    body: "Plant the board in the sand and rest a palm high on it. Put your other hand on your hip and cross your ankles.",
+    body: "Plant the board in the sand and rest a palm high on it. Put your other hand on your hip and cross one foot over.",
     recipe:
       "Stand a forearm from the upright board, with the outer foot crossed over. Lay the near hand on it at shoulder height and hold your hip with the other. Eyes to the lens. Easier: let the outer arm hang.",
     expression: "Tell me about the one wave you actually caught.",
@@ -48,7 +48,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Clap a hand on top of your hat as if a gust just hit. Pop one knee and let the other arm drift out.",
+    body: "Clap a hand on top of your hat as if a gust just hit. Let the other arm fall loose and laugh.",
     recipe:
       "Angle away from the sun with one heel lifted. Rest one palm on the crown, elbow out, and float the free hand away from your skirt. Lift your chin until light reaches your eyes. Easier: let the free arm hang.",
     expression: "Picture yourself chasing this hat down the entire beach.",
@@ -251,11 +251,11 @@ export default [
     set: "beachHuts",
     light: "golden",
     variant: 3,
-    camera: { crop: "half" },
+    camera: { crop: "threeQuarter" },
     people: [
       {
         who: "theo",
-        turn: 22,
+        turn: 6,
         stance: "relaxed",
         wear: "summer",
         extras: ["sunglasses"],
@@ -274,7 +274,7 @@ export default [
         head: { tilt: -7 },
       },
     ],
-    body: "Slouch onto one leg and throw a shaka beside your shoulder, thumb and pinkie out. Pocket the other hand.",
+    body: "Throw a shaka beside your shoulder, thumb and pinkie out. Pocket the other hand.",
     recipe:
       "Rest on one leg with a slight lean back. Curl three fingers and raise that hand to chin height, out to the side. The other hand slips into your pocket. Face the lens. Easier: give a thumbs up.",
     expression: "Greet me like a surf buddy you haven't seen since last summer.",
@@ -353,7 +353,7 @@ export default [
         head: { tilt: 6 },
       },
     ],
-    body: "Cross your ankles, let your hat dangle by your side and rest your other fingertips at your collarbone.",
+    body: "Cross one foot over, let your hat dangle by your side and rest your other fingertips at your collarbone.",
     recipe:
       "Stand tall on the back leg and cross the other in front, toe down. Hold the hat by its brim just clear of your skirt. Touch your collarbone lightly with the free hand. Easier: stand with one foot forward.",
     expression: "Someone just told you that lunch is served on the terrace.",
@@ -419,7 +419,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Hold a slice of watermelon in front of your chest, flash a peace sign with the other hand and lean in.",
+    body: "Hold a slice of watermelon in front of your chest and flash a peace sign with the other hand.",
     recipe:
       "Put your weight on one leg and tip slightly forward. Hold the slice by its rind, red side to the camera, well under your chin. Raise two fingers beside your cheek. Easier: hold the slice with both hands.",
     expression: "Guess how far you could spit a seed.",
@@ -443,9 +443,9 @@ export default [
         stance: "stand",
         arms: {
           near: "face",
-          at: [4.3, 30, 18],
-          palm: "in in in down",
-          fingers: "up up up in",
+          at: [4, 30, 18],
+          palm: "in in down",
+          fingers: "up up in",
           elbow: "out",
           shape: "halfHeart",
           isExact: true,

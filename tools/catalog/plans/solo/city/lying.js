@@ -38,13 +38,13 @@ export default [
         stance: "anklesUp",
         on: "blanket.top",
         turn: 38,
-        arms: { on: "jaw", elbowOn: "floor" },
+        arms: { on: "cheek", elbowOn: "floor", shape: "soft" },
         face: "smile",
       },
     ],
-    body: "Lie on your front, kick both feet up and tuck your curled hands under your jaw.",
+    body: "Lie on your front, kick both feet up and cradle your cheeks in your hands.",
     recipe:
-      "Point your head toward the camera on a slight diagonal. Plant your elbows close together, bend your knees and rest your chin lightly on the knuckles. Easier: fold your forearms flat.",
+      "Point your head toward the camera on a diagonal. Plant your elbows close together, bend your knees and rest your face lightly between your palms. Easier: fold your forearms flat.",
     expression: "Ask me for all the gossip.",
     capture: "Shoot when the feet swing apart.",
     frame: "Show the feet beside the head, with towers behind.",
@@ -85,7 +85,7 @@ export default [
     variant: 1,
     seed: 1,
     things: { openBook: { at: [0.3, 0.78], isFlat: true, turn: -30 } },
-    camera: { crop: "threeQuarter", height: "knee", keep: ["openBook"] },
+    camera: { crop: "full", height: "hip", keep: ["openBook"] },
     people: [
       {
         who: "omar",

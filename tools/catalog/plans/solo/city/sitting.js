@@ -191,7 +191,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Hop up on the wall, hold its edge beside your hips and swing your feet. Tip your head and laugh.",
+    body: "Hop up on the wall, set your hands down beside your hips and swing your feet. Tip your head and laugh.",
     recipe:
       "Sit on a wall with solid ground on both sides. Press your palms down, lean forward slightly and let one foot kick ahead of the other, toes pointed. Easier: cross your ankles and stay still.",
     expression: "Swing like you're six and waiting for ice cream.",

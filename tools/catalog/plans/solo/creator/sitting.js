@@ -6,9 +6,9 @@ export default [
     things: {
       chair: { at: [0, -0.55] },
       desk: { color: 0xf3e6d8 },
-      parcel: { on: "desk.top", at: [0, -0.1], open: 55, color: 0xe8a040 },
+      parcel: { on: "desk.top", at: [0, -0.1], open: 36, color: 0xe8a040 },
     },
-    camera: { crop: "half", height: 1.2, around: 9, keep: ["parcel"] },
+    camera: { crop: "half", height: 1.2, around: 20, room: 1.06, keep: ["parcel"] },
     people: [
       {
         who: "zoe",
@@ -18,7 +18,7 @@ export default [
         left: "parcel",
         right: {
           near: "parcel",
-          at: [15, 17, -2],
+          at: [15, 17, 1],
           palm: "in",
           fingers: "forward up",
           shape: "edges",
@@ -29,7 +29,7 @@ export default [
         chest: { side: 5 },
       },
     ],
-    body: "Steady the box with one hand and lift the lid halfway with the other, tipping it so I can see inside.",
+    body: "Steady the box with one hand and lift the lid halfway with the other, so I can just see inside.",
     recipe:
       "Sit close to the desk with the box label facing out. Keep one hand on its side. Raise the lid by one edge until the product shows, stopping below your chin. Lean in and look up at the lens. Easier: prop the lid against the back of the box.",
     expression: "You've waited two weeks for this, and it's even better than you hoped.",
@@ -69,7 +69,8 @@ export default [
     keywords: "professional, laptop, working, desk, freelancer, work from home, easy",
   },
   {
-    title: "Hands clasped on the desk",
+    id: "hands_clasped_on_the_desk",
+    title: "Hands stacked on the desk",
     set: "homeOffice",
     light: "studio",
     things: { chair: { at: [0, -0.55] }, desk: {} },
@@ -119,7 +120,7 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Rest one forearm on the desk, press a hand to your headphones, and laugh beside the microphone.",
+    body: "Rest one forearm on the desk, touch your fingertips to your headphones, and laugh beside the microphone.",
     recipe:
       "Sit in close with the microphone off to one side of your face. Lay one forearm across the desk and lean on it. Touch the opposite ear cup with your other hand, elbow out. Face the lens. Easier: keep both forearms down.",
     expression: "Your guest just said the thing you'll have to edit out.",
@@ -170,13 +171,19 @@ export default [
         on: "chair.seat",
         turn: -48,
         stance: "sitForward",
+        arms: {
+          do: "forearmOnKnee",
+          fore: "forward forward forward forward in",
+          palm: "down",
+          shape: "relaxed",
+        },
         face: "smile",
-        leftLeg: { out: 9 },
-        rightLeg: { out: 9 },
+        leftLeg: { out: 14 },
+        rightLeg: { out: 14 },
         head: { tilt: 6 },
       },
     ],
-    body: "Sit forward, rest your forearms on your thighs, and lift your face so it's the closest thing to me.",
+    body: "Sit forward, rest your forearms on your thighs and let your hands hang. Lift your face to me.",
     recipe:
       "Sit on the front of a chair, feet apart and a little off center. Hinge forward with a long back and rest your forearms on your thighs, hands loose. Raise your eyes to the lens. Easier: lean on a table instead.",
     expression: "I'm about to tell you some very good news.",
@@ -218,7 +225,8 @@ export default [
     keywords: "lipstick, makeup, holding product, beauty, get ready with me, vanity",
   },
   {
-    title: "Hands on the keyboard",
+    id: "hands_on_the_keyboard",
+    title: "One hand on the keyboard",
     set: "homeOffice",
     light: "window",
     things: {
@@ -353,7 +361,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Turn the chair around and sit facing its back. Fold your forearms along the top and lean in.",
+    body: "Turn the chair around and sit facing its back. Fold your forearms along the top and smile.",
     recipe:
       "Straddle a plain chair set at a slight angle, feet flat. Lay one forearm on the top rail and the other over it, hands loose. Keep your back long and tilt your head. Easier: sit sideways and turn to the rail.",
     expression: "Tell me how you got into this line of work.",

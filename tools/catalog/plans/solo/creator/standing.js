@@ -210,7 +210,7 @@ export default [
       },
     ],
     seed: 1,
-    body: "Stand the candle on one palm, out in front of you, and curve your other hand beside it as a windbreak.",
+    body: "Stand the candle on one palm, out in front of you, and curve your other hand behind it as a windbreak.",
     recipe:
       "Stand side-on and reach one flat palm forward with the candle on it, label out. Hold the other hand upright behind it, well clear of the flame, and look down at it. Use a cool, freshly lit jar. Easier: leave the candle unlit.",
     expression: "Breathe slowly so the flame stays still.",
@@ -257,7 +257,7 @@ export default [
         face: "smile",
       },
     ],
-    body: "Hold a bottle up on each side of your face, one a little higher, and tilt your head toward your favorite.",
+    body: "Hold a bottle up beside each shoulder, one a little higher, and tilt your head toward your favorite.",
     recipe:
       "Face the camera with your elbows down. Take each bottle by its base and raise them like a pair of scales, both labels forward. Tip your head toward the higher one and keep looking at the lens. Easier: rest both elbows on a desk.",
     expression: "Ask me which I'd pick, knowing you've already chosen.",
