@@ -53,7 +53,7 @@ export default [
         head: { tilt: -8 },
       },
     ],
-    body: "Two drop to one knee in front, inner knees up. Three stand behind, and the outer two hug the one in the middle.",
+    body: "Two drop to one knee in front, inner knees up. Three stand close behind, the outer two each with a hand on the middle person.",
     recipe:
       "Kneelers, sit low on the back heel, inner hand on the raised knee and outer hand on your thigh. Back row, put the tallest at one end with an arm around the middle person and a hand in a pocket. Everyone looks into the lens. Easier: give the front two lawn chairs.",
     expression: "You've just won the family cup. Show me.",

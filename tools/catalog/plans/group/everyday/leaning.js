@@ -99,7 +99,7 @@ export default [
         rightLeg: { out: -1 },
       },
     ],
-    body: "Two lean a shoulder on opposite sides of the trunk, ankles crossed. The third sits at its foot with knees up.",
+    body: "Two rest a shoulder on opposite sides of the trunk, one with arms folded, one with hand on hip. The third sits in front, hugging their knees.",
     recipe:
       "Leaners, stand a shoe's length out and tip in; one folds their arms, one puts the outer hand on a hip. Sitter, plant both feet, turn side-on and wrap your arms around your knees. Chins level, eyes to the camera. Easier: the third stands in front, off center.",
     expression: "You three own this tree, and you're pleased about it.",

@@ -310,9 +310,9 @@ export default [
         rightLeg: { out: -2 },
       },
     ],
-    body: "One end leans in with the gossip, a hand on the middle shoulder. Middle, hand to your chest. Other end, turn in and laugh.",
+    body: "One end turns in with the gossip, a hand on the middle shoulder. Middle, hand to your chest. Other end, turn in and laugh.",
     recipe:
-      "Teller, cross your legs and tip toward the middle person's ear. Middle, cross yours too, press one hand below your collar and stare at the lens. Listener, keep your feet flat, hands on thighs, and turn your head to them. Easier: sit normally and pass a whisper along.",
+      "Teller, cross your legs and turn your face to the middle person. Middle, cross yours too, press one hand below your collar and stare at the lens. Listener, keep your feet flat, hands on thighs, and turn your head to them. Easier: sit normally and pass a whisper along.",
     expression: "Tell the middle one something outrageous. It doesn't have to be true.",
     capture: "Go on the gasp.",
     frame: "Center the middle face, with greenery on both sides.",

@@ -147,11 +147,11 @@ export default [
         face: "grin",
       },
     ],
-    body: "Form a conga line and hold on to whoever is ahead. One, two, three, and all kick toward me. Both ends, punch the air.",
+    body: "Form a conga line and hold on to whoever is ahead. One, two, three, and all point a foot out toward me. Both ends, raise a fist.",
     recipe:
       "Leader, raise the far fist and set the other hand on your hip. Everyone else, hold the shoulders or waist in front. Travel at a slant with small steps, then swing the camera-side leg out low. Easier: tap that toe on the floor.",
     expression: "Put on the song that nobody admits to loving, and sing it.",
-    capture: "Shoot on the kick, while all four feet are out.",
+    capture: "Shoot on the beat, while all four feet are out.",
     frame: "Take the line from its front corner so that the faces step back in order.",
     mistake: "The line bunches up and hides the last dancer. Keep a forearm's length between you.",
     keywords: "dancing, house party, conga line, fun, new year, four friends",

@@ -4,10 +4,10 @@ export default [
     set: "turfGym",
     light: "window",
     mood: "friends",
-    camera: { crop: "half", height: "hip", lens: 2 },
+    camera: { crop: "half", height: "knee", lens: 2 },
     people: [
-      { who: "mei", at: [0.2, 0.5], turn: -32, stance: "plank", face: "grin" },
-      { who: "theo", at: [-0.28, -0.22], turn: -32, stance: "highPlank", face: "grin" },
+      { who: "mei", at: [0.2, 0.6], turn: -54, stance: "plank", face: "grin" },
+      { who: "theo", at: [-0.16, -0.22], turn: -54, stance: "highPlank", face: "grin" },
       {
         who: "finn",
         at: [0.56, -1.1],
@@ -60,7 +60,7 @@ export default [
     set: "track",
     light: "day",
     mood: "friends",
-    camera: { crop: "chest", height: "overhead", lens: 1 },
+    camera: { crop: "chest", height: "overhead", lens: 1, room: 1.13 },
     people: [
       {
         who: "kenji",

@@ -209,7 +209,8 @@ export default [
     keywords: "run club, cool down, after the run, runners, relaxed, candid",
   },
   {
-    title: "Boat pose fleet",
+    id: "boat_pose_fleet",
+    title: "Pilates reach in a row",
     set: "yogaStudio",
     light: "studio",
     mood: "friends",
@@ -245,7 +246,7 @@ export default [
         arms: { upper: "forward", fore: "forward", palm: "in", shape: "flat" },
       },
     ],
-    body: "Sit in a staggered row with knees bent and feet down. Lean back together and reach both arms straight past your knees.",
+    body: "Sit in a staggered row with knees bent and feet down. Tilt back a little and reach both arms straight out over your knees.",
     recipe:
       "All face the same corner, an arm's length apart. Plant your feet, lift your chest and tilt back until your stomach works. Palms face each other. Turn only your head to me. Easier: hold the backs of your thighs.",
     expression: "Hold it for five. Four. Four. Four.",

@@ -144,7 +144,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "One of you takes a knee and opens the map. Another crouches alongside to read it. The third leans in from behind, a hand on each.",
+    body: "One of you takes a knee and opens the map. Another crouches alongside to read it. The third stands behind and bends over them both.",
     recipe:
       "The map holder rests it above the raised knee and looks up at the lens. The reader crouches side-on with forearms on thighs, eyes on the route. The one behind hinges at the hips until that face sits above the gap. Easier: gather on a bench.",
     expression: "Reader, pronounce the name of the next stop as best you can.",

@@ -5,7 +5,7 @@ export default [
     light: "day",
     mood: "friends",
     things: { car: { at: [-0.3, -0.88] } },
-    camera: { crop: "full", room: 1.2 },
+    camera: { crop: "full", height: "chest", around: 24, room: 1.3 },
     people: [
       {
         who: "omar",
@@ -21,7 +21,7 @@ export default [
       {
         who: "freya",
         at: [-0.02, 0.1],
-        turn: -10,
+        turn: 0,
         stance: "leanFootUp",
         arms: "folded",
         face: "laugh",
@@ -30,7 +30,7 @@ export default [
       {
         who: "kenji",
         at: [0.46, 0.06],
-        turn: -24,
+        turn: -4,
         stance: "anklesCrossed",
         arms: "pocket",
         face: "grin",
@@ -40,8 +40,8 @@ export default [
       },
       {
         who: "priya",
-        at: [0.62, 0.66],
-        turn: -55,
+        at: [1.02, 0.46],
+        turn: -28,
         stance: "crouch",
         leftLeg: { out: -2 },
         rightLeg: { out: -2 },
@@ -50,7 +50,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Three lean back on the car: one with an arm around the middle, one with hands in pockets. The fourth crouches in front with a peace sign.",
+    body: "Three lounge along the side of the car: one with an arm around the middle, one with hands in pockets. The fourth crouches in front with a peace sign.",
     recipe:
       "Park safely off the road. Ends, cross your ankles and turn in. Middle, fold your arms, bend a knee and tip toward the arm around you. Croucher, stay side-on with your knees together and a forearm across them. Easier: all four lean back with hands in pockets.",
     expression: "Name the person who said we had plenty of gas.",
@@ -111,7 +111,7 @@ export default [
         head: { tilt: -10 },
       },
     ],
-    body: "Front two, lean your forearms on the rail, shoulders touching, one with chin on hand. Tall two, stand behind their outer shoulders.",
+    body: "Front two, lean your forearms on the rail, shoulders touching, one with a hand at the jaw. Tall two, stand behind their outer shoulders.",
     recipe:
       "The front pair step back from the rail and hinge at the hips. One overlaps both hands; the other props a light fist under the jaw. The back pair angle inward, each with a hand on the shoulder ahead, and tip their heads in. Easier: stand upright, holding the rail.",
     expression: "Think of the vacation story this family tells every single year.",
@@ -157,7 +157,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two of you take a side of the doorway each, shoulder on the frame and ankles crossed. Third, drop to one knee between them.",
+    body: "Two of you take a side of the doorway each and rest a shoulder on the frame. Third, drop to one knee between them.",
     recipe:
       "Choose an open gateway that nobody needs. One leaner pockets both hands and the other folds arms. The kneeler comes a step forward, turns a little sideways and lays a forearm over the raised knee. Everyone looks down the lens. Easier: the third sits on the threshold.",
     expression: "You own this street, and I've just asked for the password.",

@@ -186,7 +186,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Two sit close on a low step, knees pointing outward. Two sit higher, just outside them, and lean in. Everyone show me your cone.",
+    body: "Two sit close on a low step, knees pointing outward. Two sit higher, just outside them. Everyone show me your cone.",
     recipe:
       "The low pair touch shoulders and stretch their feet onto the street. The high pair sit two steps up with knees together. Hold cones in your outer hands, below your chins, and rest the inner hands on your legs. Easier: share one step.",
     expression: "Each of you, tell me why your flavor is the only right one.",
@@ -300,7 +300,7 @@ export default [
         rightLeg: { out: -1 },
       },
     ],
-    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend leans in to see; the other holds a coffee and looks at me.",
+    body: "Share the bench. Middle, cross your legs and show something on your phone. One friend peeks down at it; the other holds a coffee and looks at me.",
     recipe:
       "The phone holder sits tall with the screen at chest height. The curious neighbor puts an arm around those shoulders and looks down at it, cup in the outer hand. The third stretches out, ankles crossed, and smiles at the lens. Easier: leave your legs uncrossed.",
     expression: "Find the worst photo of the trip so far and share it.",
