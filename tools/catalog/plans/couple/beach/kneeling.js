@@ -99,7 +99,7 @@ export default [
         turn: 36,
         stance: "onHeels",
         wear: "swim",
-        left: "kenji.back",
+        left: "thigh",
         right: { do: "thumbsUp", at: [24, -4, 22] },
         head: { tilt: 8 },
         face: "laugh",
@@ -116,7 +116,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Kneel on one towel, angled in. One holds the beach ball and looks across. The other claps them on the back and gives a thumbs up.",
+    body: "Kneel on one towel, angled in. One holds the beach ball and looks across. The other rests a hand on their own thigh and gives a thumbs up.",
     recipe:
       "Sit back on your heels with your inner knees nearly touching. Hold the ball by its sides, just above your lap. The friend lifts the outer thumb to chest height and faces the lens. Easier: sit cross-legged.",
     expression: "Announce the final score, and get it wrong in your own favor.",

@@ -47,7 +47,7 @@ export default [
   {
     title: "Back to back on the sand",
     set: "dunes",
-    light: "day",
+    light: "shade",
     variant: 2,
     mood: "friends",
     camera: { crop: "full", height: "waist" },
@@ -142,8 +142,8 @@ export default [
     light: "golden",
     variant: 3,
     mood: "romantic",
-    things: { log: { turn: 20 } },
-    camera: { crop: "half", room: 1.08 },
+    things: { log: { turn: 20, length: 1.3 } },
+    camera: { crop: "full", keep: ["log"] },
     people: [
       {
         who: "omar",
@@ -360,7 +360,7 @@ export default [
         isFaceless: true,
       },
     ],
-    body: "Sit with your backs to me, one arm across their back. The other person, point at the Ferris wheel.",
+    body: "Sit with your backs to me. One puts an arm across their partner's back; the other points out across the water.",
     recipe:
       "Sit hip to hip facing the water. One lays a palm on their partner's back, free hand in the lap, and turns to them. The other points up and to the side. Easier: keep the pointing hand in your lap.",
     expression: "Pick out everywhere you want to go tomorrow.",

@@ -16,7 +16,7 @@ export default [
         isBarefoot: true,
         left: { join: "theo" },
         look: "theo",
-        face: "laugh",
+        face: "grin",
         right: "swingForward",
       },
       {

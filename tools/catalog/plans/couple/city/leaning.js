@@ -44,8 +44,8 @@ export default [
     set: "riverfront",
     light: "golden",
     mood: "romantic",
-    things: { lamppost: {} },
-    camera: { crop: "full" },
+    things: { lamppost: { height: 2.1 } },
+    camera: { crop: "full", keep: ["lamppost"], room: 1.24 },
     people: [
       {
         who: "kenji",
@@ -74,7 +74,7 @@ export default [
       "Both cross your ankles, weight on the leg nearer the post. One tips until their shoulder lands. The other puts the inner hand on the post at chest height and the outer one at the waist. Look at each other around it. Easier: keep your feet flat.",
     expression: "Ask if they come here often.",
     capture: "Shoot on the answer.",
-    frame: "Run the post straight up the middle, clear of both faces.",
+    frame: "Run the post straight up the middle and keep its lantern in.",
     mistake: "Standing behind the post slices a shoulder off. Line your toes up with its base.",
     keywords: "flirty, pockets, hand on hip, skyline, vintage, dress, easy, date night",
   },

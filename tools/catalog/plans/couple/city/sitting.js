@@ -43,7 +43,8 @@ export default [
     keywords: "stairs, stoop, hand on shoulder, new home, casual, portrait, easy, height difference",
   },
   {
-    title: "Lunch on the plaza steps",
+    id: "lunch_on_the_plaza_steps",
+    title: "Catching up on the plaza steps",
     set: "plaza",
     light: "day",
     mood: "friends",
@@ -120,7 +121,7 @@ export default [
         look: "zoe",
       },
     ],
-    body: "Sit turned in until your knees meet. One crosses their legs; the other leans in and rests a hand on their knee.",
+    body: "Sit turned in until your knees meet. One crosses their legs; the other reaches over and rests a hand on their knee.",
     recipe:
       "Use a low wall well away from the roof's edge. One crosses their legs toward the partner, outer hand in their lap. The other keeps both feet flat and rests the outer hand on their own leg. Hold eye contact. Easier: just hold hands.",
     expression: "Ask the question you were too nervous to ask on the first date.",
@@ -263,7 +264,7 @@ export default [
     light: "night",
     mood: "romantic",
     things: { ledge: { turn: 176, length: 1.5 } },
-    camera: { crop: "half", height: "waist", room: 0.92 },
+    camera: { crop: "full", height: "waist" },
     people: [
       {
         who: "theo",

@@ -50,7 +50,7 @@ export default [
         left: { join: "omar.handR" },
         right: { hold: "cup", at: [12, -18, 24] },
         look: "omar",
-        face: "laugh",
+        face: "grin",
       },
       {
         who: "omar",
@@ -71,7 +71,7 @@ export default [
     capture: "Shoot a burst through the middle three steps.",
     frame: "Keep the stripes underfoot and the avenue open behind.",
     mistake: "Watching the phone makes the walk stiff. Glance at each other instead.",
-    keywords: "holding hands, street style, coffee, candid, outfit, engagement, laughing",
+    keywords: "holding hands, street style, coffee, candid, outfit, engagement, eye contact",
   },
   {
     title: "Shopping bag strut",

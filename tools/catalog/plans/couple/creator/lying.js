@@ -44,9 +44,10 @@ export default [
     title: "Listening back, overhead",
     set: "podcast",
     light: "studio",
+    sun: 80,
     mood: "romantic",
     things: { rug: { length: 2.2, width: 2.4 } },
-    camera: { crop: "chest", height: "overhead", around: -12 },
+    camera: { crop: "chest", height: "overhead", around: -12, room: 1.1 },
     people: [
       {
         who: "finn",
@@ -77,7 +78,7 @@ export default [
     ],
     body: "Lie side by side in headphones, outer hands up at your ears. One closes their eyes while the other looks up at me.",
     recipe:
-      "Settle on your backs with shoulders touching. Rest the inner hands on your own chest or stomach and tilt your heads together. Easier: put cushions under your heads.",
+      "Settle on your backs with your arms touching. Rest the inner hands on your own chest or stomach and tilt your heads slightly inward. Easier: put cushions under your heads.",
     expression: "Play the song you'd both call yours.",
     capture: "Wait for the chorus.",
     frame: "Fill the frame with rug.",
@@ -87,7 +88,8 @@ export default [
   {
     title: "Sold out and flat out",
     set: "boutique",
-    light: "window",
+    light: "studio",
+    sun: 70,
     mood: "friends",
     things: {
       rug: { length: 2.2, width: 3 },

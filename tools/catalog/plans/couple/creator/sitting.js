@@ -330,9 +330,9 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Sit on the workshop bench with a mug each. One puts an arm around the other, who leans in and rests a hand on their knee.",
+    body: "Sit on the workshop bench with a mug each. One puts an arm around the other, who laughs and rests a hand on their leg.",
     recipe:
-      "Hips together. Plant your feet and hold the far shoulder. Partner, slant your knees, lean in and hold the mug at your chest. Easier: keep the mugs in your laps.",
+      "Hips together. Plant your feet and hold the far shoulder. Partner, slant your knees and hold the mug at your chest. Easier: keep the mugs in your laps.",
     expression: "Enjoy the fact that everything is finally shipped.",
     capture: "Take it as the tiredness turns into a laugh.",
     frame: "Let the shelves fill the background.",

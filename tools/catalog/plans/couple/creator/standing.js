@@ -304,7 +304,8 @@ export default [
     keywords: "handshake, professional, partnership, collab, announcement",
   },
   {
-    title: "Brush on the cheek",
+    id: "brush_on_the_cheek",
+    title: "Makeup brush at the ready",
     set: "vanity",
     light: "window",
     mood: "friends",
@@ -379,7 +380,8 @@ export default [
     keywords: "small business, parcel, kiss, milestone, holding product",
   },
   {
-    title: "Filming each other",
+    id: "filming_each_other",
+    title: "Photographer and model",
     set: "backdrop",
     light: "window",
     mood: "romantic",

@@ -208,10 +208,9 @@ export default [
         at: [-0.17, 0.03],
         turn: 20,
         stance: "stroll",
-        flip: true,
         right: {
           near: "face",
-          at: [22, -12, 14],
+          at: [30, -12, 12],
           palm: "forward",
           fingers: "up up up out",
           elbow: "down",
