@@ -42,9 +42,9 @@ export default [
         head: { tilt: -6 },
       },
     ],
-    body: "Put one knee down and sit back on that heel. Drape your far arm over the raised knee and look at me.",
+    body: "Kneel low on one knee. Drape your far arm over the raised knee and look at me.",
     recipe:
-      "Kneel at an angle and settle onto the near heel, with the far foot flat. Lay that side's forearm over its knee. The near hand rests on your low thigh. Turn to the lens. Easier: kneel on a folded sweater.",
+      "Kneel at an angle and lower your hips toward the near heel, with the far foot flat. Lay that side's forearm over its knee. The near hand rests on your low thigh. Turn to the lens. Easier: kneel on a folded sweater.",
     expression: "A friendly dog is trotting over to you.",
     capture: "Shoot as they look up from the grass.",
     frame: "Keep both shoes in and the lake behind the body.",

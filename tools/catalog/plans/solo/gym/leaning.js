@@ -4,7 +4,7 @@ export default [
     set: "weightRoom",
     light: "golden",
     things: { rack: { turn: 30, height: 1.2 } },
-    camera: { crop: "half", room: 1.25 },
+    camera: { crop: "full", keep: ["rack"] },
     people: [
       {
         who: "nia",
@@ -22,7 +22,7 @@ export default [
       "Rack the bar at lower-chest height and check it is seated in both hooks. Stand close with feet flat, lay one forearm over the other and let the hands dangle. Eyes to the lens. Easier: simply hold the bar with both hands.",
     expression: "Chat to me as if this bar were your garden fence.",
     capture: "Shoot in a gap in the conversation.",
-    frame: "Let the bar run right across the picture, below the chest.",
+    frame: "Keep both posts and the plates in, so that the rack frames the body.",
     mistake: "A high bar shoves the shoulders up to the ears. Drop it a notch.",
     keywords: "barbell, squat rack, personal trainer, weightlifting, portrait, easy",
   },

@@ -157,7 +157,7 @@ export default [
         turn: 45,
       },
     ],
-    body: "Perch on the jump box, one hand on your knee, and raise your bottle almost to your lips. Look across the gym.",
+    body: "Perch on the jump box, one hand on your knee, and raise your bottle toward your chin. Look across the gym.",
     recipe:
       "Sit tall on the box with one foot a little ahead. Lift the bottle in the nearer hand and stop below your mouth. The other palm lies on your knee and your eyes go past the camera. Easier: stand the bottle on your thigh.",
     expression: "Watch someone else do burpees and feel quietly pleased.",

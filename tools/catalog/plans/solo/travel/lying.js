@@ -94,7 +94,7 @@ export default [
       {
         who: "zoe",
         stance: "side",
-        turn: -46,
+        turn: -22,
         right: "thigh",
         face: "smile",
         left: { do: "onForearm", fore: "heading down" },
@@ -104,7 +104,7 @@ export default [
     ],
     body: "Stretch out on one hip, propped on your forearm, and lay the top hand along your thigh.",
     recipe:
-      "Lie diagonally on the blanket with your head closest to the camera. Stack your shoulder over the lower elbow, bring the top knee forward and lift your face. Easier: tuck a bag under your ribs.",
+      "Lie across the blanket with your head a little nearer the camera. Stack your shoulder over the lower elbow, bring the top knee forward and lift your face. Easier: tuck a bag under your ribs.",
     expression: "You've eaten well and have nowhere to be.",
     capture: "Shoot after a contented sigh.",
     frame: "Layer blanket, flowers and windmill from bottom to top.",

@@ -391,7 +391,8 @@ export default [
     keywords: "jump, star jump, excited, tourist, action, graduation, low angle",
   },
   {
-    title: "Giggle behind your fingers",
+    id: "giggle_behind_your_fingers",
+    title: "Giggle in the lavender",
     set: "meadow",
     light: "golden",
     variant: 0,
