@@ -4,7 +4,7 @@ export default [
     set: "palmCove",
     light: "golden",
     things: { palm: { at: [-0.45, -0.05] } },
-    camera: { selfie: "left", above: 2, room: 1.1, eyeLine: 0.25, around: 6 },
+    camera: { selfie: "left", lens: 0.5, above: 4, room: 1.15, eyeLine: 0.38, around: 6, crop: "full" },
     people: [
       {
         who: "nia",
@@ -18,10 +18,10 @@ export default [
     ],
     body: "Lean one shoulder on a palm trunk and rest that hand at your collarbone. Tilt your head toward the tree.",
     recipe:
-      "Stand a small step from the trunk and tip sideways onto it, letting your outer hip curve away. Cross your ankles. Keep the fingers soft and the elbow down, with the phone in the outer hand. Easier: let the tree-side arm hang.",
+      "Stand a small step from the trunk and tip sideways onto it, letting your outer hip curve away. Cross your ankles. Keep the fingers soft and the elbow down, with the phone on 0.5 in the outer hand. Easier: let the tree-side arm hang.",
     expression: "Picture the weather back home.",
     capture: "Shoot as the smile spreads.",
-    frame: "Let the trunk fill one edge and the cove the other.",
+    frame: "Run the trunk up one side, with the cove on the other.",
     mistake: "Fronds throw stripes on your face. Move round the trunk until the light is even.",
     keywords: "palm tree, tropical, island, lean, golden hour, vacation, easy",
   },
@@ -29,14 +29,14 @@ export default [
     title: "Elbow on the pier rail selfie",
     set: "pier",
     light: "golden",
-    things: { railing: {} },
+    things: { railing: { height: 1.12 } },
     camera: { selfie: "right", above: 4, room: 1.1, eyeLine: 0.25, around: -10, crop: "half" },
     people: [
       {
         who: "omar",
-        at: [0, -0.45],
+        at: [0, -0.34],
         stance: "leanForward",
-        left: { rest: "railing.top", fore: "forward in in" },
+        left: { elbowOn: "railing.top", wristOn: "railing.top", fore: "in", palm: "floor" },
         head: { tilt: 9 },
       },
     ],

@@ -4,19 +4,19 @@ export default [
     set: "cityLawn",
     light: "day",
     variant: 2,
-    camera: { selfie: "right", above: 6, around: -20, room: 1.1, eyeLine: 0.1, crop: "half" },
+    camera: { selfie: "right", above: 6, around: -12, room: 1.15, eyeLine: 0.1, crop: "full", lens: 0.5 },
     people: [
       {
         who: "theo",
         stance: "anklesUp",
-        turn: 12,
+        turn: 38,
         left: { rest: "floor", upper: "floor", fore: "heading in in in", palm: "floor" },
         face: "grin",
       },
     ],
     body: "Lie on your front in the grass, propped on one forearm with your feet kicked up, and the towers behind you.",
     recipe:
-      "Lie with your feet toward the skyline and bend both knees. Rest on your free forearm, palm on the grass, and lift your chest. Reach the phone forward and to the side at eye level. Easier: leave your legs flat and lean on a bag.",
+      "Lie with your feet toward the skyline and bend both knees. Rest on your free forearm, palm on the grass, and lift your chest. Reach the phone forward and to the side on 0.5, at eye level. Easier: leave your legs flat and lean on a bag.",
     expression: "Everyone in those offices is in a meeting, and you're not.",
     capture: "Push up tall, then shoot before your arm tires.",
     frame: "Keep your feet to one side of your head and the skyline level.",

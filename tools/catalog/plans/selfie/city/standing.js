@@ -79,20 +79,20 @@ export default [
     title: "Low-angle street selfie",
     set: "crosswalk",
     light: "day",
-    camera: { selfie: "right", above: -13, room: 1.25, eyeLine: 0.3 },
+    camera: { selfie: "right", above: -13, room: 1.35, eyeLine: 0.4, crop: "half" },
     people: [
       {
         who: "omar",
         wear: "street",
         extras: ["sunglasses"],
-        left: "hip",
+        left: "waist",
         look: "forward forward forward left",
         face: "smile",
       },
     ],
-    body: "Hold the phone at shoulder height, pointing up. Put your free hand on your hip and gaze off along the rooftops.",
+    body: "Hold the phone at shoulder height, pointing up. Put your free hand on your waist and gaze off along the rooftops.",
     recipe:
-      "Stand tall on the sidewalk with your chest open and one hand on your hip. Hold the phone out low and tilt it upward. Push your chin slightly forward and look past the phone, down the street. Easier: look at the lens from behind your sunglasses.",
+      "Stand tall on the sidewalk with your chest open and one hand on your waist. Hold the phone out low and tilt it upward. Push your chin slightly forward and look past the phone, down the street. Easier: look at the lens from behind your sunglasses.",
     expression: "Spot the apartment you'd buy if you won the lottery.",
     capture: "Set the countdown, look away and hold it.",
     frame: "Let buildings rise on both sides, with clear sky around your head.",
@@ -229,7 +229,8 @@ export default [
     keywords: "cheers, drinks, best friend, party, night out, cocktail, toast",
   },
   {
-    title: "Head-on-shoulder city selfie",
+    id: "head_on_shoulder_city_selfie",
+    title: "Bridge lights cuddle selfie",
     set: "riverfront",
     light: "night",
     mood: "romantic",
@@ -250,7 +251,7 @@ export default [
     ],
     body: "Draw your partner in under your free arm. They tip their head toward your shoulder and lay a hand on your chest.",
     recipe:
-      "Stand with the river behind you and cup your partner's outer shoulder. They turn in, one arm behind your back and the other hand on your chest, head against you. Tilt your head toward theirs and both look at the lens. Easier: stand side by side, arms linked.",
+      "Stand with the river behind you and cup your partner's outer shoulder. They turn in, one arm behind your back and the other hand on your chest, head tipped your way. Both look at the lens. Easier: stand side by side, arms linked.",
     expression: "Agree, quietly, to take the long way home.",
     capture: "Breathe out together and keep very still for the dark.",
     frame: "Fit the lit bridge and skyline behind your heads.",
@@ -333,7 +334,7 @@ export default [
         lean: -4,
       },
     ],
-    body: "Push your free hand back into your hair and stop halfway. Dip your chin and look at the lens.",
+    body: "Put your free hand to the side of your head with the fingers buried in your hair, elbow out. Look at the lens.",
     recipe:
       "Stand with your shoulders slightly turned and your weight on the back leg. Slide your fingers in above the temple, with the elbow forward and out. Lean your head into the hand and keep the phone at eye level. Easier: just smooth the side of your hair.",
     expression: "You woke up like this. Try not to look too pleased.",

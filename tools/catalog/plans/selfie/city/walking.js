@@ -17,7 +17,7 @@ export default [
         head: { tilt: 10 },
       },
     ],
-    body: "Take a long step across the stripes, coffee in your free hand, and look up at the phone out to your side.",
+    body: "Head across the stripes with a coffee in your free hand, and look up at the phone out to your side.",
     recipe:
       "Use a crossing on a street closed to traffic. Set the phone just above your eyes before you move. Stride on a diagonal with the cup at rib height, and turn your face to the lens for one step. Easier: hold a still stride on the stripes.",
     expression: "You're on your way to tell someone good news.",

@@ -50,7 +50,7 @@ export default [
         head: { tilt: 8 },
       },
     ],
-    body: "Stand in the fitting room doorway, slide your free hand up the frame and lean into it with your ankles crossed.",
+    body: "Stand in the fitting room doorway with your ankles crossed, and rest your free hand on the frame at head height.",
     recipe:
       "Put your palm on the frame at head height and give it some weight. Cross one foot over onto its toes. Hold the phone at your chest and tilt toward the raised arm. Easier: lean with your shoulder.",
     expression: "Ask the mirror 'well?' and like the answer.",

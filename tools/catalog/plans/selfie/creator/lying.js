@@ -80,7 +80,7 @@ export default [
         face: "grin",
       },
     ],
-    body: "Flop on your backs on the studio rug with your heads tipped together. Your co-host manages one thumbs-up.",
+    body: "Flop on your backs on the studio rug, shoulder to shoulder. Your co-host manages one thumbs-up.",
     recipe:
       "Phone holder: free arm by your side and the phone straight above. Co-host: lie alongside, inner hand on your stomach and outer thumb raised. Bend your knees for comfort and look up at the lens. Easier: slump on a couch.",
     expression: "Ask whether anyone remembered to press record.",

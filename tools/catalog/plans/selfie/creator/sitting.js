@@ -45,7 +45,7 @@ export default [
         tip: -4,
       },
     ],
-    body: "Sit forward with your legs to one side and lift a makeup brush beside your face, as though you were halfway through your blush.",
+    body: "Sit forward on your chair and lift a makeup brush beside your face, as though you were halfway through your blush.",
     recipe:
       "Cross one knee over the other and lean in slightly. Hold the brush low on its handle, bristles level with your cheek. Raise the phone just above your eyes and look into it. Easier: hold the brush by your shoulder.",
     expression: "Smile to find the apples of your cheeks.",
@@ -100,9 +100,9 @@ export default [
         chest: { twist: 14 },
       },
     ],
-    body: "Settle into an armchair and hold the book up by your shoulder, cover to the lens.",
+    body: "Settle into an armchair and stand the book on your free hand by your shoulder, cover to the lens.",
     recipe:
-      "Turn mirroring off so the title reads. Sit back and lean toward the book side. Grip the lower edge, lift it beside your chin and tilt your head to it. Eyes on the lens. Easier: stand it on your knee.",
+      "Turn mirroring off so the title reads. Sit back and lean toward the book side. Support it with your fingers behind, lift it beside your chin and tilt your head to it. Eyes on the lens. Easier: stand it on your knee.",
     expression: "You know the ending and you are not telling.",
     capture: "Tap when the cover is free of shine.",
     frame: "Show the whole cover and the arms of the chair.",

@@ -78,7 +78,7 @@ export default [
         head: { tilt: -12 },
       },
     ],
-    body: "Stride out of the workshop with the phone ahead, while your partner follows at your shoulder carrying a parcel.",
+    body: "Lead the way out of the workshop with the phone ahead, while your partner follows at your shoulder carrying a parcel.",
     recipe:
       "Phone holder: take a long step and let the free arm swing. Partner: walk half a pace behind with the box in both hands at your waist. Both look at the lens. Easier: pause mid-step.",
     expression: "Announce how many orders are going out.",
