@@ -328,7 +328,8 @@ export default [
     keywords: "cuddle, leaning back, sand, relaxed, barefoot",
   },
   {
-    title: "Pointing out the view",
+    id: "pointing_out_the_view",
+    title: "Sightseeing from the pier wall",
     set: "pier",
     light: "backlight",
     variant: 3,
