@@ -180,7 +180,8 @@ export default [
     keywords: "outfit, bed, evening, moody, lean forward, fit check",
   },
   {
-    title: "Sofa squeeze selfie",
+    id: "sofa_squeeze_selfie",
+    title: "Three on the sofa selfie",
     set: "livingRoom",
     light: "golden",
     mood: "friends",
@@ -223,9 +224,9 @@ export default [
         head: { tilt: -15 },
       },
     ],
-    body: "Take the end seat with a hand on your knee. The middle friend squeezes in, and the far one leans in with an arm around them.",
+    body: "Take the end seat with a hand on your knee. The middle friend sits forward, and the far one puts an arm around them.",
     recipe:
-      "Sit at one end, free hand on your knee, and hold the phone out past the sofa arm. The middle person sits forward, knees together and hands on top. The far person reaches behind them and tips in. All eyes on the lens. Easier: everyone keeps hands on knees.",
+      "Sit at one end, free hand on your knee, and hold the phone out past the sofa arm. The middle person sits forward, knees together and hands on top. The far person reaches behind them to their shoulder. All eyes on the lens. Easier: everyone keeps hands on knees.",
     expression: "Ask who's going to fall asleep before the movie ends.",
     capture: "Shoot when the guilty one laughs.",
     frame: "Look along the sofa so that three faces sit in a row.",

@@ -66,7 +66,7 @@ export default [
         tip: -1,
       },
     ],
-    body: "Hold your mug just below your chin, as if you were about to sip, and tip your head a little toward it.",
+    body: "Lift your mug to your collarbone, as if you were about to sip, and lean a little toward the phone.",
     recipe:
       "Stand with your back to the kitchen and lean in from the hips. Wrap your free hand around the mug and lift it to your collarbone, elbow a little out. Stretch the phone out on the other side. Chin level, eyes to the lens. Easier: rest your back on the counter.",
     expression: "Smell the coffee. Nobody needs you for ten more minutes.",
@@ -136,9 +136,9 @@ export default [
         tip: -4,
       },
     ],
-    body: "Hold a bunch of flowers upright so the blooms sit in front of your shoulder, and lean your head their way.",
+    body: "Hold a bunch of flowers upright so the blooms sit in front of your shoulder, just below your face.",
     recipe:
-      "Stand on the path with your weight on one hip. Grip the stems low, at your ribs, with the blooms beside your chin. Reach the phone out on the other side and tilt toward the flowers, eyes on the lens. Easier: a single stem works too.",
+      "Stand on the path with your weight on one hip. Grip the stems low, at your ribs, with the blooms beside your chin. Reach the phone out on the other side, eyes on the lens. Easier: a single stem works too.",
     expression: "Picture the person who will get this as a thank-you.",
     capture: "Breathe in the scent, look up and shoot.",
     frame: "Keep blooms and face together, with the garden arch beyond.",
@@ -311,7 +311,7 @@ export default [
         right: "ruth.back",
       },
     ],
-    body: "Raise your free hand beside your face, as if a video call has just connected. Someone leans in over your other shoulder.",
+    body: "Raise your free hand beside your face, as if a video call has just connected. Someone taller stands behind your other shoulder.",
     recipe:
       "Stand easily, feet a little apart. Keep your free elbow low and lift the open hand to ear height, fingers spread. The taller person stands behind your phone arm with a hand on your back. Both look straight into the lens. Easier: wave for real and take several.",
     expression: 'Say "hiya!" out loud to someone you miss.',

@@ -31,13 +31,13 @@ export default [
     light: "golden",
     mood: "romantic",
     variant: 3,
-    camera: { selfie: "right", above: 7, room: 1.3, eyeLine: 0.33, around: 0, crop: "half" },
+    camera: { selfie: "right", lens: 0.5, above: 12, room: 1.1, eyeLine: 0.4, around: 0, crop: "full" },
     people: [
-      { who: "walt", stance: "stroll", left: "belly", turn: 14, head: { tilt: 9 } },
+      { who: "walt", stance: "stroll", left: "belly", turn: 38, head: { tilt: 9 } },
       {
         who: "ruth",
-        at: [0.4, -0.05],
-        turn: 6,
+        at: [0.37, -0.18],
+        turn: 26,
         stance: "stroll",
         flip: false,
         tip: -3,
@@ -49,7 +49,7 @@ export default [
     ],
     body: "Bend your free arm across your middle. Your partner takes it with both hands, and you stroll down the path in step.",
     recipe:
-      "Walk slowly with your free forearm across your waist. Your partner stays close, one hand on your upper arm and the other lower down. Hold the phone ahead and slightly high, and both look up at it. Easier: stop with one foot forward each.",
+      "Walk slowly with your free forearm across your waist. Your partner stays close, one hand on your upper arm and the other lower down. Turn the phone around, hold it slightly high, and both look up at it. Easier: stop with one foot forward each.",
     expression: "Remind each other where you went on your first walk together.",
     capture: "Shoot on a slow step, shoulders touching.",
     frame: "Let the path run away behind your heads.",

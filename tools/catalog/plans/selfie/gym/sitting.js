@@ -18,7 +18,7 @@ export default [
         leftLeg: { out: 5 },
       },
     ],
-    body: "Sit on the bench at an angle, slide one heel out and lean toward the mirror with your free hand on that knee.",
+    body: "Sit on the bench at an angle, slide one heel out and rest your free hand on that knee.",
     recipe:
       "Perch near the edge with one foot flat and the other leg long. Hinge forward with a long back. Brace the free hand on your knee and lift the phone to collarbone height. Chin up. Easier: keep both feet flat.",
     expression: "Think of what you will eat after this.",
@@ -145,7 +145,7 @@ export default [
       },
     ],
     mood: "friends",
-    body: "Share the bench. You lean forward with a hand on your knee; your teammate cradles the ball and hooks an arm around you.",
+    body: "Share the bench. You rest a hand on your knee; your teammate cradles the ball and hooks an arm around you.",
     recipe:
       "Phone holder: feet flat, chest forward, free hand on a knee. Teammate: sit close, one hand on their far shoulder and the ball held in front of you with the other. Both face the lens. Easier: set the ball on the bench.",
     expression: "Bring up the worst miss of the day.",

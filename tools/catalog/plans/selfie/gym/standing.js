@@ -91,7 +91,7 @@ export default [
         stance: "wide",
       },
     ],
-    body: "Bend forward to catch your breath and hold your cold water bottle up beside your temple.",
+    body: "Stop on the track to catch your breath and hold your cold water bottle up beside your temple.",
     recipe:
       "Stand wide with the lanes behind you and hinge toward the phone. Lift the bottle to the side of your head, elbow out. Tilt your head and look into the lens. Easier: hold the bottle against your chest.",
     expression: "Say 'done' out loud and enjoy it.",

@@ -78,8 +78,8 @@ export default [
     title: "Old town lamppost selfie",
     set: "oldTown",
     light: "shade",
-    things: { lamppost: { at: [-0.4, -0.03] } },
-    camera: { selfie: "left", above: 3, room: 1.25, eyeLine: 0.28, around: 0 },
+    things: { lamppost: { at: [-0.4, -0.03], height: 2.05 } },
+    camera: { selfie: "left", lens: 0.5, above: -10, room: 1.25, eyeLine: -0.1, around: 8 },
     people: [
       {
         who: "walt",
@@ -93,10 +93,10 @@ export default [
     ],
     body: "Tip one shoulder against a lamppost and cradle your camera at your ribs. Reach the phone out on the street side.",
     recipe:
-      "Stand a shoe's length from the post and lean until your upper arm meets it. Cross your ankles, bend the post-side elbow and hold the camera against your middle. Let your head follow the lean. Easier: leave both feet flat and pocket that hand.",
+      "Stand a shoe's length from the post and lean until your upper arm meets it. Cross your ankles, bend the post-side elbow and hold the camera against your middle. Turn the phone around and hold it at chin height. Easier: leave both feet flat and pocket that hand.",
     expression: "You have nowhere to be until dinner.",
     capture: "Wait for the lane behind you to empty.",
-    frame: "Run the post up one side, with the bunting and tower beyond.",
+    frame: "Aim up until the lantern shows, with the lane behind you.",
     mistake: "A post right behind you grows out of your head. Keep it beside your shoulder.",
     keywords: "lamppost, old town, camera, sightseeing, tourist, relaxed",
   },
@@ -107,7 +107,7 @@ export default [
     light: "golden",
     things: { column: { at: [1.48, 0] } },
     mood: "friends",
-    camera: { selfie: "right", above: 5, around: -14, room: 1.4, place: "left" },
+    camera: { selfie: "right", lens: 0.5, above: 8, around: -14, room: 1.2, place: "left", crop: "full" },
     people: [
       {
         who: "kenji",
@@ -134,8 +134,8 @@ export default [
       "Stand with the windows behind you and lean sideways until your shoulder lands. Cross the outer foot over on its toe. The cup goes in the pillar-side hand, elbow close. Your friend rises on tiptoe behind your phone arm, a hand on your back. Easier: stand straight beside the pillar.",
     expression: "Three hours to go and a good playlist. Smile about it.",
     capture: "Wait for a plane to roll up behind you.",
-    frame: "Run the pillar up one edge and give the rest to the window.",
-    mistake: "The bright window turns your face dark. Tap your cheek on the screen first.",
+    frame: "Run the pillar up one side, base included, with the window on the other.",
+    mistake: "The bright window turns your face dark. Raise the exposure before you turn the phone around.",
     keywords: "airport, layover, terminal, pillar, coffee, headphones, waiting",
   },
 ];

@@ -46,7 +46,7 @@ export default [
         head: { tilt: -18 },
       },
     ],
-    body: "Stand hip to hip below the monument, arms round each other. Your partner gives a thumbs-up while you lift the phone.",
+    body: "Stand side by side with the monument behind you, arms round each other. Your partner gives a thumbs-up while you lift the phone.",
     recipe:
       "Hold the phone a little above your head and slip your free arm behind your partner's back. They stand half a step behind, one arm round your shoulders, the other thumb up at chest height. Tip your head their way. Easier: skip the thumb and just hug.",
     expression: "Say together how many years you talked about this trip.",
