@@ -388,7 +388,7 @@ export default [
         who: "walt",
         turn: -12,
         stance: "relaxed",
-        right: { hold: "apple", at: [32, 0, 20] },
+        right: { hold: "apple", at: [45, 1, 12] },
         left: "pocket",
         face: "grin",
         flip: true,
