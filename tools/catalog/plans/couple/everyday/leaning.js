@@ -32,11 +32,11 @@ export default [
         left: { hold: "mug", elbowOn: "counter.top", fore: "sky heading" },
       },
     ],
-    body: "Lean on the island side by side. One props their chin and looks at me; the other nurses a mug and watches them.",
+    body: "Lean on the island side by side. One props their chin and looks at me; the other lifts a mug and turns to them, laughing.",
     recipe:
       "Step back from the countertop and hinge until your elbows land, shoulders nearly touching. One rests their jaw on the outer hand. The other lays the inner forearm flat, lifts a mug and turns their head in. Easier: sit on stools.",
     expression: "Make your case for pancakes as a real dinner.",
-    capture: "Shoot when the one being watched can't keep a straight face.",
+    capture: "Shoot when neither of you can keep a straight face.",
     frame: "Shoot across the countertop, with its edge level.",
     mistake: "Sinking into the elbows lifts shoulders to ears. Press the countertop away.",
     keywords: "kitchen counter, chin on hand, breakfast, at home, candid, easy",
@@ -48,7 +48,7 @@ export default [
     variant: 2,
     mood: "romantic",
     things: { tree: { at: [0.62, 0] } },
-    camera: { crop: "threeQuarter", room: 1.12 },
+    camera: { crop: "full", room: 1.3, around: 6 },
     people: [
       {
         who: "omar",
@@ -160,7 +160,7 @@ export default [
         head: { tilt: 8 },
       },
     ],
-    body: "Bend over the back of their chair, hold their shoulder and arm, and put your cheek to their temple. Sitter, keep your mug.",
+    body: "Bend over the back of their chair, rest a hand on their arm, and put your cheek to their temple. Sitter, keep your mug.",
     recipe:
       "The standing partner hinges from the hips, one hand on the far shoulder and one on the near arm. The sitter crosses their legs, holds a mug at the ribs and tips their head to meet them. Easier: stay upright, hands on the shoulders.",
     expression: "Ask, very sweetly, who finished the cookies.",

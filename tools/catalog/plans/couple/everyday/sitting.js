@@ -202,7 +202,7 @@ export default [
         right: { hold: "drink", at: [-22, -2, 42] },
         left: "knee",
         look: "zoe",
-        face: "laugh",
+        face: "grin",
         isBarefoot: true,
       },
       {
@@ -235,7 +235,7 @@ export default [
     variant: 2,
     mood: "family",
     things: { armchair: { turn: -8 } },
-    camera: { crop: "half", height: "chest", room: 1.08 },
+    camera: { crop: "full", height: "chest", around: -30, keep: ["armchair"] },
     people: [
       {
         who: "walt",
@@ -260,8 +260,8 @@ export default [
         right: "thigh",
         head: { tilt: 8 },
         face: "grin",
-        rightLeg: { lift: 55, knee: 60, foot: "air" },
-        leftLeg: { lift: 55, knee: 50, foot: "air" },
+        rightLeg: { lift: 68, knee: 76, foot: "air" },
+        leftLeg: { lift: 66, knee: 64, foot: "air" },
         rests: ["seat"],
         chest: { side: 8 },
       },
@@ -271,12 +271,13 @@ export default [
       "The seated person slides over to one side and sits tall. The other perches on that arm, outer hand on their thigh, and tips toward the middle. Both look at the lens. Easier: stand beside the chair.",
     expression: "Say at the same time who the favorite child is.",
     capture: "Shoot as the protest turns into a smile.",
-    frame: "Set the heads on a diagonal, with some of the chair showing.",
+    frame: "Set the heads on a diagonal, with the whole chair in.",
     mistake: "Perching bolt upright pulls the heads apart. Lean in from the waist.",
     keywords: "father and daughter, dad, family portrait, armchair, classic, easy",
   },
   {
-    title: "A push on the garden swing",
+    id: "a_push_on_the_garden_swing",
+    title: "Laughing by the garden swing",
     set: "garden",
     light: "day",
     variant: 3,
@@ -313,7 +314,7 @@ export default [
     ],
     body: "One sits on the swing, holds both ropes and laughs up at the other, who leans in beside it with a hand on the rope.",
     recipe:
-      "The sitter keeps their knees close and holds the ropes at shoulder height. The pusher stands to one side, crosses their ankles, pockets the outer hand and looks down at them. Easier: keep the sitter's toes on the ground.",
+      "The sitter keeps their knees close and holds the ropes at shoulder height. The partner stands to one side, crosses their ankles, pockets the outer hand and looks down at them. Easier: keep the sitter's toes on the ground.",
     expression: "Count down to an enormous push, then never give it.",
     capture: "Shoot on the second false start.",
     frame: "Use the ropes as a frame, with neither crossing a face.",

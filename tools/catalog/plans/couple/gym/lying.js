@@ -70,7 +70,7 @@ export default [
   {
     title: "Done for the day",
     set: "turfGym",
-    light: "window",
+    light: "studio",
     mood: "romantic",
     things: { bottle: { at: [0.2, -1.08], isFlat: true, turn: 60 } },
     camera: { crop: "half", height: "overhead", around: 15 },
@@ -100,13 +100,13 @@ export default [
         rightLeg: { out: -4 },
       },
     ],
-    body: "Collapse on your backs, shoulder to shoulder. One pillows their head on a hand. The other flops an arm overhead.",
+    body: "Collapse on your backs, side by side. One pillows their head on a hand. The other flops an arm overhead.",
     recipe:
-      "Lie close with your inner arms touching. Let the outer arms go heavy, tip your heads together and look straight up at the phone. Easier: rest both hands on your ribs.",
+      "Lie close with a small gap between you. Let the outer arms go heavy, tip your heads together and look straight up at the phone. Easier: rest both hands on your ribs.",
     expression: "Someone suggest one more round.",
     capture: "Shoot the groan as it turns to laughter.",
     frame: "Fill the background with floor, on a slight slant.",
-    mistake: "The photographer's shadow lands on you. Stand on the side away from the window.",
+    mistake: "The photographer's shadow lands on you. Stand on the side away from the light.",
     keywords: "exhausted, after workout, overhead, funny, floor, candid",
   },
   {

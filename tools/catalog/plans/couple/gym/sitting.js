@@ -33,13 +33,13 @@ export default [
         lean: 10,
       },
     ],
-    body: "Share one bench. One leans forward with a bottle. The other turns in and holds their arm.",
+    body: "Share one bench. One sits tall and lifts a bottle. The other turns in and holds their arm.",
     recipe:
-      "Sit close, feet on the floor. One rests the inner hand on a knee and lifts the bottle in the other. The other slants the knees, rests one hand on their partner's back and one on the near arm, and tips the head in. Easier: both lean forward.",
+      "Sit close, feet on the floor. One rests the inner hand on a knee and lifts the bottle in the other. The other slants the knees, rests one hand on their partner's back and one on the near arm, and tips the head in. Easier: both rest your hands on your knees.",
     expression: "Agree that the rest is the best part.",
     capture: "Shoot once your breathing settles.",
     frame: "Keep all the hands in, with the weights behind.",
-    mistake: "Leaning forward drops the face. Lift your eyes and chin to the lens.",
+    mistake: "Tired shoulders slump and drop the face. Lift your chest and look at the lens.",
     keywords: "rest, bench, between sets, bottle, easy, relaxed",
   },
   {
@@ -116,7 +116,7 @@ export default [
         head: { tilt: -8 },
       },
     ],
-    body: "Sit out a round on the bench. One hugs the medicine ball over their lap while the other gives me a thumbs up.",
+    body: "Sit out a round on the bench. One holds the medicine ball on their lap while the other gives me a thumbs up.",
     recipe:
       "Sit tall near the front edge. One slants the knees and holds the ball by its sides. The other plants both feet, inner arm around their shoulders and outer thumb up. Easier: rest the ball on your knees.",
     expression: "Tell me you have definitely done all three sets.",

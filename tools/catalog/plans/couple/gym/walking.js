@@ -204,7 +204,7 @@ export default [
     set: "court",
     light: "golden",
     mood: "romantic",
-    camera: { crop: "threeQuarter", around: 3 },
+    camera: { crop: "full", around: 8 },
     people: [
       {
         who: "theo",
@@ -212,7 +212,7 @@ export default [
         turn: -12,
         stance: "stroll",
         right: "priya.shoulderR",
-        left: { hold: "basketball", grip: "palm", at: [30, -12, 22] },
+        left: { hold: "basketball", grip: "palm", at: [19, -26, 24] },
         face: "grin",
         look: "priya",
         touch: ["hipR priya.hipL"],
@@ -229,12 +229,12 @@ export default [
         face: "laugh",
       },
     ],
-    body: "Walk off together, an arm over the shoulders. Taller player, carry the ball on one palm and look across.",
+    body: "Walk off together, an arm over the shoulders. Taller player, cradle the ball at your side and look across.",
     recipe:
-      "Keep your hips close and steps short. One wraps the shoulders and balances the ball outside. The other holds their back and carries a bottle. Easier: tuck the ball under an arm.",
+      "Keep your hips close and steps short. One wraps the shoulders and cradles the ball on the outer palm. The other holds their back and carries a bottle. Easier: tuck the ball under an arm.",
     expression: "Disagree about the final score.",
     capture: "Take several as you come closer.",
-    frame: "Keep the ball inside the edge of the frame.",
+    frame: "Keep the ball in, with some court ahead to walk into.",
     mistake: "Hips bump when you're out of step. Start on your inner feet.",
     keywords: "basketball, arm around, after the game, sporty, candid",
   },

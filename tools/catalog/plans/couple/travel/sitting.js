@@ -82,7 +82,7 @@ export default [
         head: { tilt: 4 },
       },
     ],
-    body: "One folds their arms, stretches out and dozes on the other's shoulder. The other sits tall with a coffee and smiles at me.",
+    body: "One folds their arms, tips sideways and dozes on the other's shoulder. The other sits tall with a coffee and smiles at me.",
     recipe:
       "The sleeper crosses their ankles, folds their arms loosely and tips sideways until their head lands. The pillow keeps both feet flat, cup in the outer hand and the other in the lap. Park the suitcase alongside. Easier: both shut your eyes.",
     expression: "Sleeper, give one small snore. Pillow, try not to spill.",
@@ -162,7 +162,7 @@ export default [
         rightLeg: { lift: 104, out: 34, knee: 85 },
       },
     ],
-    body: "Back person, sit with your knees apart and hold them close. Front person, settle in between, legs long and flowers in your lap.",
+    body: "Back person, sit with your knees apart and rest your hands on their shoulder and arm. Front person, settle in between, legs long and flowers in your lap.",
     recipe:
       "Sit on the grass one behind the other, both angled to the same corner. The front partner stands the bouquet on their lap and leans back. The other holds a shoulder and an upper arm and looks at them. Easier: prop the back person against a tree.",
     expression: "Back person, murmur what you like best about today.",
@@ -296,7 +296,7 @@ export default [
         head: { tilt: -8 },
       },
     ],
-    body: "Sit close on the wall. One wraps the other's shoulders and waves to me; the other crosses their legs and holds their partner's knee.",
+    body: "Sit close on the wall. One wraps the other's shoulders and waves to me; the other crosses their legs and rests a hand on their partner's leg.",
     recipe:
       "The waver stretches their legs out, inner arm around the shoulders and outer palm up beside the head. The partner crosses their legs, tips their head in and lays one hand on each person's leg. Easier: both feet flat, and both wave.",
     expression: 'Say "wish you were here" to everyone back home.',
