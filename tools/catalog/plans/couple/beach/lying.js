@@ -26,7 +26,7 @@ export default [
         who: "nia",
         on: "towel.top",
         at: [0.3, 0],
-        stance: "backKneeUp",
+        stance: "back",
         wear: "swim",
         extras: ["sunglasses"],
         left: "backOfHead",
@@ -38,7 +38,7 @@ export default [
     ],
     body: "Lie back in your sunglasses and hold hands between you. Tuck your outer hands behind your heads.",
     recipe:
-      "Stretch out a hand's width apart on one big towel. Let the joined hands rest on it and open your outer elbows. One bends a knee. Roll your faces slightly inward. Easier: keep the outer hands on your stomachs.",
+      "Stretch out a hand's width apart on one big towel. Let the joined hands rest on it and open your outer elbows. Roll your faces slightly inward. Easier: keep the outer hands on your stomachs.",
     expression: "Agree that neither of you is ever moving again.",
     capture: "Shoot when both smiles are lazy.",
     frame: "Square up over the joined hands and watch for your shadow.",

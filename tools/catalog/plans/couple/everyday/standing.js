@@ -5,7 +5,7 @@ export default [
     light: "golden",
     seed: 2,
     mood: "romantic",
-    camera: { crop: "half", around: -1, room: 1.06 },
+    camera: { crop: "half", around: -1, room: 1.06, lens: 3 },
     people: [
       {
         who: "mei",
@@ -23,16 +23,16 @@ export default [
         stance: "stand",
         chest: { bend: 14 },
         left: { on: "mei.bellyL", fingers: "in", shift: [3, 1, 0], shape: "flat" },
-        right: { on: "mei.upperArmR", elbow: "down", fingers: "in in down" },
+        right: { on: "mei.waistR", upper: "down", fore: "forward", fingers: "forward in" },
         touch: ["chest mei.back", "cheekR mei.templeL"],
         look: "lens",
         face: "grin",
         head: { tilt: -8 },
       },
     ],
-    body: "Back person, wrap them in both arms and bring your head alongside. Front person, hold the arm at your waist and reach up to their cheek.",
+    body: "Back person, wrap both arms around their waist and bring your head alongside. Front person, hold one forearm and reach up to their cheek.",
     recipe:
-      "Stand one behind the other, half a head to the side. The back person puts one arm across the waist and the other around the far arm. The front person leans back, holds that forearm and lifts the other hand, elbow down. Eyes to the lens. Easier: rest both hands on that forearm.",
+      "Stand one behind the other, half a head to the side. The back person puts one arm across the waist and the other hand on the far hip. The front person leans back, holds that forearm and lifts the other hand, elbow down. Eyes to the lens. Easier: rest both hands on that forearm.",
     expression: "Back person, murmur what you want for dinner in your most serious voice.",
     capture: "Count a slow squeeze, then shoot as the front person smiles.",
     frame: "Keep all four hands in, with the two heads side by side.",

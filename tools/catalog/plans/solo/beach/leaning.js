@@ -148,7 +148,7 @@ export default [
     keywords: "silhouette, sunset, railing, profile, thoughtful, men, serious",
   },
   {
-    title: "Peeking round the surfboard",
+    title: "Waving beside the surfboard",
     set: "beachHuts",
     light: "day",
     variant: 2,
@@ -157,14 +157,13 @@ export default [
     people: [
       {
         who: "freya",
-        at: [-0.06, -0.24],
+        at: [-0.3, 0],
         turn: 5,
         stance: "kneePop",
         wear: "summer",
         isBarefoot: true,
-        tip: -6,
-        chest: { side: -26 },
-        left: { on: "surfboard.edge", at: [22, 0, 20], elbow: "down" },
+        chest: { side: -6 },
+        left: { on: "surfboard.edge", at: [40, 16, 6], elbow: "down" },
         right: {
           near: "face",
           at: [28, -8, 8],
@@ -177,14 +176,14 @@ export default [
         face: "grin",
       },
     ],
-    body: "Tuck in beside the board, hold its edge and lean out sideways to wave at me.",
+    body: "Stand beside the board, steady its edge with one hand and wave at me with the other.",
     recipe:
-      "Push the board firmly into the sand and stand just behind one side. Hold the edge and tip your shoulders well out. Wave with the outer hand. Easier: stay upright and wave.",
-    expression: "Hide, then pop out and say boo.",
-    capture: "Shoot the instant the whole face appears.",
+      "Push the board firmly into the sand and stand half a step to one side. Touch the edge at hip height and let one knee bend. Wave with the outer hand. Easier: put that hand on your hip.",
+    expression: "You've spotted your friends coming down the beach.",
+    capture: "Shoot as the waving hand pauses.",
     frame: "Give the board one half of the picture.",
-    mistake: "Half a face looks accidental. Lean until both shoulders show.",
-    keywords: "surfboard, peekaboo, wave, playful, cute, shy",
+    mistake: "A fast wave blurs. Move the hand at half speed.",
+    keywords: "surfboard, wave, playful, cute",
   },
   {
     title: "Arms folded at the beach hut",

@@ -225,38 +225,6 @@ export default [
     keywords: "lipstick, makeup, holding product, beauty, get ready with me, vanity",
   },
   {
-    id: "hands_on_the_keyboard",
-    title: "One hand on the keyboard",
-    set: "homeOffice",
-    light: "window",
-    things: {
-      chair: { at: [0, 0.7], turn: 180 },
-      desk: {},
-      laptop: { on: "desk.top", at: [0, 0.12], turn: 180 },
-      mug: { on: "desk.top", at: [-0.25, -0.04] },
-      book: { on: "desk.top", at: [0.08, -0.2], turn: 80 },
-    },
-    camera: { crop: "hands", height: "overhead" },
-    people: [
-      {
-        who: "theo",
-        on: "chair.seat",
-        stance: "sit",
-        right: "laptop",
-        left: { on: "desk.top", near: "laptop", at: [26, 0, -6] },
-        look: "laptop",
-      },
-    ],
-    body: "Put one hand on the laptop keys and lay the other on the desk by your mug. Sit back so only your arms show.",
-    recipe:
-      "Square the laptop to the desk edge, with a mug beside it and a notebook behind. Rest one hand on the keys and lay the other flat beside the laptop. Keep your head back, out of the picture. Easier: show just the typing hand.",
-    expression: "Type one slow, real sentence so the fingers look natural.",
-    capture: "Shoot between keystrokes.",
-    frame: "Keep the desk edges parallel to the picture's top and bottom.",
-    mistake: "Private tabs end up in the post. Open a blank page first.",
-    keywords: "hands only, overhead, flat lay, laptop, desk setup, coffee, faceless",
-  },
-  {
     title: "Book review in the armchair",
     set: "podcast",
     light: "studio",
