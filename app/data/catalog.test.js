@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { BODY_POSITIONS, SITUATIONS, STEP_KEYS, SUBJECTS } from "../utils/tags";
 import { builtInCatalog } from "./catalog";
+import releasedPoseIds from "./fixtures/releasedPoseIds.json";
 
 const FOLDER = path.join(__dirname, "../../assets/poses");
 const IMAGES = { referenceImage: "reference", thumbnailImage: "thumbnail", outlineImage: "outline" };
@@ -15,6 +16,10 @@ test("holds at least 840 plans, each with its own id and title", () => {
   expect(poses.length).toBeGreaterThanOrEqual(840);
   expect(byId.size).toBe(poses.length);
   expect(new Set(poses.map((pose) => pose.title.toLowerCase())).size).toBe(poses.length);
+});
+
+test("keeps every released id, since shots and favorites refer to them", () => {
+  expect(releasedPoseIds.filter((id) => !byId.has(id))).toEqual([]);
 });
 
 test("holds at least 3 plans for each of the 144 combinations of subject, situation and body position", () => {
