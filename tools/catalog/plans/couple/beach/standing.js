@@ -5,7 +5,7 @@ export default [
     light: "day",
     variant: 0,
     mood: "romantic",
-    camera: { crop: "full", around: -6 },
+    camera: { crop: "full" },
     people: [
       {
         who: "finn",
