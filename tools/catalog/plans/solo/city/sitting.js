@@ -6,13 +6,13 @@ export default [
     variant: 0,
     seed: 2,
     things: { steps: { at: [0, 1.8], turn: 14, count: 28, width: 12 } },
-    camera: { crop: "full", around: -6 },
+    camera: { crop: "full", around: -6, height: "eye" },
     people: [
       {
         who: "mateo",
         on: "steps.step3",
         stance: "sitForward",
-        turn: 18,
+        turn: 35,
         right: "wristOnKnee",
         leftLeg: { on: "steps.step2", lift: 104, knee: 104, out: 2, toeOut: 0 },
         rightLeg: { on: "steps.step1", lift: 98, knee: 80, out: 10, toeOut: 4 },
@@ -24,7 +24,7 @@ export default [
     ],
     body: "Sit with your feet on different steps. Lean in, rest your forearms on your knees and let your hands hang.",
     recipe:
-      "Take the third step, at a slight angle to the camera. Plant the far foot one step down and the near foot two. Hinge forward with a long back, forearms on your legs, and turn to the lens. Easier: both feet on one step.",
+      "Take the third step, at an angle to the camera. Plant the far foot one step down and the near foot two. Hinge forward with a long back, forearms on your legs, and turn to the lens. Easier: both feet on one step.",
     expression: "Tell me what you love about this neighborhood.",
     capture: "Shoot in the pause between sentences.",
     frame: "Fill the background with steps, their edges slanting behind the legs.",
