@@ -13,17 +13,14 @@ export default [
       {
         who: "ruth",
         at: [0, 0],
-        stance: "legsCrossed",
+        stance: "sitSlant",
         on: "chair.seat",
         wear: "smart",
-        left: "handFar",
-        right: "knee",
+        arms: "thigh",
         head: { tilt: 10 },
         chest: { side: 8, twist: -8 },
         face: "grin",
         flip: true,
-        rightLeg: { knee: 98 },
-        leftLeg: { knee: 64 },
       },
       {
         who: "mateo",
@@ -52,7 +49,7 @@ export default [
     ],
     body: "One on a chair, one on a higher stool, one standing in the gap behind with a hand on each outer shoulder.",
     recipe:
-      "Chair sitter, cross your legs. Stool sitter, stretch yours out. Point your knees the same way, hands in your laps. Standing person, step in close and reach around both. No two heads should be level; tilt them inward, eyes to the lens. Easier: use a sofa and its arm.",
+      "Chair sitter, slant your legs. Stool sitter, stretch yours out. Point your knees the same way, hands in your laps. Standing person, step in close and reach around both. No two heads should be level; tilt them inward, eyes to the lens. Easier: use a sofa and its arm.",
     expression: "Think of the story that gets told at every family dinner.",
     capture: "Wait for the shoulders to drop, then take three.",
     frame: "Join the three faces in your mind: they should make a triangle.",

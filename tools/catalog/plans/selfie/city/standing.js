@@ -48,7 +48,7 @@ export default [
         at: [0.12, 0.14],
         turn: -20,
         tip: -3,
-        left: "pocket",
+        left: "hang",
         face: "laugh",
         head: { tilt: -18 },
         lean: 6,
